@@ -1,0 +1,21 @@
+/** The first schema version with each feature. Features read these names, never the numbers. */
+const MINIMUM_SCHEMA_VERSIONS = {
+  /** `time` returns the server's clock. */
+  canReadServerTime: 63,
+  canReadImagePalette: 63,
+  /** `play_media` takes `shuffle`. */
+  canShuffleOnPlay: 63,
+  /** Detail lists take `limit` and `offset`, and are cut to 500 items without them. */
+  canPageDetailLists: 133,
+} as const;
+
+export type Capabilities = Record<keyof typeof MINIMUM_SCHEMA_VERSIONS, boolean>;
+
+export function getCapabilities(schemaVersion: number): Capabilities {
+  return Object.fromEntries(
+    Object.entries(MINIMUM_SCHEMA_VERSIONS).map(([name, minimum]) => [
+      name,
+      schemaVersion >= minimum,
+    ]),
+  ) as Capabilities;
+}

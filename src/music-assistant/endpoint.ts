@@ -1,0 +1,22 @@
+import type { ImageSource } from '../platform/image';
+import type { RequestHeaders, Socket, SocketFactory, SocketListener } from '../platform/socket';
+
+/** One route to a server. Each `path` starts with a slash and is relative to the server's root. */
+export interface Endpoint {
+  openSocket: (path: string, listener: SocketListener) => Socket;
+  /** Returns null when this route cannot serve the image. */
+  getImageSource: (path: string) => ImageSource | null;
+}
+
+/** `baseUrl` is an HTTP or HTTPS URL without a trailing slash. Its path prefixes every request. */
+export function createHttpEndpoint(
+  baseUrl: string,
+  openSocket: SocketFactory,
+  headers?: RequestHeaders,
+): Endpoint {
+  return {
+    openSocket: (path, listener) =>
+      openSocket(baseUrl.replace(/^http/, 'ws') + path, listener, headers),
+    getImageSource: (path) => ({ uri: baseUrl + path, headers, cacheKey: path }),
+  };
+}

@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import { adaptWebSocket } from '../adapt-web-socket';
+import type { PlatformServices } from '../platform-services';
+import { NativeCachedImage } from './NativeCachedImage';
+import { createKeyValueStore } from './key-value-store';
+import { secureStore } from './secure-store';
+
+function getDeviceName(): string {
+  if (Platform.OS === 'android') return Platform.constants.Model;
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export function createNativeServices(): PlatformServices {
+  return {
+    deviceName: getDeviceName(),
+    keyValueStore: createKeyValueStore(),
+    secureStore,
+    openSocket: (url, listener, headers = {}) =>
+      adaptWebSocket(new WebSocket(url, null, { headers }), listener),
+    haptics: { playImpact: () => trigger('impactLight') },
+    CachedImage: NativeCachedImage,
+  };
+}
