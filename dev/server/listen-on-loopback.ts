@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { WebSocketServer } from 'ws';
+import type { SimulatedServer } from '../../src/simulated-server/create-server';
+
+const COVER_DIRECTORY = 'src/ui/covers';
+const PROXY_SIZES = ['0', '80', '160', '256', '512', '1024'];
+
+async function serveImage(server: SimulatedServer, url: URL, response: ServerResponse) {
+  const proxyId = url.pathname.split('/')[2];
+  if (proxyId && !PROXY_SIZES.includes(url.searchParams.get('size') ?? '0')) {
+    response.writeHead(400).end();
+    return;
+  }
+  const cover = proxyId ?? url.searchParams.get('path')?.replace(/\.jpg$/, '') ?? '';
+  if (!server.state.palettes.has(cover)) {
+    response.writeHead(404).end();
+    return;
+  }
+  const image = await readFile(`${COVER_DIRECTORY}/${cover}.jpg`);
+  response
+    .writeHead(200, { 'Content-Type': 'image/jpeg', 'Cache-Control': 'max-age=31536000' })
+    .end(image);
+}
+
+function serveRequest(server: SimulatedServer, request: IncomingMessage, response: ServerResponse) {
+  const url = new URL(request.url ?? '/', 'http://127.0.0.1');
+  response.setHeader('Access-Control-Allow-Origin', '*');
+  if (url.pathname === '/info') {
+    response
+      .writeHead(200, { 'Content-Type': 'application/json' })
+      .end(JSON.stringify(server.state.info));
+  } else if (url.pathname.startsWith('/imageproxy')) {
+    void serveImage(server, url, response);
+  } else {
+    response.writeHead(404).end();
+  }
+}
+
+/** Serves `server` over HTTP and WebSocket on 127.0.0.1. Port 0 selects a free port. */
+export async function listenOnLoopback(server: SimulatedServer, port = 0) {
+  const httpServer = createServer((request, response) => serveRequest(server, request, response));
+  const socketServer = new WebSocketServer({ noServer: true, path: '/ws' });
+
+  httpServer.on('upgrade', (request, stream, head) => {
+    socketServer.handleUpgrade(request, stream, head, (webSocket) => {
+      const socket = server.openSocket({
+        onMessage: (data) => webSocket.send(data),
+        onClose: () => webSocket.close(1000),
+      });
+      webSocket.on('message', (data: Buffer) => socket.send(data.toString()));
+      webSocket.on('close', socket.close);
+    });
+  });
+
+  await once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  server.state.info.base_url = url;
+
+  return {
+    url,
+    async close() {
+      server.dispose();
+      for (const webSocket of socketServer.clients) webSocket.terminate();
+      httpServer.closeAllConnections();
+      await once(httpServer.close(), 'close');
+    },
+  };
+}

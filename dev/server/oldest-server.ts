@@ -1,0 +1,51 @@
+import type { SimulatedServer } from '../../src/simulated-server/create-server';
+
+const NEWER_COMMANDS = ['time', 'metadata/get_image_palette'];
+
+/** Arguments that 2.7 ignores, by command. */
+const NEWER_ARGUMENTS: Record<string, string[]> = {
+  'player_queues/play_media': ['shuffle'],
+};
+
+/** Lists that 2.7 returns whole, whatever `limit` and `offset` say. */
+const UNPAGED_COMMANDS = ['music/albums/album_tracks'];
+
+const NEWER_FIELDS = new Set([
+  'last_locked_index',
+  'legacy_ids',
+  'palette',
+  'playback_speed',
+  'proxy_id',
+  'sleep_timer_expires_at',
+  'translation_key',
+]);
+
+function rewriteArguments(server: SimulatedServer, name: string, changes: object) {
+  const command = server.commands[name];
+  if (!command) throw new Error(`The simulated server has no command "${name}".`);
+  server.commands[name] = (context, args, connection) =>
+    command(context, { ...(args as object), ...changes }, connection);
+}
+
+/** Makes `server` answer like 2.7.0. Its frames must also pass through `downgradeFrame`. */
+export function emulateOldestServer(server: SimulatedServer) {
+  Object.assign(server.state.info, { server_version: '2.7.0', schema_version: 28 });
+  for (const name of NEWER_COMMANDS) Reflect.deleteProperty(server.commands, name);
+  for (const name of UNPAGED_COMMANDS) rewriteArguments(server, name, { limit: 0, offset: 0 });
+  for (const [name, argumentNames] of Object.entries(NEWER_ARGUMENTS)) {
+    rewriteArguments(
+      server,
+      name,
+      Object.fromEntries(argumentNames.map((argument) => [argument, null])),
+    );
+  }
+}
+
+/** Returns the frames that 2.7.0 sends in place of the 2.11 frame `text`. */
+export function downgradeFrame(text: string): string[] {
+  return [
+    JSON.stringify(JSON.parse(text), (key, value: unknown) =>
+      NEWER_FIELDS.has(key) ? undefined : value,
+    ),
+  ];
+}
