@@ -1,0 +1,30 @@
+import '@fontsource-variable/inter/index.css';
+import { createRoot } from 'react-dom/client';
+import { createApp } from '../src/app/create-app';
+import { createBrowserServices } from './stand-ins/browser-services';
+
+// `?fullscreen` fills a wide window, for tablet and landscape layouts.
+document.body.classList.toggle(
+  'fullscreen',
+  new URLSearchParams(location.search).has('fullscreen'),
+);
+
+// A browser scrolls a clipped view to reveal a focused element that is still sliding in. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLElement &&
+      getComputedStyle(target).overflow === 'hidden' &&
+      !(target instanceof HTMLInputElement)
+    )
+      target.scrollTo(0, 0);
+  },
+  { capture: true },
+);
+
+const app = createApp(createBrowserServices());
+const container = document.getElementById('root');
+if (!container) throw new Error('index.html has no element with the id "root".');
+
+createRoot(container).render(<app.Root />);

@@ -1,0 +1,26 @@
+import { adaptWebSocket } from '../../src/platform/adapt-web-socket';
+import type { PlatformServices } from '../../src/platform/platform-services';
+import type { KeyValueStore } from '../../src/platform/storage';
+import { BrowserCachedImage } from './BrowserCachedImage';
+import { createMemoryServices, createSecureStore } from './memory-services';
+
+function adaptWebStorage(storage: Storage): KeyValueStore {
+  return {
+    get: (key) => storage.getItem(key) ?? undefined,
+    set: (key, value) => storage.setItem(key, value),
+    remove: (key) => storage.removeItem(key),
+    getKeys: () => Object.keys(storage),
+  };
+}
+
+/** The preview's services. A browser cannot add request headers to a socket or an image. */
+export function createBrowserServices(): PlatformServices {
+  return {
+    ...createMemoryServices(),
+    deviceName: 'Preview',
+    keyValueStore: adaptWebStorage(localStorage),
+    secureStore: createSecureStore(adaptWebStorage(sessionStorage)),
+    openSocket: (url, listener) => adaptWebSocket(new WebSocket(url), listener),
+    CachedImage: BrowserCachedImage,
+  };
+}

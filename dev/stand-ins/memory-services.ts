@@ -1,0 +1,29 @@
+import { createElement } from 'react';
+import type { PlatformServices } from '../../src/platform/platform-services';
+import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
+import { createMemoryStore } from '../../src/storage/memory-store';
+import { createMemoryNetwork } from './memory-network';
+
+export function createSecureStore(store: KeyValueStore): SecureStore {
+  return {
+    get: (key) => Promise.resolve(store.get(key) ?? null),
+    set: (key, secret) => Promise.resolve().then(() => store.set(key, secret)),
+    remove: (key) => Promise.resolve().then(() => store.remove(key)),
+  };
+}
+
+/** A stand-in for every platform service, with no I/O. Tests use the extra members to inspect them. */
+export function createMemoryServices() {
+  const network = createMemoryNetwork();
+  const secrets = createMemoryStore();
+  const services = {
+    deviceName: 'Test phone',
+    keyValueStore: createMemoryStore(),
+    secureStore: createSecureStore(secrets),
+    openSocket: network.openSocket,
+    haptics: { playImpact: () => undefined },
+    CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),
+  } satisfies PlatformServices;
+
+  return { ...services, network, secrets };
+}

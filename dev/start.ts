@@ -1,0 +1,25 @@
+import { createServer } from 'vite';
+import { DEMO_CREDENTIALS, startDemoPlayback } from '../src/simulated-server/demo/demo-server';
+import { listenOnLoopback } from './server/listen-on-loopback';
+import { createTestServer } from './server/test-server';
+
+/** Not 8095, where a real server may be running. */
+const PREFERRED_SERVER_PORT = 18095;
+
+async function startDevelopmentServers() {
+  const server = createTestServer();
+  startDemoPlayback(server);
+  const listener = await listenOnLoopback(server, PREFERRED_SERVER_PORT).catch(() =>
+    listenOnLoopback(server),
+  );
+  const preview = await (await createServer()).listen();
+
+  console.log(`
+  App preview       ${preview.resolvedUrls?.local[0] ?? ''}
+  Simulated server  ${listener.url}
+  Sign in           ${DEMO_CREDENTIALS.username} / ${DEMO_CREDENTIALS.password}
+  or with a token   ${server.token}
+`);
+}
+
+void startDevelopmentServers();

@@ -1,0 +1,39 @@
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountsContext } from '../features/accounts';
+import { NavigatorContext } from '../navigation/navigator';
+import { useBackButton } from '../navigation/use-back-button';
+import { PlatformContext } from '../ui/platform-context';
+import { ThemeContext } from '../ui/theme';
+import { darkTheme, lightTheme } from '../ui/tokens';
+import { ViewportProvider } from '../ui/viewport';
+import type { AppServices } from './app-services';
+import { RootNavigation } from './RootNavigation';
+
+export function AppRoot({ services }: { services: AppServices }) {
+  const theme = useColorScheme() === 'light' ? lightTheme : darkTheme;
+  useBackButton(services.navigator);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ViewportProvider>
+            <ThemeContext value={theme}>
+              <PlatformContext value={services.platform}>
+                <NavigatorContext value={services.navigator}>
+                  <AccountsContext value={services.accounts}>
+                    <RootNavigation toasts={services.toasts} />
+                  </AccountsContext>
+                </NavigatorContext>
+              </PlatformContext>
+            </ThemeContext>
+          </ViewportProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

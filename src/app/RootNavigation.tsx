@@ -1,0 +1,44 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SessionContext } from '../connection/session-context';
+import { useAccountState, WelcomeScreen } from '../features/accounts';
+import { MINI_PLAYER_HEIGHT } from '../features/now-playing';
+import { Layer } from '../navigation/Layer';
+import { useNavigationState } from '../navigation/navigator';
+import { SheetHost } from '../navigation/SheetHost';
+import { StackView } from '../navigation/StackView';
+import { TAB_BAR_HEIGHT } from '../navigation/TabBar';
+import type { ToastStore } from '../ui/toast-store';
+import { ToastHost } from '../ui/ToastHost';
+import { spacing } from '../ui/tokens';
+import { Home } from './Home';
+import { MODALS, SHEETS } from './route-tables';
+
+/** From back to front: Welcome or Home, modals, sheets, the toast. */
+export function RootNavigation({ toasts }: { toasts: ToastStore }) {
+  const session = useAccountState((state) => state.session);
+  const modals = useNavigationState((state) => state.modals);
+  const hasSheet = useNavigationState((state) => state.sheets.length > 0);
+  const safeAreaBottom = useSafeAreaInsets().bottom;
+  const toastOffset = hasSheet ? 0 : TAB_BAR_HEIGHT + MINI_PLAYER_HEIGHT;
+
+  const layers = (
+    <>
+      <Layer isActive={!hasSheet}>
+        <StackView entries={modals} table={MODALS}>
+          {session ? <Home /> : <WelcomeScreen />}
+        </StackView>
+      </Layer>
+      <SheetHost table={SHEETS} />
+      <ToastHost toasts={toasts} bottom={safeAreaBottom + toastOffset + spacing.sm} />
+    </>
+  );
+
+  if (!session) return layers;
+  return (
+    // The key remounts every screen on a switch, so no component keeps another account's state.
+    <SessionContext key={session.id} value={session}>
+      <QueryClientProvider client={session.queryClient}>{layers}</QueryClientProvider>
+    </SessionContext>
+  );
+}

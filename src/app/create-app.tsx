@@ -1,0 +1,30 @@
+import { createAccountManager } from '../features/accounts';
+import { createNavigator } from '../navigation/navigator';
+import type { PlatformServices } from '../platform/platform-services';
+import { createToastStore } from '../ui/toast-store';
+import { AppRoot } from './AppRoot';
+import type { AppServices } from './app-services';
+
+/** Creates the services outside React, because some of them run while no screen is mounted. */
+export function createApp(platform: PlatformServices) {
+  const toasts = createToastStore();
+  const navigator = createNavigator();
+  const accounts = createAccountManager(platform, toasts);
+  const services: AppServices = { platform, toasts, navigator, accounts };
+
+  // Routes and toasts hold one account's data.
+  accounts.store.subscribe((state, previousState) => {
+    if (state.session === previousState.session) return;
+    navigator.reset();
+    toasts.hideToast();
+  });
+
+  return {
+    services,
+    Root: () => <AppRoot services={services} />,
+    dispose() {
+      accounts.dispose();
+      toasts.hideToast();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import { AddAccountScreen } from '../features/accounts';
+import { AlbumScreen, LibraryScreen } from '../features/library';
+import { RoomPickerSheet, RoomsScreen } from '../features/rooms';
+import { ScenesScreen } from '../features/scenes';
+import { SearchScreen } from '../features/search';
+import { SettingsScreen } from '../features/settings';
+import type { ModalParams, ScreenParams, SheetParams, Tab } from '../navigation/routes';
+import type { RouteTable } from '../navigation/RouteView';
+
+export const ROOT_SCREENS: Record<Tab, ComponentType> = {
+  library: LibraryScreen,
+  search: SearchScreen,
+  rooms: RoomsScreen,
+  scenes: ScenesScreen,
+  settings: SettingsScreen,
+};
+
+export const SCREENS: RouteTable<ScreenParams> = {
+  album: AlbumScreen,
+};
+
+export const MODALS: RouteTable<ModalParams> = {
+  addAccount: AddAccountScreen,
+};
+
+export const SHEETS: RouteTable<SheetParams> = {
+  roomPicker: RoomPickerSheet,
+};

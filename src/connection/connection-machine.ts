@@ -1,0 +1,111 @@
+import { assign, fromCallback, setup } from 'xstate';
+import type { User } from '../music-assistant/authentication';
+import type { Client } from '../music-assistant/client';
+import { HandshakeError } from '../music-assistant/errors';
+
+export interface Connection {
+  client: Client;
+  user: User;
+}
+
+/** Opens and authenticates a client. Aborting `signal` must close every socket that it opened. */
+export type Connector = (signal: AbortSignal) => Promise<Connection>;
+
+export type ConnectionStatus =
+  'disconnected' | 'connecting' | 'connected' | 'reconnecting' | 'needsSignIn';
+
+const INITIAL_RETRY_DELAYS_MS = [1000, 2000, 4000, 8000];
+const STEADY_RETRY_DELAY_MS = 30_000;
+
+interface ConnectionContext {
+  connect: Connector;
+  connection: Connection | null;
+  /** Attempts and connections that have failed since the last success. */
+  failureCount: number;
+  lastError: unknown;
+}
+
+type ConnectionEvent =
+  | { type: 'connect' }
+  | { type: 'disconnect' }
+  | { type: 'opened'; connection: Connection }
+  | { type: 'failed'; error: unknown };
+
+/** Owns one socket from the attempt to its close. Leaving the invoking state closes the socket. */
+const socketActor = fromCallback<ConnectionEvent, { connect: Connector }>(({ input, sendBack }) => {
+  const controller = new AbortController();
+  void input
+    .connect(controller.signal)
+    .then((connection) => {
+      sendBack({ type: 'opened', connection });
+      return connection.client.closed;
+    })
+    .catch((error: unknown) => error)
+    .then((error) => sendBack({ type: 'failed', error }));
+  return () => controller.abort();
+});
+
+export const connectionMachine = setup({
+  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- XState infers the machine's types from this assertion.
+  types: {} as { context: ConnectionContext; events: ConnectionEvent; input: Connector },
+  actors: { socketActor },
+  delays: {
+    retryDelay: ({ context }) =>
+      INITIAL_RETRY_DELAYS_MS[context.failureCount - 1] ?? STEADY_RETRY_DELAY_MS,
+  },
+}).createMachine({
+  id: 'connection',
+  context: ({ input }) => ({ connect: input, connection: null, failureCount: 0, lastError: null }),
+  initial: 'disconnected',
+  on: { disconnect: '.disconnected' },
+  states: {
+    disconnected: { on: { connect: 'active' } },
+    active: {
+      invoke: { src: 'socketActor', input: ({ context }) => ({ connect: context.connect }) },
+      exit: assign({ connection: null }),
+      initial: 'opening',
+      states: {
+        opening: {
+          on: {
+            opened: {
+              target: 'open',
+              actions: assign(({ event }) => ({
+                connection: event.connection,
+                failureCount: 0,
+                lastError: null,
+              })),
+            },
+          },
+        },
+        open: {},
+      },
+      on: {
+        failed: [
+          {
+            guard: ({ event: { error } }) =>
+              error instanceof HandshakeError && error.failure === 'invalidToken',
+            target: 'needsSignIn',
+          },
+          {
+            target: 'waitingToRetry',
+            actions: assign(({ context, event }) => ({
+              failureCount: context.failureCount + 1,
+              lastError: event.error,
+            })),
+          },
+        ],
+      },
+    },
+    waitingToRetry: { after: { retryDelay: 'active' }, on: { connect: 'active' } },
+    needsSignIn: { on: { connect: 'active' } },
+  },
+});
+
+type ConnectionSnapshot = ReturnType<typeof connectionMachine.getInitialSnapshot>;
+
+export function getConnectionStatus(snapshot: ConnectionSnapshot): ConnectionStatus {
+  if (snapshot.matches('disconnected')) return 'disconnected';
+  if (snapshot.matches('needsSignIn')) return 'needsSignIn';
+  if (snapshot.context.connection) return 'connected';
+  return snapshot.context.failureCount === 0 ? 'connecting' : 'reconnecting';
+}

@@ -1,0 +1,40 @@
+import { subscribeToPlaybackEvents, type PlaybackEvent } from '../music-assistant/playback-events';
+import { getPlayers } from '../music-assistant/player-commands';
+import { getQueues } from '../music-assistant/queue-commands';
+import { measureClockOffsetMs } from '../music-assistant/server-clock';
+import type { Connection } from './connection-machine';
+import { applyPlaybackEvent } from './playback-state';
+import type { PlaybackStore } from './playback-store';
+
+function indexById<Entity extends { id: string }>(entities: Entity[]): Record<string, Entity> {
+  return Object.fromEntries(entities.map((entity) => [entity.id, entity]));
+}
+
+/** Loads the players and queues into `store` and follows their events until the socket closes. */
+export async function synchronizePlayback(
+  { client }: Connection,
+  store: PlaybackStore,
+): Promise<void> {
+  // An event that arrives during the load can be newer than the reply, so it is applied after it.
+  let eventsDuringLoad: PlaybackEvent[] | null = [];
+  subscribeToPlaybackEvents(client, (event) => {
+    if (eventsDuringLoad) eventsDuringLoad.push(event);
+    else store.updateServerDataInBatch((data) => applyPlaybackEvent(data, event));
+  });
+
+  const [clockOffsetMs, players, queues] = await Promise.all([
+    measureClockOffsetMs(client),
+    getPlayers(client),
+    getQueues(client),
+  ]);
+
+  const loadedData = eventsDuringLoad.reduce(applyPlaybackEvent, {
+    players: indexById(players),
+    queues: indexById(queues),
+    clockOffsetMs,
+    isLoaded: true,
+    isLive: true,
+  });
+  eventsDuringLoad = null;
+  store.updateServerData(() => loadedData);
+}

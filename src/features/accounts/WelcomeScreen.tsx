@@ -1,0 +1,66 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNavigator } from '../../navigation/navigator';
+import { t } from '../../text/translate';
+import { useBottomInset } from '../../ui/bottom-inset';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useAccounts } from './accounts-context';
+import { CoverCollage } from './CoverCollage';
+
+export function WelcomeScreen() {
+  const navigator = useNavigator();
+  const accounts = useAccounts();
+  const paddingBottom = useBottomInset();
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={[styles.screen, { paddingBottom }]}>
+      <CoverCollage />
+      <View style={styles.content}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          {t('accounts.welcome.title')}
+        </Text>
+        <Text color="textSecondary" style={styles.message}>
+          {t('accounts.welcome.message')}
+        </Text>
+        <Button
+          label={t('accounts.addServer')}
+          onPress={() => navigator.openModal({ name: 'addAccount', params: {} })}
+        />
+        <Button
+          variant="tonal"
+          label={t('accounts.welcome.tryDemo')}
+          onPress={() => void accounts.startDemo()}
+        />
+        <View style={styles.privacy}>
+          <Icon icon={Lock} size={14} color="textSecondary" />
+          <Text variant="secondary" color="textSecondary" style={styles.privacyText}>
+            {t('accounts.welcome.privacy')}
+          </Text>
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flexGrow: 1 },
+  content: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+    gap: 10,
+  },
+  message: { marginBottom: spacing.lg },
+  privacy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    marginTop: spacing.sm,
+  },
+  privacyText: { flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import * as fc from 'fast-check';
+import { getCandidateUrls } from './address';
+
+test.each([
+  ['music.example.test', 'https://music.example.test'],
+  ['192.168.1.20', 'http://192.168.1.20:8095'],
+  ['192.168.1.20:9000', 'http://192.168.1.20:9000'],
+  ['https://music.example.test:8443/ma/', 'https://music.example.test:8443/ma'],
+  ['  HTTP://Music.local:8095/#/home ', 'http://music.local:8095'],
+  ['ws://192.168.1.20:8095/ws', 'http://192.168.1.20:8095'],
+  ['fd00::20', 'http://[fd00::20]:8095'],
+  ['[fd00::20]:9000', 'http://[fd00::20]:9000'],
+])('%j means %s', (input, expectedUrl) => {
+  expect(getCandidateUrls(input)[0]).toBe(expectedUrl);
+});
+
+test.each(['', 'ftp://music.local', 'not an address'])('%j is no address', (input) => {
+  expect(getCandidateUrls(input)).toEqual([]);
+});
+
+test('a public host without a scheme never gets http', async () => {
+  await fc.assert(
+    fc.property(fc.domain(), (domain) => {
+      expect(getCandidateUrls(`${domain}.com`).filter((url) => url.startsWith('http:'))).toEqual(
+        [],
+      );
+    }),
+  );
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '../../navigation/BackButton';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/tokens';
+
+/** Floats over a detail screen. It gains a background and the title once the header has scrolled. */
+export function DetailTopBar({ title, isSolid }: { title: string; isSolid: boolean }) {
+  const insets = useSafeAreaInsets();
+  const backgroundColor = useColors().background;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSolid ? 1 : 0, { duration: 160 }),
+  }));
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, paddingHorizontal: insets.left + spacing.screen - 3 },
+      ]}
+    >
+      <Animated.View
+        aria-hidden
+        style={[
+          StyleSheet.absoluteFill,
+          styles.background,
+          { backgroundColor, paddingTop: insets.top },
+          fadeStyle,
+        ]}
+      >
+        <Text variant="button" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+      </Animated.View>
+      <BackButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    paddingBottom: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  background: {
+    justifyContent: 'center',
+    paddingBottom: spacing.xs,
+    paddingHorizontal: sizes.touchTarget + spacing.xl,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,55 @@
+import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getRoomLabel } from '../../connection/rooms';
+import { useSelectedRoomId } from '../../connection/selected-room';
+import { useCanSendCommands, usePlayback } from '../../connection/session-context';
+import { t } from '../../text/translate';
+import { Button } from '../../ui/Button';
+import { usePlayMedia } from '../now-playing';
+
+/** Play and Shuffle for an album or another list. Play names the room that it will play in. */
+export function PlayButtons({ uri }: { uri: string }) {
+  const playMedia = usePlayMedia();
+  const canSendCommands = useCanSendCommands();
+  const roomId = useSelectedRoomId();
+  const room = usePlayback((data) => getRoomLabel(data, roomId));
+  const [pendingButton, setPendingButton] = useState<'play' | 'shuffle' | null>(null);
+
+  async function startPlayback(button: 'play' | 'shuffle') {
+    setPendingButton(button);
+    await playMedia({ uris: [uri], option: 'replace', isShuffled: button === 'shuffle' });
+    setPendingButton(null);
+  }
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label={room === null ? t('library.chooseRoom') : t('library.playInRoom', { room })}
+        icon={Play}
+        isIconFilled
+        disabled={!canSendCommands}
+        isBusy={pendingButton === 'play'}
+        onPress={() => void startPlayback('play')}
+        style={styles.play}
+      />
+      <Button
+        variant="tonal"
+        label={t('library.shuffle')}
+        icon={Shuffle}
+        disabled={!canSendCommands}
+        isBusy={pendingButton === 'shuffle'}
+        onPress={() => void startPlayback('shuffle')}
+        style={styles.shuffle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons wrap onto two lines before the room's name is cut.
+  buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  play: { flexGrow: 100, maxWidth: '100%' },
+  shuffle: { flexGrow: 1 },
+});

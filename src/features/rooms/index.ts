@@ -1,0 +1,2 @@
+export { RoomPickerSheet } from './RoomPickerSheet';
+export { RoomsScreen } from './RoomsScreen';

@@ -1,0 +1,16 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { t } from '../text/translate';
+import { IconButton } from '../ui/IconButton';
+import { useEntry } from './navigator';
+
+export function BackButton() {
+  const { close } = useEntry();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('common.back')}
+      background="surfaceRaised"
+      onPress={close}
+    />
+  );
+}

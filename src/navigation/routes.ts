@@ -1,0 +1,26 @@
+import type { MediaItem } from '../music-assistant/media-item';
+
+export const TABS = ['library', 'search', 'rooms', 'scenes', 'settings'] as const;
+
+export type Tab = (typeof TABS)[number];
+
+/** Screens pushed on a tab's stack, under the mini player, with their props. */
+export interface ScreenParams {
+  album: { album: MediaItem };
+}
+
+/** Screens that cover the tabs or Welcome, such as forms. There may be no session. */
+export interface ModalParams {
+  addAccount: object;
+}
+
+/** Bottom sheets, above every screen. */
+export interface SheetParams {
+  roomPicker: { onSelect?: (roomId: string) => void };
+}
+
+export type Route<Params> = {
+  [Name in keyof Params]: { name: Name; params: Params[Name] };
+}[keyof Params];
+
+export type Entry<Params> = Route<Params> & { key: number };

@@ -1,0 +1,29 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  retry: 'Retry',
+  loading: 'Loading',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  roomWithOthers: '{{name}} + {{otherCount}}',
+  tabs: {
+    library: 'Library',
+    search: 'Search',
+    rooms: 'Rooms',
+    scenes: 'Scenes',
+    settings: 'Settings',
+  },
+  notSaved: {
+    title: 'Not available offline',
+    message: 'This will load as soon as your server is back.',
+  },
+  notInThisVersion: {
+    title: 'Not in this version',
+    message: 'You can find your albums in the Library tab.',
+  },
+  errors: {
+    timeout: 'The server took too long to answer.',
+    unreachable: 'Server unreachable',
+    unexpected: 'Something went wrong. Try again.',
+  },
+} as const;

@@ -1,0 +1,10 @@
+export const nowPlaying = {
+  play: 'Play',
+  pause: 'Pause',
+  next: 'Next',
+  nothingPlaying: 'Nothing playing',
+  chooseRoom: 'Choose a room',
+  playFailed: 'Couldn’t play',
+  pauseFailed: 'Couldn’t pause',
+  skipFailed: 'Couldn’t skip',
+} as const;

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Image, StyleSheet, Text, View } from 'react-native';
+import type { ImageSource } from '../platform/image';
+import { getInitials, getPlaceholderHue } from './placeholder';
+import { usePlatform } from './platform-context';
+import { useColors } from './theme';
+import { radii } from './tokens';
+
+export interface ArtworkProps {
+  source: ImageSource | null;
+  /** Supplies the initials and the color when there is no image. */
+  name: string;
+  size: number;
+  radius?: number;
+}
+
+function ArtworkPlaceholder({ name, size }: Pick<ArtworkProps, 'name' | 'size'>) {
+  const hue = getPlaceholderHue(name);
+  const backgroundImage = `linear-gradient(145deg, hsl(${hue}, 42%, 33%), hsl(${(hue + 35) % 360}, 48%, 20%))`;
+  return (
+    <View style={[styles.placeholder, { backgroundImage }]}>
+      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.32 }]}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+export function Artwork({ source, name, size, radius = radii.thumbnail }: ArtworkProps) {
+  const { CachedImage } = usePlatform();
+  const backgroundColor = useColors().surfaceRaised;
+  // A failed image is not requested again until its address changes or the view is mounted again.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  function renderContent() {
+    if (source && 'asset' in source)
+      return <Image source={source.asset} style={{ width: size, height: size }} />;
+    if (!source || source.uri === failedUri) return <ArtworkPlaceholder name={name} size={size} />;
+    return (
+      <CachedImage
+        key={source.uri}
+        source={source}
+        size={size}
+        onError={() => setFailedUri(source.uri)}
+      />
+    );
+  }
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size, borderRadius: radius, backgroundColor }]}
+    >
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  initials: { color: 'rgba(255, 255, 255, 0.92)', fontWeight: '700' },
+});

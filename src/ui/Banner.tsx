@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  icon: IconShape;
+  title: string;
+  detail: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** A lasting warning with one action. */
+export function Banner({ icon, title, detail, action }: BannerProps) {
+  const backgroundColor = useColors().warningSurface;
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon icon={icon} size={20} color="onWarningSurface" />
+      <View role="alert" accessible aria-live="polite" style={styles.text}>
+        <Text variant="label" color="onWarningSurface">
+          {title}
+        </Text>
+        <Text variant="secondary" color="onWarningSurface">
+          {detail}
+        </Text>
+      </View>
+      <Touchable onPress={action.onPress} style={styles.action}>
+        <Text variant="label" color="onWarningSurface">
+          {action.label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: 14,
+    borderRadius: radii.field,
+  },
+  text: { flex: 1, paddingVertical: spacing.sm },
+  action: { minHeight: sizes.touchTarget, paddingHorizontal: 14, justifyContent: 'center' },
+});

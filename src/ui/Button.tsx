@@ -1,0 +1,65 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const VARIANTS = {
+  filled: { background: 'accent', content: 'onAccent' },
+  tonal: { background: 'surfaceRaised', content: 'textPrimary' },
+  destructive: { background: 'surfaceRaised', content: 'danger' },
+} as const;
+
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  /** A screen has one filled button. */
+  variant?: keyof typeof VARIANTS;
+  icon?: IconShape;
+  isIconFilled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'filled',
+  icon,
+  isIconFilled,
+  isBusy = false,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
+  const colors = useColors();
+  const { background, content } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      {...props}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.button, { backgroundColor: colors[background] }, style]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} size={18} />}
+      {!isBusy && icon && <Icon icon={icon} size={18} color={content} isFilled={isIconFilled} />}
+      <Text variant="button" color={content} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.round,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { sizes, spacing, type ColorName } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface RowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  /** Text or an icon at the end of the row's own touch target. */
+  trailing?: ReactNode;
+  /** A separate control after the row, such as a menu button or a switch. */
+  accessory?: ReactNode;
+}
+
+/** A list row. It is a button when it has `onPress`. The parent supplies the horizontal margin. */
+export function Row({
+  title,
+  titleColor,
+  subtitle,
+  subtitleLineCount = 1,
+  leading,
+  trailing,
+  accessory,
+  style,
+  ...props
+}: RowProps) {
+  const mainStyle = [styles.main, { minHeight: subtitle ? sizes.rowWithArtwork : sizes.row }];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="row" color={titleColor} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, style]}>
+      {props.onPress ? (
+        <Touchable {...props} style={mainStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={mainStyle}>
+          {content}
+        </View>
+      )}
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 7,
+  },
+  text: { flex: 1, gap: 1 },
+});

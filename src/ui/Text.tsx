@@ -1,0 +1,37 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useColors } from './theme';
+import { typography, type ColorName } from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives every digit the same width, for times and volumes. */
+  isTabular?: boolean;
+}
+
+const MAXIMUM_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { Text } from './Text';
+import { ThemeContext, useTheme } from './theme';
+import type { Toast, ToastStore } from './toast-store';
+import { darkTheme, lightTheme, radii, shadows, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
+  const progress = useSharedValue(0);
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * spacing.lg }],
+  }));
+
+  useEffect(() => {
+    progress.set(0);
+    progress.set(withTiming(1, { duration: 180 }));
+    AccessibilityInfo.announceForAccessibility(
+      [toast.title, toast.detail].filter(Boolean).join('. '),
+    );
+  }, [progress, toast]);
+
+  const { action } = toast;
+  return (
+    <ThemeContext value={inverseTheme}>
+      <Animated.View
+        style={[styles.toast, { backgroundColor: inverseTheme.colors.surface }, entryStyle]}
+      >
+        <View role="alert" accessible style={styles.text}>
+          <Text variant="row" numberOfLines={2}>
+            {toast.title}
+          </Text>
+          {toast.detail !== undefined && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={4}>
+              {toast.detail}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="button" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </ThemeContext>
+  );
+}
+
+export function ToastHost({ toasts, bottom }: { toasts: ToastStore; bottom: number }) {
+  const toast = useStore(toasts.store, (state) => state.toast);
+  if (!toast) return null;
+  return (
+    <View style={[styles.host, { bottom }]}>
+      <ToastView toast={toast} onDismiss={() => toasts.hideToast(toast)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: 14,
+    right: 14,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.maximumContentWidth,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.field,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 10, gap: 1 },
+  action: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, justifyContent: 'center' },
+});

@@ -1,0 +1,29 @@
+import { colord } from 'colord';
+import * as fc from 'fast-check';
+import { createTint } from './tint';
+
+const channel = fc.integer({ min: 0, max: 255 });
+const color = fc.option(fc.tuple(channel, channel, channel).map((rgb) => `rgb(${rgb.join(', ')})`));
+const palette = fc.record({ background: color, primary: color, accent: color });
+
+test('text and accents have a contrast of 4.5 for any palette', async () => {
+  await fc.assert(
+    fc.property(palette, (colors) => {
+      const { surface, secondarySurface, theme, lightSurface, lightAccent } = createTint(colors);
+      const contrasts = [
+        colord(theme.colors.textPrimary).contrast(surface),
+        colord(theme.colors.accent).contrast(surface),
+        colord(theme.colors.accent).contrast(secondarySurface),
+        colord(theme.colors.onAccent).contrast(theme.colors.accent),
+        colord(lightAccent).contrast(lightSurface),
+      ];
+      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('a grey palette gives the tint of the accent', () => {
+  const grey = 'rgb(90, 92, 94)';
+  expect(createTint({ background: grey, primary: grey, accent: grey })).toEqual(createTint(null));
+});

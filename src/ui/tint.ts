@@ -1,0 +1,97 @@
+import { colord, extend, type Colord } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import type { Palette } from '../music-assistant/palette';
+import { darkTheme, lightTheme, type Theme } from './tokens';
+
+extend([a11yPlugin]);
+
+const MINIMUM_TEXT_CONTRAST = 4.5;
+/** A surface this dark keeps translucent secondary text above the minimum, also on a raised control. */
+const SURFACE_CONTRAST_WITH_WHITE = 9.5;
+/** The grey with that contrast. An accent that is readable on it is readable on every surface. */
+const LIGHTEST_SURFACE = '#464646';
+/** RGB channels closer together than this look grey. */
+const MINIMUM_CHROMA = 18;
+
+/** Colors derived from artwork. */
+export interface Tint {
+  /** The two ends of a dark gradient. */
+  surface: string;
+  secondarySurface: string;
+  /** For content on `surface`, in both color schemes. */
+  theme: Theme;
+  /** The top of a page's header in the light scheme. */
+  lightSurface: string;
+  /** The accent for content on `lightSurface` and on the light background. */
+  lightAccent: string;
+}
+
+function parseChromaticColor(text: string | null | undefined): Colord | undefined {
+  if (!text) return undefined;
+  const color = colord(text);
+  const { r, g, b } = color.toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b) >= MINIMUM_CHROMA ? color : undefined;
+}
+
+/** Changes the lightness of `color`, away from `background`, until it has `minimumContrast`. */
+function ensureContrast(color: Colord, background: string, minimumContrast: number): string {
+  const step = colord(background).luminance() > 0.18 ? -0.02 : 0.02;
+  let adjusted = color;
+  for (let stepCount = 0; stepCount < 50; stepCount += 1) {
+    if (colord(adjusted.toHex()).contrast(background) >= minimumContrast) break;
+    adjusted = adjusted.lighten(step);
+  }
+  return adjusted.toHex();
+}
+
+function createSurface(color: Colord): string {
+  const { h, s, l } = color.toHsl();
+  const visibleColor = colord({ h, s: Math.min(s, 58), l: Math.max(l, 26) });
+  return ensureContrast(visibleColor, '#ffffff', SURFACE_CONTRAST_WITH_WHITE);
+}
+
+/** With no palette, or a grey one, the tint comes from the app's accent. */
+export function createTint(palette: Palette | null): Tint {
+  const appAccent = colord(darkTheme.colors.accent);
+  const primary = parseChromaticColor(palette?.primary);
+  const highlight = parseChromaticColor(palette?.accent);
+  const base = parseChromaticColor(palette?.background) ?? primary ?? highlight ?? appAccent;
+  const accentBase = highlight ?? primary ?? base;
+  const surface = createSurface(base);
+  const lightSurface = colord({ h: base.hue(), s: 55, l: 91 }).toHex();
+
+  return {
+    surface,
+    secondarySurface: createSurface(primary ?? base),
+    theme: {
+      isDark: true,
+      colors: {
+        ...darkTheme.colors,
+        background: surface,
+        surface: 'rgba(255, 255, 255, 0.08)',
+        surfaceRaised: 'rgba(255, 255, 255, 0.14)',
+        textSecondary: 'rgba(255, 255, 255, 0.78)',
+        accent: ensureContrast(accentBase, LIGHTEST_SURFACE, MINIMUM_TEXT_CONTRAST),
+      },
+    },
+    lightSurface,
+    // The margin covers `lightSurface`, which is darkest for blue.
+    lightAccent: ensureContrast(
+      accentBase,
+      lightTheme.colors.surfaceRaised,
+      MINIMUM_TEXT_CONTRAST + 0.5,
+    ),
+  };
+}
+
+/** The page's own theme with the artwork's accent, for a detail screen. */
+export function applyTintToTheme(theme: Theme, tint: Tint): Theme {
+  const colors = theme.isDark
+    ? { ...tint.theme.colors, background: theme.colors.background }
+    : { ...theme.colors, accent: tint.lightAccent, surfaceRaised: 'rgba(0, 0, 0, 0.07)' };
+  return { isDark: theme.isDark, colors };
+}
+
+export function setAlpha(color: string, alpha: number): string {
+  return colord(color).alpha(alpha).toRgbString();
+}

@@ -1,0 +1,33 @@
+import { createStore } from 'zustand';
+
+export interface Toast {
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const DURATION_MS = 5000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+/** Holds the one visible toast. A new toast replaces it. */
+export function createToastStore() {
+  const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Hides `toast` if it is still the visible one, or any toast when the argument is omitted. */
+  function hideToast(toast?: Toast) {
+    if (toast && toast !== store.getState().toast) return;
+    clearTimeout(timer);
+    store.setState({ toast: null });
+  }
+
+  function showToast(toast: Toast) {
+    clearTimeout(timer);
+    timer = setTimeout(() => hideToast(), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    store.setState({ toast });
+  }
+
+  return { store, showToast, hideToast };
+}
+
+export type ToastStore = ReturnType<typeof createToastStore>;

@@ -1,0 +1,25 @@
+import { createContext, use, useState, type ReactNode } from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
+
+interface Viewport {
+  width: number;
+  height: number;
+}
+
+const ViewportContext = createContext<Viewport>({ width: 0, height: 0 });
+
+/** Measures the area that the app draws in. */
+export function ViewportProvider({ children }: { children: ReactNode }) {
+  const [viewport, setViewport] = useState<Viewport>(() => Dimensions.get('window'));
+  return (
+    <View style={styles.root} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
+      <ViewportContext value={viewport}>{children}</ViewportContext>
+    </View>
+  );
+}
+
+export function useViewport(): Viewport {
+  return use(ViewportContext);
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });
