@@ -1,4 +1,5 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import {
   createTestServer,
   type TestServer,
@@ -60,9 +61,14 @@ export async function launchApp(platform = createMemoryServices()) {
   await quitApp();
   const app = createApp(platform);
   runningApp = app;
-  await render(<app.Root />);
+  const onCommit = jest.fn();
+  await render(
+    <Profiler id="app" onRender={onCommit}>
+      <app.Root />
+    </Profiler>,
+  );
   await advanceTime();
-  return { platform, services: app.services };
+  return { platform, services: app.services, onCommit };
 }
 
 interface SignedInOptions extends TestServerOptions {
@@ -76,7 +82,7 @@ export async function launchSignedInApp({ prepareServer, ...options }: SignedInO
   const server = addServer(platform, SERVER_URL, options);
   prepareServer?.(server);
 
-  const { services } = await launchApp(platform);
+  const { services, onCommit } = await launchApp(platform);
   await act(() =>
     services.accounts.addAccount({
       label: 'Music Assistant',
@@ -88,5 +94,11 @@ export async function launchSignedInApp({ prepareServer, ...options }: SignedInO
     }),
   );
   await advanceTime();
-  return { platform, services, server, session: services.accounts.store.getState().session! };
+  return {
+    platform,
+    services,
+    onCommit,
+    server,
+    session: services.accounts.store.getState().session!,
+  };
 }
