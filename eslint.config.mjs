@@ -23,9 +23,11 @@ const LAYERS = [
 /** Libraries with native services. Only `src/platform/native` imports them. */
 const NATIVE_SERVICE_LIBRARIES = [
   '@react-native-community/netinfo',
+  'react-native-audio-api',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-mmkv',
+  'react-native-quick-crypto',
   'react-native-turbo-image',
 ];
 

@@ -3,7 +3,7 @@ const shared = {
     '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@gorhom|lucide-react-native|fast-check|pure-rand))',
+    'node_modules/(?!(react-native|@react-native|@gorhom|lucide-react-native|@noble|@scure|fast-check|pure-rand))',
   ],
   roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev', '<rootDir>/scripts'],
 };
