@@ -41,3 +41,8 @@ body,
     opacity: 0;
   }
 }
+
+/* LegendList's browser build clips each row to its cell. On a phone a row can move out of it. */
+div:has(> [data-testid='reorderable-row']) {
+  contain: none !important;
+}

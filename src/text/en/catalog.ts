@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { common } from './common';
 import { library } from './library';
 import { nowPlaying } from './now-playing';
+import { reorder } from './reorder';
 import { rooms } from './rooms';
 import { settings } from './settings';
 
@@ -10,6 +11,7 @@ export const catalog = {
   common,
   library,
   nowPlaying,
+  reorder,
   rooms,
   settings,
 } as const;

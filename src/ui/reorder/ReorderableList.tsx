@@ -1,0 +1,165 @@
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { t } from '../../text/translate';
+import { useColors } from '../theme';
+import { radii, shadows, sizes, spacing } from '../tokens';
+import { getRowShift, type Move } from './drag-geometry';
+import { HandleIcon, ReorderHandle } from './ReorderHandle';
+import { SETTLE_DURATION_MS, useRowDrag, type Drag } from './use-row-drag';
+
+/** The height of a row's two lines of text at a font scale of 1. */
+const TEXT_HEIGHT = 40;
+
+type ForwardedProps<Item> = Pick<
+  LegendListProps<Item>,
+  | 'initialScrollIndex'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'ListHeaderComponent'
+  | 'onRefresh'
+  | 'onScroll'
+  | 'onViewableItemsChanged'
+  | 'refreshing'
+>;
+
+interface ReorderableListProps<Item> extends ForwardedProps<Item> {
+  data: readonly Item[];
+  keyExtractor: (item: Item, index: number) => string;
+  /** Names the row's handle. Return null for a row that cannot be moved. */
+  getMovableName: (item: Item, index: number) => string | null;
+  /** The row supplies its horizontal margin and shows `handle`, which is null when it cannot move. */
+  renderRow: (item: Item, index: number, handle: ReactNode) => ReactNode;
+  /** `toIndex` is the final index, never `fromIndex`. The row returns unless `data` changes at once. */
+  onMove: (move: Move) => void;
+  /** The lowest index that a row can be moved to. */
+  firstMovableIndex?: number;
+  paddingBottom: number;
+}
+
+/** The height of a row with artwork, which grows with the font scale. */
+function useRowHeight(): number {
+  const fontScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  return sizes.rowWithArtwork + Math.round(TEXT_HEIGHT * (fontScale - 1));
+}
+
+/** Hides the dragged row and displaces the rows between its origin and its destination. */
+function getDragStyle(drag: Drag | null, index: number, rowHeight: number) {
+  return {
+    opacity: index === drag?.fromIndex ? 0 : 1,
+    transform: [{ translateY: drag ? getRowShift(index, drag) * rowHeight : 0 }],
+    transitionProperty: drag ? ('transform' as const) : ('none' as const),
+    transitionDuration: `${SETTLE_DURATION_MS}ms` as const,
+  };
+}
+
+/** A list of equally tall rows that the user reorders by dragging a handle. It fills its parent. */
+export function ReorderableList<Item>({
+  data,
+  keyExtractor,
+  getMovableName,
+  renderRow,
+  onMove,
+  firstMovableIndex = 0,
+  paddingBottom,
+  ...listProps
+}: ReorderableListProps<Item>) {
+  const colors = useColors();
+  const rowHeight = useRowHeight();
+  const listRef = useRef<LegendListRef>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  function moveRow({ fromIndex, toIndex }: Move) {
+    if (toIndex === fromIndex || toIndex < firstMovableIndex || toIndex >= data.length) return;
+    onMove({ fromIndex, toIndex });
+    AccessibilityInfo.announceForAccessibility(t('reorder.moved', { position: toIndex + 1 }));
+  }
+
+  /** Returns undefined when `data` changed during the drag and has another item at its origin. */
+  function getDraggedItem({ fromIndex, itemKey }: Drag): Item | undefined {
+    const item = data[fromIndex];
+    return item !== undefined && keyExtractor(item, fromIndex) === itemKey ? item : undefined;
+  }
+
+  const { drag, startTop, translationY, startDrag, releaseDrag } = useRowDrag({
+    listRef,
+    rowHeight,
+    headerHeight,
+    firstIndex: firstMovableIndex,
+    lastIndex: data.length - 1,
+    onDrop: (droppedDrag) => {
+      if (getDraggedItem(droppedDrag) !== undefined) moveRow(droppedDrag);
+    },
+  });
+  const draggedItem = drag ? getDraggedItem(drag) : undefined;
+  const followStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
+
+  function renderItem({ item, index }: { item: Item; index: number }) {
+    const name = getMovableName(item, index);
+    const handle = name !== null && (
+      <ReorderHandle
+        name={name}
+        translationY={translationY}
+        onDragStart={() => startDrag(index, keyExtractor(item, index))}
+        onDragEnd={releaseDrag}
+        onStep={(step) => moveRow({ fromIndex: index, toIndex: index + step })}
+      />
+    );
+    return (
+      <Animated.View
+        testID="reorderable-row"
+        style={[styles.row, { height: rowHeight }, getDragStyle(drag, index, rowHeight)]}
+      >
+        {renderRow(item, index, handle || null)}
+      </Animated.View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <LegendList
+        {...listProps}
+        ref={listRef}
+        style={styles.list}
+        data={data}
+        extraData={renderItem}
+        keyExtractor={keyExtractor}
+        renderItem={renderItem}
+        getFixedItemSize={() => rowHeight}
+        estimatedItemSize={rowHeight}
+        recycleItems
+        // Recycling the dragged row would end its gesture.
+        alwaysRender={drag ? { keys: [drag.itemKey] } : undefined}
+        contentContainerStyle={{ paddingBottom }}
+        onMetricsChange={({ headerSize }) => setHeaderHeight(headerSize)}
+      />
+      {drag && draggedItem !== undefined && (
+        <Animated.View
+          aria-hidden
+          style={[styles.row, styles.draggedRow, { top: startTop, height: rowHeight }, followStyle]}
+        >
+          <View style={[styles.card, styles.shadow, { backgroundColor: colors.background }]} />
+          <View style={[styles.card, { backgroundColor: colors.surfaceRaised }]} />
+          {renderRow(draggedItem, drag.fromIndex, <HandleIcon />)}
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  list: { flex: 1 },
+  row: { justifyContent: 'center' },
+  draggedRow: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  card: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radii.field,
+  },
+  shadow: { boxShadow: shadows.floating },
+});
