@@ -46,3 +46,17 @@ export function getVisiblePlayers(data: PlaybackData): Player[] {
     .filter((player) => !player.isHidden)
     .sort((first, second) => first.name.localeCompare(second.name));
 }
+
+/** The physical speakers that play together with `playerId`, hidden ones included, leader first. */
+export function getGroupSpeakers(data: PlaybackData, playerId: string | null): Player[] {
+  const leader = getLeader(data, playerId);
+  // A Set visits the elements that are added during the iteration, which expands nested groups.
+  const players = new Set(leader ? [leader] : []);
+  for (const player of players) {
+    for (const memberId of player.memberIds) {
+      const member = data.players[memberId];
+      if (member) players.add(member);
+    }
+  }
+  return [...players].filter((player) => !player.isGroup);
+}

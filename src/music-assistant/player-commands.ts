@@ -16,3 +16,20 @@ export async function sendTransportCommand(
 ): Promise<void> {
   await client.sendCommand(`players/cmd/${command}`, { player_id: playerId });
 }
+
+/** Sets one speaker's volume, also on the leader of an ad hoc group. */
+export async function sendPlayerVolume(client: Client, playerId: string, volume: number) {
+  await client.sendCommand('players/cmd/volume_set', { player_id: playerId, volume_level: volume });
+}
+
+/** How the server distributes `volume` over the members depends on its version. */
+export async function sendGroupVolume(client: Client, playerId: string, volume: number) {
+  await client.sendCommand('players/cmd/group_volume', {
+    player_id: playerId,
+    volume_level: volume,
+  });
+}
+
+export async function sendMuted(client: Client, playerId: string, isMuted: boolean) {
+  await client.sendCommand('players/cmd/volume_mute', { player_id: playerId, muted: isMuted });
+}

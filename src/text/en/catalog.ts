@@ -5,6 +5,7 @@ import { nowPlaying } from './now-playing';
 import { reorder } from './reorder';
 import { rooms } from './rooms';
 import { settings } from './settings';
+import { volume } from './volume';
 
 export const catalog = {
   accounts,
@@ -14,4 +15,5 @@ export const catalog = {
   reorder,
   rooms,
   settings,
+  volume,
 } as const;

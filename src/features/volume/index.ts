@@ -1,0 +1,3 @@
+export { GroupVolume } from './GroupVolume';
+export { SpeakerVolume } from './SpeakerVolume';
+export { VolumeControl } from './VolumeControl';
