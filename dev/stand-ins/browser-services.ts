@@ -1,6 +1,8 @@
 import { adaptWebSocket } from '../../src/platform/adapt-web-socket';
 import type { PlatformServices } from '../../src/platform/platform-services';
+import { sendFetchRequest } from '../../src/platform/send-fetch-request';
 import type { KeyValueStore } from '../../src/platform/storage';
+import { browserLifecycle, browserNetworkMonitor } from './browser-device';
 import { BrowserCachedImage } from './BrowserCachedImage';
 import { createMemoryServices, createSecureStore } from './memory-services';
 
@@ -21,6 +23,9 @@ export function createBrowserServices(): PlatformServices {
     keyValueStore: adaptWebStorage(localStorage),
     secureStore: createSecureStore(adaptWebStorage(sessionStorage)),
     openSocket: (url, listener) => adaptWebSocket(new WebSocket(url), listener),
+    sendHttpRequest: sendFetchRequest,
+    appLifecycle: browserLifecycle,
+    networkMonitor: browserNetworkMonitor,
     CachedImage: BrowserCachedImage,
   };
 }

@@ -1,3 +1,4 @@
+import type { HttpClient, HttpRequest, HttpResponse } from '../../src/platform/http';
 import type {
   RequestHeaders,
   Socket,
@@ -9,7 +10,9 @@ export interface SocketHost {
   openSocket: (listener: SocketListener) => Socket;
 }
 
-/** Routes socket URLs to in-memory hosts. Any other URL fails like a closed port. */
+export type HttpHost = (request: HttpRequest) => HttpResponse | Promise<HttpResponse>;
+
+/** Routes URLs to in-memory hosts. Any other URL fails like a closed port. */
 export function createMemoryNetwork() {
   const hosts = new Map<string, SocketHost>();
   const attempts: { url: string; headers?: RequestHeaders }[] = [];
@@ -26,5 +29,16 @@ export function createMemoryNetwork() {
     return { send: () => undefined, close: () => void (isClosed = true) };
   };
 
-  return { hosts, attempts, openSocket };
+  /** By base URL, without a trailing slash. */
+  const httpHosts = new Map<string, HttpHost>();
+  const httpRequests: HttpRequest[] = [];
+
+  const sendHttpRequest: HttpClient = async (request) => {
+    httpRequests.push(request);
+    const host = [...httpHosts].find(([baseUrl]) => request.url.startsWith(`${baseUrl}/`))?.[1];
+    if (!host || request.signal?.aborted) throw new TypeError('Network request failed');
+    return host(request);
+  };
+
+  return { hosts, attempts, openSocket, httpHosts, httpRequests, sendHttpRequest };
 }

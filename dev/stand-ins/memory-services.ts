@@ -2,6 +2,7 @@ import { createElement } from 'react';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
 import { createMemoryStore } from '../../src/storage/memory-store';
+import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
 import { createMemoryNetwork } from './memory-network';
 
 export function createSecureStore(store: KeyValueStore): SecureStore {
@@ -21,6 +22,9 @@ export function createMemoryServices() {
     keyValueStore: createMemoryStore(),
     secureStore: createSecureStore(secrets),
     openSocket: network.openSocket,
+    sendHttpRequest: network.sendHttpRequest,
+    appLifecycle: createMemoryLifecycle(),
+    networkMonitor: createMemoryNetworkMonitor(),
     haptics: { playImpact: () => undefined },
     CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),
   } satisfies PlatformServices;

@@ -2,9 +2,11 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { AccountsContext } from '../features/accounts';
 import { NavigatorContext } from '../navigation/navigator';
 import { useBackButton } from '../navigation/use-back-button';
+import { AppSettingsContext } from '../storage/app-settings';
 import { PlatformContext } from '../ui/platform-context';
 import { ThemeContext } from '../ui/theme';
 import { darkTheme, lightTheme } from '../ui/tokens';
@@ -13,7 +15,10 @@ import type { AppServices } from './app-services';
 import { RootNavigation } from './RootNavigation';
 
 export function AppRoot({ services }: { services: AppServices }) {
-  const theme = useColorScheme() === 'light' ? lightTheme : darkTheme;
+  const systemScheme = useColorScheme();
+  const themeSetting = useStore(services.settings.theme);
+  const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
+  const theme = scheme === 'light' ? lightTheme : darkTheme;
   useBackButton(services.navigator);
 
   return (
@@ -26,7 +31,9 @@ export function AppRoot({ services }: { services: AppServices }) {
               <PlatformContext value={services.platform}>
                 <NavigatorContext value={services.navigator}>
                   <AccountsContext value={services.accounts}>
-                    <RootNavigation toasts={services.toasts} />
+                    <AppSettingsContext value={services.settings}>
+                      <RootNavigation toasts={services.toasts} />
+                    </AppSettingsContext>
                   </AccountsContext>
                 </NavigatorContext>
               </PlatformContext>

@@ -1,16 +1,18 @@
 import { createAccountManager } from '../features/accounts';
 import { createNavigator } from '../navigation/navigator';
 import type { PlatformServices } from '../platform/platform-services';
+import { createAppSettings } from '../storage/app-settings';
 import { createToastStore } from '../ui/toast-store';
 import { AppRoot } from './AppRoot';
 import type { AppServices } from './app-services';
 
 /** Creates the services outside React, because some of them run while no screen is mounted. */
 export function createApp(platform: PlatformServices) {
+  const settings = createAppSettings(platform.keyValueStore);
   const toasts = createToastStore();
   const navigator = createNavigator();
   const accounts = createAccountManager(platform, toasts);
-  const services: AppServices = { platform, toasts, navigator, accounts };
+  const services: AppServices = { platform, settings, toasts, navigator, accounts };
 
   // Routes and toasts hold one account's data.
   accounts.store.subscribe((state, previousState) => {

@@ -4,16 +4,17 @@ import { AlbumScreen, LibraryScreen } from '../features/library';
 import { RoomPickerSheet, RoomsScreen } from '../features/rooms';
 import { ScenesScreen } from '../features/scenes';
 import { SearchScreen } from '../features/search';
-import { SettingsScreen } from '../features/settings';
+import { ConfirmSheet } from '../navigation/ConfirmSheet';
 import type { ModalParams, ScreenParams, SheetParams, Tab } from '../navigation/routes';
 import type { RouteTable } from '../navigation/RouteView';
+import { SettingsTab } from './SettingsTab';
 
 export const ROOT_SCREENS: Record<Tab, ComponentType> = {
   library: LibraryScreen,
   search: SearchScreen,
   rooms: RoomsScreen,
   scenes: ScenesScreen,
-  settings: SettingsScreen,
+  settings: SettingsTab,
 };
 
 export const SCREENS: RouteTable<ScreenParams> = {
@@ -25,5 +26,6 @@ export const MODALS: RouteTable<ModalParams> = {
 };
 
 export const SHEETS: RouteTable<SheetParams> = {
+  confirm: ConfirmSheet,
   roomPicker: RoomPickerSheet,
 };

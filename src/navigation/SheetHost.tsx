@@ -10,7 +10,9 @@ export function SheetHost({ table }: { table: RouteTable<SheetParams> }) {
 
   return usePresence(sheets).map(({ entry, isOpen }) => (
     <Layer key={entry.key} isActive={entry === sheets.at(-1)}>
-      <EntryContext value={{ isOpen, close: () => navigator.closeEntry(entry.key) }}>
+      <EntryContext
+        value={{ key: entry.key, isOpen, close: () => navigator.closeEntry(entry.key) }}
+      >
         <RouteView table={table} route={entry} />
       </EntryContext>
     </Layer>

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useColors } from '../ui/theme';
 import { TRANSITION_DURATION_MS } from '../ui/tokens';
 import { useViewport } from '../ui/viewport';
-import { useEntry } from './navigator';
+import { useEntry, useNavigator } from './navigator';
 
 const EDGE_WIDTH = 28;
 /** A release counts as a swipe when its velocity would carry it past half the width in this time. */
@@ -21,7 +21,8 @@ const TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cub
 
 /** Slides a screen in and out, and closes it on the iOS edge swipe. */
 export function StackCard({ children }: { children: ReactNode }) {
-  const { isOpen, close } = useEntry();
+  const navigator = useNavigator();
+  const { key, isOpen } = useEntry();
   const { width } = useViewport();
   const backgroundColor = useColors().background;
   // 0 is on screen and 1 is beyond the right edge.
@@ -30,6 +31,10 @@ export function StackCard({ children }: { children: ReactNode }) {
   useEffect(() => {
     offset.set(withTiming(isOpen ? 0 : 1, TIMING));
   }, [isOpen, offset]);
+
+  function requestClose() {
+    if (!navigator.requestClose(key)) offset.set(withTiming(0, TIMING));
+  }
 
   const edgeSwipe = usePanGesture({
     testID: 'edge-swipe',
@@ -43,7 +48,7 @@ export function StackCard({ children }: { children: ReactNode }) {
     },
     onDeactivate: (event) => {
       const projectedX = event.translationX + event.velocityX * PROJECTION_SECONDS;
-      if (!event.canceled && projectedX > width / 2) scheduleOnRN(close);
+      if (!event.canceled && projectedX > width / 2) scheduleOnRN(requestClose);
       else offset.set(withTiming(0, TIMING));
     },
   });
@@ -58,7 +63,7 @@ export function StackCard({ children }: { children: ReactNode }) {
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <GestureDetector gesture={edgeSwipe} touchAction="pan-y">
         <Animated.View
-          onAccessibilityEscape={close}
+          onAccessibilityEscape={requestClose}
           style={[styles.card, { backgroundColor }, cardStyle]}
         >
           {children}

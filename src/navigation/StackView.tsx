@@ -23,7 +23,9 @@ export function StackView<Params>({ entries, table, children }: StackViewProps<P
       <Layer isActive={topKey === undefined}>{children}</Layer>
       {usePresence(entries).map(({ entry, isOpen }) => (
         <Layer key={entry.key} isActive={entry.key === topKey}>
-          <EntryContext value={{ isOpen, close: () => navigator.closeEntry(entry.key) }}>
+          <EntryContext
+            value={{ key: entry.key, isOpen, close: () => navigator.closeEntry(entry.key) }}
+          >
             <StackCard>
               <RouteView table={table} route={entry} />
             </StackCard>

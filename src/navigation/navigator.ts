@@ -1,6 +1,7 @@
 import { createStore, useStore } from 'zustand';
 import { createRequiredContext } from '../ui/create-required-context';
 import {
+  getTopEntry,
   INITIAL_NAVIGATION_STATE,
   reduceNavigation,
   type NavigationAction,
@@ -10,12 +11,28 @@ import type { ModalParams, Route, ScreenParams, SheetParams, Tab } from './route
 
 export function createNavigator() {
   const store = createStore<NavigationState>(() => INITIAL_NAVIGATION_STATE);
+  const closeInterceptors = new Map<number, () => void>();
 
   /** Returns whether the state changed. */
   function dispatch(action: NavigationAction): boolean {
     const previousState = store.getState();
     store.setState(reduceNavigation(previousState, action), true);
     return store.getState() !== previousState;
+  }
+
+  /** Closes an entry for the user. Returns false when an interceptor ran instead. */
+  function requestClose(key: number): boolean {
+    const interceptor = closeInterceptors.get(key);
+    if (interceptor) interceptor();
+    else dispatch({ type: 'close', key });
+    return !interceptor;
+  }
+
+  function goBack(): boolean {
+    const topEntry = getTopEntry(store.getState());
+    if (!topEntry || !closeInterceptors.has(topEntry.key)) return dispatch({ type: 'goBack' });
+    requestClose(topEntry.key);
+    return true;
   }
 
   return {
@@ -26,8 +43,14 @@ export function createNavigator() {
     openModal: (route: Route<ModalParams>) => void dispatch({ type: 'openModal', route }),
     openSheet: (route: Route<SheetParams>) => void dispatch({ type: 'openSheet', route }),
     closeEntry: (key: number) => void dispatch({ type: 'close', key }),
+    requestClose,
+    /** Runs `interceptor` in place of each `requestClose(key)`. Returns a function that removes it. */
+    interceptClose(key: number, interceptor: () => void) {
+      closeInterceptors.set(key, interceptor);
+      return () => void closeInterceptors.delete(key);
+    },
     /** Returns false when there is nowhere to go back to. */
-    goBack: () => dispatch({ type: 'goBack' }),
+    goBack,
     reset: () => void dispatch({ type: 'reset' }),
   };
 }
@@ -44,6 +67,7 @@ export function useNavigationState<Selected>(
 }
 
 interface CurrentEntry {
+  key: number;
   /** False during the exit animation. */
   isOpen: boolean;
   close: () => void;

@@ -42,6 +42,11 @@ function closeEntry(state: NavigationState, key: number): NavigationState {
   };
 }
 
+/** The entry that Android's back button closes. */
+export function getTopEntry(state: NavigationState): { key: number } | undefined {
+  return state.sheets.at(-1) ?? state.modals.at(-1) ?? state.stacks[state.activeTab].at(-1);
+}
+
 /** Appends `route`, unless a double tap has just put the same one on top. */
 function appendEntry<Item extends { name: string; params: object }>(
   entries: (Item & { key: number })[],
@@ -85,7 +90,7 @@ export function reduceNavigation(
     case 'close':
       return closeEntry(state, action.key);
     case 'goBack': {
-      const top = state.sheets.at(-1) ?? state.modals.at(-1) ?? stacks[activeTab].at(-1);
+      const top = getTopEntry(state);
       if (top) return closeEntry(state, top.key);
       return activeTab === 'library' ? state : { ...state, activeTab: 'library' };
     }

@@ -16,6 +16,14 @@ export interface ModalParams {
 
 /** Bottom sheets, above every screen. */
 export interface SheetParams {
+  confirm: {
+    title: string;
+    message: string;
+    actionLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+    onConfirm: () => void;
+  };
   roomPicker: { onSelect?: (roomId: string) => void };
 }
 

@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
+import type { AppLifecycle } from './app-lifecycle';
 import type { Haptics } from './haptics';
+import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
+import type { NetworkMonitor } from './network-monitor';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
 
@@ -11,6 +14,9 @@ export interface PlatformServices {
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   openSocket: SocketFactory;
+  sendHttpRequest: HttpClient;
+  appLifecycle: AppLifecycle;
+  networkMonitor: NetworkMonitor;
   haptics: Haptics;
   CachedImage: ComponentType<CachedImageProps>;
 }

@@ -1,1 +1,4 @@
+export { AppearanceSection } from './AppearanceSection';
+export { ServerSection } from './ServerSection';
 export { SettingsScreen } from './SettingsScreen';
+export { useSaveSetting } from './use-save-setting';

@@ -2,8 +2,11 @@ import { Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { adaptWebSocket } from '../adapt-web-socket';
 import type { PlatformServices } from '../platform-services';
+import { sendFetchRequest } from '../send-fetch-request';
+import { appLifecycle } from './app-lifecycle';
 import { NativeCachedImage } from './NativeCachedImage';
 import { createKeyValueStore } from './key-value-store';
+import { createNetworkMonitor } from './network-monitor';
 import { secureStore } from './secure-store';
 
 function getDeviceName(): string {
@@ -18,6 +21,9 @@ export function createNativeServices(): PlatformServices {
     secureStore,
     openSocket: (url, listener, headers = {}) =>
       adaptWebSocket(new WebSocket(url, null, { headers }), listener),
+    sendHttpRequest: sendFetchRequest,
+    appLifecycle,
+    networkMonitor: createNetworkMonitor(),
     haptics: { playImpact: () => trigger('impactLight') },
     CachedImage: NativeCachedImage,
   };

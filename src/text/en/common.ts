@@ -1,5 +1,6 @@
 export const common = {
   back: 'Back',
+  cancel: 'Cancel',
   close: 'Close',
   retry: 'Retry',
   loading: 'Loading',
@@ -12,6 +13,12 @@ export const common = {
     rooms: 'Rooms',
     scenes: 'Scenes',
     settings: 'Settings',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    action: 'Discard',
+    cancel: 'Keep editing',
   },
   notSaved: {
     title: 'Not available offline',

@@ -3,4 +3,8 @@ export const settings = {
   demoDetail: 'Invented music. Nothing is saved.',
   exitDemo: 'Exit demo',
   server: 'Server',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  saveFailed: 'Couldn’t save this setting',
+  saveFailedDetail: 'It applies until you close the app. Free some space and try again.',
 } as const;

@@ -1,0 +1,28 @@
+import type { HttpClient } from './http';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** The `HttpClient` on the global `fetch`. */
+export const sendFetchRequest: HttpClient = async ({ url, signal, timeoutMs, ...options }) => {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener('abort', abortRequest);
+
+  try {
+    const response = await fetch(url, {
+      ...options,
+      credentials: 'omit',
+      signal: controller.signal,
+    });
+    const headers: Record<string, string> = {};
+    response.headers.forEach((value: string, name: string) => {
+      headers[name.toLowerCase()] = value;
+    });
+    return { status: response.status, headers, body: await response.text() };
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
+  }
+};

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import type { KeyValueStore } from '../platform/storage';
+import { createRequiredContext } from '../ui/create-required-context';
+import { createPrefixedStore } from './prefixed-store';
+import { createStoredSetting } from './stored-setting';
+
+/** The settings that apply to every account. Each is its own record. */
+export function createAppSettings(keyValueStore: KeyValueStore) {
+  const storage = createPrefixedStore(keyValueStore, 'setting.');
+  const createFlag = (key: string, defaultValue: boolean) =>
+    createStoredSetting(storage, key, { version: 1, schema: v.boolean(), defaultValue });
+
+  return {
+    theme: createStoredSetting(storage, 'theme', {
+      version: 1,
+      schema: v.picklist(['system', 'light', 'dark']),
+      defaultValue: 'system',
+    }),
+    isCrashReportingEnabled: createFlag('isCrashReportingEnabled', false),
+  };
+}
+
+export type AppSettings = ReturnType<typeof createAppSettings>;
+
+export const [AppSettingsContext, useAppSettings] =
+  createRequiredContext<AppSettings>('AppSettingsContext');

@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { KeyValueStore } from '../platform/storage';
+import { openStoredRecord, type RecordFormat } from './stored-record';
+
+/** Read it in a component with Zustand's `useStore(setting)`. */
+export interface StoredSetting<Value> extends Omit<StoreApi<Value>, 'setState'> {
+  /** Returns false when storage cannot write. The value then holds until the app exits. */
+  setValue: (value: Value) => boolean;
+}
+
+/** An observable stored value. Pass `session.storage` as `storage` for one that is per account. */
+export function createStoredSetting<Value>(
+  storage: KeyValueStore,
+  key: string,
+  format: RecordFormat<Value> & { defaultValue: NoInfer<Value> },
+): StoredSetting<Value> {
+  const record = openStoredRecord(storage, key, format);
+  const { setState, ...store } = createStore<Value>(() => {
+    const storedValue = record.read();
+    return storedValue === undefined ? format.defaultValue : storedValue;
+  });
+
+  return {
+    ...store,
+    setValue(value) {
+      setState(value, true);
+      try {
+        record.write(value);
+        return true;
+      } catch {
+        return false;
+      }
+    },
+  };
+}
