@@ -1,16 +1,19 @@
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
+import { emulateOldestPlaylists, splitIntoBatches } from './oldest-playlists';
 
 const NEWER_COMMANDS = ['time', 'metadata/get_image_palette'];
 
 /** Arguments that 2.7 ignores, by command. */
 const NEWER_ARGUMENTS: Record<string, string[]> = {
+  'music/search': ['providers'],
   'player_queues/play_media': ['shuffle'],
 };
 
 /** Lists that 2.7 returns whole, whatever `limit` and `offset` say. */
-const UNPAGED_COMMANDS = ['music/albums/album_tracks'];
+const UNPAGED_COMMANDS = ['music/albums/album_tracks', 'music/playlists/playlist_tracks'];
 
 const NEWER_FIELDS = new Set([
+  'access',
   'last_locked_index',
   'legacy_ids',
   'palette',
@@ -30,6 +33,7 @@ function rewriteArguments(server: SimulatedServer, name: string, changes: object
 /** Makes `server` answer like 2.7.0. Its frames must also pass through `downgradeFrame`. */
 export function emulateOldestServer(server: SimulatedServer) {
   Object.assign(server.state.info, { server_version: '2.7.0', schema_version: 28 });
+  emulateOldestPlaylists(server);
   for (const name of NEWER_COMMANDS) Reflect.deleteProperty(server.commands, name);
   for (const name of UNPAGED_COMMANDS) rewriteArguments(server, name, { limit: 0, offset: 0 });
   for (const [name, argumentNames] of Object.entries(NEWER_ARGUMENTS)) {
@@ -43,9 +47,7 @@ export function emulateOldestServer(server: SimulatedServer) {
 
 /** Returns the frames that 2.7.0 sends in place of the 2.11 frame `text`. */
 export function downgradeFrame(text: string): string[] {
-  return [
-    JSON.stringify(JSON.parse(text), (key, value: unknown) =>
-      NEWER_FIELDS.has(key) ? undefined : value,
-    ),
-  ];
+  return splitIntoBatches(JSON.parse(text) as object).map((frame) =>
+    JSON.stringify(frame, (key, value: unknown) => (NEWER_FIELDS.has(key) ? undefined : value)),
+  );
 }

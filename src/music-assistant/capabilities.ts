@@ -5,6 +5,10 @@ const MINIMUM_SCHEMA_VERSIONS = {
   canReadImagePalette: 63,
   /** `play_media` takes `shuffle`. */
   canShuffleOnPlay: 63,
+  /** `music/search` takes `providers`. */
+  canSearchOneProvider: 63,
+  /** The owner of a playlist can rename it. Before this, only an admin can. */
+  canRenameOwnPlaylists: 133,
   /** Detail lists take `limit` and `offset`, and are cut to 500 items without them. */
   canPageDetailLists: 133,
 } as const;
