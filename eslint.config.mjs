@@ -22,6 +22,7 @@ const LAYERS = [
 
 /** Libraries with native services. Only `src/platform/native` imports them. */
 const NATIVE_SERVICE_LIBRARIES = [
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   'react-native-audio-api',
   'react-native-haptic-feedback',
@@ -29,6 +30,7 @@ const NATIVE_SERVICE_LIBRARIES = [
   'react-native-mmkv',
   'react-native-quick-crypto',
   'react-native-turbo-image',
+  'react-native-webview',
 ];
 
 const toSourcePath = (directory) => `./src/${directory}`;
