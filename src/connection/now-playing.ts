@@ -2,7 +2,7 @@ import type { ImageReference } from '../music-assistant/images';
 import { joinArtistNames, type MediaItem } from '../music-assistant/media-item';
 import type { Palette } from '../music-assistant/palette';
 import type { PlaybackState, Player } from '../music-assistant/player';
-import type { Queue } from '../music-assistant/queue';
+import type { AudioFormat, Queue, QueueItem } from '../music-assistant/queue';
 import type { PlaybackData } from './playback-state';
 import { getActiveQueue, getLeader } from './rooms';
 
@@ -16,34 +16,65 @@ export interface PositionAnchor {
   durationSeconds: number | null;
 }
 
+/** Decides which controls apply. `spoken` is a podcast episode or an audiobook. */
+export type PlaybackKind = 'music' | 'live' | 'spoken' | 'external';
+
 /** What a room plays, from its queue or an external source. Flat, so `useShallow` can compare it. */
 export interface NowPlaying extends PositionAnchor {
+  kind: PlaybackKind;
   title: string;
   artist: string;
   image: ImageReference | null;
   palette: Palette | null;
   mediaItem: MediaItem | null;
+  /** The external source, or the radio station while it names a song. */
+  sourceName: string | null;
+  audioFormat: AudioFormat | null;
   playbackState: PlaybackState;
   canPlayPause: boolean;
   canSkipToNext: boolean;
+  canSkipToPrevious: boolean;
+  canSeek: boolean;
+}
+
+export function getQueueAnchor(data: PlaybackData, queue: Queue): PositionAnchor {
+  return {
+    elapsedSeconds: queue.elapsedSeconds,
+    measuredAt: queue.elapsedMeasuredAt - data.clockOffsetMs,
+    rate: queue.playbackState === 'playing' ? queue.playbackSpeed : 0,
+    durationSeconds: queue.currentItem?.durationSeconds ?? null,
+  };
+}
+
+function getPlaybackKind({ mediaItem, durationSeconds }: QueueItem): PlaybackKind {
+  const mediaType = mediaItem?.mediaType;
+  if (mediaType === 'podcast_episode' || mediaType === 'audiobook') return 'spoken';
+  return mediaType === 'radio' && !durationSeconds ? 'live' : 'music';
 }
 
 function describeQueue(data: PlaybackData, leader: Player, queue: Queue): NowPlaying | null {
   const item = queue.currentItem;
   if (!item) return null;
+  const kind = getPlaybackKind(item);
+  const songTitle = kind === 'live' ? item.streamTitle : null;
+  const itemArtist = item.mediaItem ? joinArtistNames(item.mediaItem) : '';
+  const canSeek = leader.isAvailable && Boolean(item.durationSeconds);
   return {
-    title: item.name,
-    artist: item.mediaItem ? joinArtistNames(item.mediaItem) : '',
+    ...getQueueAnchor(data, queue),
+    kind,
+    title: songTitle ?? item.name,
+    // The server supplies the podcast's name or the book's author as the player's artist.
+    artist: (kind === 'music' ? itemArtist : (item.streamArtist ?? leader.currentMedia?.artist)) ?? '',
+    sourceName: songTitle === null ? null : item.name,
+    audioFormat: item.audioFormat,
     image: item.image,
     palette: leader.currentMedia?.palette ?? null,
     mediaItem: item.mediaItem,
     playbackState: queue.playbackState,
     canPlayPause: leader.isAvailable,
     canSkipToNext: leader.isAvailable && queue.nextItem !== null,
-    elapsedSeconds: queue.elapsedSeconds,
-    measuredAt: queue.elapsedMeasuredAt - data.clockOffsetMs,
-    rate: queue.playbackState === 'playing' ? queue.playbackSpeed : 0,
-    durationSeconds: item.durationSeconds,
+    canSkipToPrevious: canSeek || (leader.isAvailable && Boolean(queue.currentIndex)),
+    canSeek,
   };
 }
 
@@ -53,14 +84,19 @@ function describeExternalSource(data: PlaybackData, leader: Player): NowPlaying 
   const title = media?.title ?? source?.name;
   if (title === undefined) return null;
   return {
+    kind: 'external',
     title,
     artist: media?.artist ?? '',
     image: media?.image ?? null,
     palette: media?.palette ?? null,
     mediaItem: null,
+    sourceName: source?.name ?? null,
+    audioFormat: null,
     playbackState: leader.playbackState,
     canPlayPause: source?.canPlayPause ?? false,
     canSkipToNext: source?.canSkip ?? false,
+    canSkipToPrevious: source?.canSkip ?? false,
+    canSeek: Boolean(source?.canSeek && media?.durationSeconds),
     elapsedSeconds: media?.elapsedSeconds ?? 0,
     measuredAt: (media?.elapsedMeasuredAt ?? 0) - data.clockOffsetMs,
     rate: leader.playbackState === 'playing' ? 1 : 0,

@@ -1,6 +1,6 @@
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodeList } from './decoding';
-import { queueSchema, type Queue } from './queue';
+import { queueSchema, type Queue, type RepeatMode } from './queue';
 
 export interface PlayRequest {
   uris: string[];
@@ -45,6 +45,41 @@ export async function playMedia(
       start_item: request.startUri,
       shuffle: request.isShuffled,
     },
+    SLOW_COMMAND_TIMEOUT_MS,
+  );
+}
+
+export async function setRepeatMode(client: Client, queueId: string, repeatMode: RepeatMode): Promise<void> {
+  await client.sendCommand('player_queues/repeat', { queue_id: queueId, repeat_mode: repeatMode });
+}
+
+/** Uses the setting's former name, which every version accepts. */
+export async function setAutoplay(client: Client, queueId: string, isEnabled: boolean): Promise<void> {
+  await client.sendCommand('player_queues/dont_stop_the_music', {
+    queue_id: queueId,
+    dont_stop_the_music_enabled: isEnabled,
+  });
+}
+
+/** Also stops playback. */
+export async function clearQueue(client: Client, queueId: string): Promise<void> {
+  await client.sendCommand('player_queues/clear', { queue_id: queueId });
+}
+
+/** Replaces the target's queue and clears the source. The target plays if the source was playing. */
+export async function transferQueue(client: Client, sourceQueueId: string, targetQueueId: string): Promise<void> {
+  await client.sendCommand(
+    'player_queues/transfer',
+    { source_queue_id: sourceQueueId, target_queue_id: targetQueueId },
+    SLOW_COMMAND_TIMEOUT_MS,
+  );
+}
+
+/** Seeks in the player's queue or external source. A paused queue resumes. */
+export async function sendSeek(client: Client, playerId: string, positionSeconds: number): Promise<void> {
+  await client.sendCommand(
+    'players/cmd/seek',
+    { player_id: playerId, position: positionSeconds },
     SLOW_COMMAND_TIMEOUT_MS,
   );
 }

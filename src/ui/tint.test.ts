@@ -27,3 +27,15 @@ test('a grey palette gives the tint of the accent', () => {
   const grey = 'rgb(90, 92, 94)';
   expect(createTint({ background: grey, primary: grey, accent: grey })).toEqual(createTint(null));
 });
+
+describe('the palette that the server extracts from a peach sky over a navy sea', () => {
+  const tint = createTint({ background: 'rgb(21, 14, 12)', primary: 'rgb(208, 141, 120)', accent: 'rgb(29, 35, 77)' });
+
+  test('gives a navy surface', () => {
+    expect(colord(tint.surface).hue()).toBeCloseTo(232, -1);
+  });
+
+  test('gives a peach accent', () => {
+    expect(colord(tint.theme.colors.accent).hue()).toBeCloseTo(14, -1);
+  });
+});

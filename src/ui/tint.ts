@@ -1,9 +1,10 @@
 import { colord, extend, type Colord } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import mixPlugin from 'colord/plugins/mix';
 import type { Palette } from '../music-assistant/palette';
 import { darkTheme, lightTheme, type Theme } from './tokens';
 
-extend([a11yPlugin]);
+extend([a11yPlugin, mixPlugin]);
 
 const MINIMUM_TEXT_CONTRAST = 4.5;
 /** A surface this dark keeps translucent secondary text above the minimum, also on a raised control. */
@@ -12,6 +13,9 @@ const SURFACE_CONTRAST_WITH_WHITE = 9.5;
 const LIGHTEST_SURFACE = '#464646';
 /** RGB channels closer together than this look grey. */
 const MINIMUM_CHROMA = 18;
+/** Orange and yellow, which turn brown and olive at the lightness of a surface. */
+const BROWN_HUES = { minimum: 10, maximum: 75 };
+const MINIMUM_ACCENT_SATURATION = 70;
 
 /** Colors derived from artwork. */
 export interface Tint {
@@ -44,6 +48,23 @@ function ensureContrast(color: Colord, background: string, minimumContrast: numb
   return adjusted.toHex();
 }
 
+function isBrownWhenDark(color: Colord): boolean {
+  return color.hue() >= BROWN_HUES.minimum && color.hue() <= BROWN_HUES.maximum;
+}
+
+/** The first of the cover's colors that keeps its hue when dark, or else the first one. */
+function selectSurfaceColor(colors: (Colord | undefined)[]): Colord | undefined {
+  return colors.find((color) => color && !isBrownWhenDark(color)) ?? colors.find(Boolean);
+}
+
+/** The server's `accent` is any contrasting color, often a dark one, so the brighter one is used. */
+function selectAccentColor(primary?: Colord, highlight?: Colord): Colord | undefined {
+  const color = primary && primary.luminance() > (highlight?.luminance() ?? 0) ? primary : highlight;
+  if (!color) return undefined;
+  const hsl = color.toHsl();
+  return colord({ ...hsl, s: Math.max(hsl.s, MINIMUM_ACCENT_SATURATION) });
+}
+
 function createSurface(color: Colord): string {
   const { h, s, l } = color.toHsl();
   const visibleColor = colord({ h, s: Math.min(s, 58), l: Math.max(l, 26) });
@@ -55,14 +76,16 @@ export function createTint(palette: Palette | null): Tint {
   const appAccent = colord(darkTheme.colors.accent);
   const primary = parseChromaticColor(palette?.primary);
   const highlight = parseChromaticColor(palette?.accent);
-  const base = parseChromaticColor(palette?.background) ?? primary ?? highlight ?? appAccent;
-  const accentBase = highlight ?? primary ?? base;
+  const background = parseChromaticColor(palette?.background);
+  const base = selectSurfaceColor([background, primary, highlight]) ?? appAccent;
+  const secondary = primary && isBrownWhenDark(primary) ? base.mix(primary, 0.4) : primary;
+  const accentBase = selectAccentColor(primary, highlight) ?? base;
   const surface = createSurface(base);
   const lightSurface = colord({ h: base.hue(), s: 55, l: 91 }).toHex();
 
   return {
     surface,
-    secondarySurface: createSurface(primary ?? base),
+    secondarySurface: createSurface(secondary ?? base),
     theme: {
       isDark: true,
       colors: {

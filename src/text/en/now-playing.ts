@@ -6,5 +6,6 @@ export const nowPlaying = {
   chooseRoom: 'Choose a room',
   playFailed: 'Couldn’t play',
   pauseFailed: 'Couldn’t pause',
+  seekFailed: 'Couldn’t jump to that point',
   skipFailed: 'Couldn’t skip',
 } as const;
