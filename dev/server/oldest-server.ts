@@ -1,7 +1,14 @@
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
 import { emulateOldestPlaylists, splitIntoBatches } from './oldest-playlists';
 
-const NEWER_COMMANDS = ['time', 'metadata/get_image_palette'];
+const NEWER_COMMANDS = [
+  'time',
+  'metadata/get_track_lyrics',
+  'player_queues/save_as_playlist',
+  'players/sleep_timer/clear',
+  'players/sleep_timer/set',
+  'metadata/get_image_palette',
+];
 
 /** Arguments that 2.7 ignores, by command. */
 const NEWER_ARGUMENTS: Record<string, string[]> = {

@@ -64,7 +64,8 @@ function describeQueue(data: PlaybackData, leader: Player, queue: Queue): NowPla
     kind,
     title: songTitle ?? item.name,
     // The server supplies the podcast's name or the book's author as the player's artist.
-    artist: (kind === 'music' ? itemArtist : (item.streamArtist ?? leader.currentMedia?.artist)) ?? '',
+    artist:
+      (kind === 'music' ? itemArtist : (item.streamArtist ?? leader.currentMedia?.artist)) ?? '',
     sourceName: songTitle === null ? null : item.name,
     audioFormat: item.audioFormat,
     image: item.image,

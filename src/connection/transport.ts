@@ -59,7 +59,11 @@ export function skipToNext(session: Session, playerId: string): Promise<boolean>
 }
 
 /** Seeks to a whole second within the current item. */
-export function seekTo(session: Session, playerId: string, positionSeconds: number): Promise<boolean> {
+export function seekTo(
+  session: Session,
+  playerId: string,
+  positionSeconds: number,
+): Promise<boolean> {
   const dataAtPress = session.playback.getState();
   const leaderId = getLeader(dataAtPress, playerId)?.id ?? playerId;
   const queue = getActiveQueue(dataAtPress, playerId);
@@ -88,7 +92,11 @@ export function seekTo(session: Session, playerId: string, positionSeconds: numb
   });
 }
 
-export function seekBy(session: Session, playerId: string, offsetSeconds: number): Promise<boolean> {
+export function seekBy(
+  session: Session,
+  playerId: string,
+  offsetSeconds: number,
+): Promise<boolean> {
   const position = getRoomPosition(session.playback.getState(), playerId);
   return seekTo(session, playerId, position + offsetSeconds);
 }

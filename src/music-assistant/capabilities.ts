@@ -11,6 +11,11 @@ const MINIMUM_SCHEMA_VERSIONS = {
   canRenameOwnPlaylists: 133,
   /** Detail lists take `limit` and `offset`, and are cut to 500 items without them. */
   canPageDetailLists: 133,
+  /** `metadata/get_track_lyrics` exists. */
+  canLookUpLyrics: 29,
+  canSaveQueueAsPlaylist: 29,
+  canSetSleepTimer: 63,
+  canSleepAtEndOfItem: 133,
 } as const;
 
 export type Capabilities = Record<keyof typeof MINIMUM_SCHEMA_VERSIONS, boolean>;

@@ -5,8 +5,7 @@ import { parseLrc, type TimedLine } from './lrc';
 import type { MediaReference } from './media-item';
 
 export type Lyrics =
-  | { isSynchronized: true; lines: TimedLine[] }
-  | { isSynchronized: false; text: string };
+  { isSynchronized: true; lines: TimedLine[] } | { isSynchronized: false; text: string };
 
 const storedLyricsSchema = v.object({
   metadata: allowMissing(v.object({ lyrics: optionalString, lrc_lyrics: optionalString })),

@@ -49,12 +49,20 @@ export async function playMedia(
   );
 }
 
-export async function setRepeatMode(client: Client, queueId: string, repeatMode: RepeatMode): Promise<void> {
+export async function setRepeatMode(
+  client: Client,
+  queueId: string,
+  repeatMode: RepeatMode,
+): Promise<void> {
   await client.sendCommand('player_queues/repeat', { queue_id: queueId, repeat_mode: repeatMode });
 }
 
 /** Uses the setting's former name, which every version accepts. */
-export async function setAutoplay(client: Client, queueId: string, isEnabled: boolean): Promise<void> {
+export async function setAutoplay(
+  client: Client,
+  queueId: string,
+  isEnabled: boolean,
+): Promise<void> {
   await client.sendCommand('player_queues/dont_stop_the_music', {
     queue_id: queueId,
     dont_stop_the_music_enabled: isEnabled,
@@ -67,7 +75,11 @@ export async function clearQueue(client: Client, queueId: string): Promise<void>
 }
 
 /** Replaces the target's queue and clears the source. The target plays if the source was playing. */
-export async function transferQueue(client: Client, sourceQueueId: string, targetQueueId: string): Promise<void> {
+export async function transferQueue(
+  client: Client,
+  sourceQueueId: string,
+  targetQueueId: string,
+): Promise<void> {
   await client.sendCommand(
     'player_queues/transfer',
     { source_queue_id: sourceQueueId, target_queue_id: targetQueueId },
@@ -76,7 +88,11 @@ export async function transferQueue(client: Client, sourceQueueId: string, targe
 }
 
 /** Seeks in the player's queue or external source. A paused queue resumes. */
-export async function sendSeek(client: Client, playerId: string, positionSeconds: number): Promise<void> {
+export async function sendSeek(
+  client: Client,
+  playerId: string,
+  positionSeconds: number,
+): Promise<void> {
   await client.sendCommand(
     'players/cmd/seek',
     { player_id: playerId, position: positionSeconds },

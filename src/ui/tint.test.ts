@@ -29,7 +29,11 @@ test('a grey palette gives the tint of the accent', () => {
 });
 
 describe('the palette that the server extracts from a peach sky over a navy sea', () => {
-  const tint = createTint({ background: 'rgb(21, 14, 12)', primary: 'rgb(208, 141, 120)', accent: 'rgb(29, 35, 77)' });
+  const tint = createTint({
+    background: 'rgb(21, 14, 12)',
+    primary: 'rgb(208, 141, 120)',
+    accent: 'rgb(29, 35, 77)',
+  });
 
   test('gives a navy surface', () => {
     expect(colord(tint.surface).hue()).toBeCloseTo(232, -1);

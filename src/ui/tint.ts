@@ -59,7 +59,8 @@ function selectSurfaceColor(colors: (Colord | undefined)[]): Colord | undefined 
 
 /** The server's `accent` is any contrasting color, often a dark one, so the brighter one is used. */
 function selectAccentColor(primary?: Colord, highlight?: Colord): Colord | undefined {
-  const color = primary && primary.luminance() > (highlight?.luminance() ?? 0) ? primary : highlight;
+  const color =
+    primary && primary.luminance() > (highlight?.luminance() ?? 0) ? primary : highlight;
   if (!color) return undefined;
   const hsl = color.toHsl();
   return colord({ ...hsl, s: Math.max(hsl.s, MINIMUM_ACCENT_SATURATION) });

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { common } from './common';
 import { library } from './library';
 import { nowPlaying } from './now-playing';
+import { queue } from './queue';
 import { reorder } from './reorder';
 import { rooms } from './rooms';
 import { settings } from './settings';
@@ -12,6 +13,7 @@ export const catalog = {
   common,
   library,
   nowPlaying,
+  queue,
   reorder,
   rooms,
   settings,
