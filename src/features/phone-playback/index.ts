@@ -1,0 +1,1 @@
+export { getPhoneStatusStore } from './phone-status';
