@@ -2,11 +2,7 @@ import * as v from 'valibot';
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodeList, decodeValue } from './decoding';
 import { mediaItemSchema, type MediaItem, type MediaReference } from './media-item';
-
-export interface PageRange {
-  offset: number;
-  limit: number;
-}
+import type { PageRange } from './paging';
 
 export interface LibraryPage {
   items: MediaItem[];

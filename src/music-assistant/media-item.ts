@@ -1,12 +1,7 @@
 import * as v from 'valibot';
-import {
-  allowMissing,
-  createListSchema,
-  optionalBoolean,
-  optionalNumber,
-  optionalString,
-} from './decoding';
+import { allowMissing, createListSchema, optionalBoolean, optionalNumber } from './decoding';
 import { imageSchema, type ImageReference } from './images';
+import { mediaDetailsSchema, type MediaDetails } from './media-details';
 
 const MEDIA_TYPES = [
   'album',
@@ -36,14 +31,26 @@ export interface MediaReference {
   image: ImageReference | null;
 }
 
-export interface MediaItem extends MediaReference {
+/** The identity of an item on one account of a music service. */
+interface ProviderMapping {
+  instanceId: string;
+  itemId: string;
+}
+
+export interface MediaItem extends MediaReference, MediaDetails {
   artists: MediaReference[];
+  /** A track's album, or an episode's podcast. */
   album: MediaReference | null;
   year: number | null;
   durationSeconds: number | null;
   discNumber: number | null;
   trackNumber: number | null;
+  /** The 1-based position in a playlist. Positions can have gaps. */
+  position: number | null;
   isFavorite: boolean;
+  isPlayable: boolean;
+  /** Empty when the server sent only a reference to the item. */
+  providerMappings: ProviderMapping[];
   /** The accounts of music services that hold this item. */
   providerInstanceIds: string[];
 }
@@ -59,22 +66,28 @@ const referenceEntries = {
 };
 const wireReferenceSchema = v.object(referenceEntries);
 
-function toMediaReference(wire: v.InferOutput<typeof wireReferenceSchema>): MediaReference {
+type WireReference = v.InferOutput<typeof wireReferenceSchema>;
+
+function selectImage(wire: WireReference): ImageReference | null {
   const images = wire.metadata?.images;
   const image = wire.image ?? images?.find(({ isThumbnail }) => isThumbnail) ?? images?.[0];
+  return image?.reference ?? null;
+}
+
+function toMediaReference(wire: WireReference): MediaReference {
   return {
     uri: wire.uri,
     itemId: wire.item_id,
     provider: wire.provider,
     mediaType: wire.media_type,
     name: wire.name,
-    image: image?.reference ?? null,
+    image: selectImage(wire),
   };
 }
 
 const mediaReferenceSchema = v.pipe(wireReferenceSchema, v.transform(toMediaReference));
 
-export const mediaItemSchema = v.pipe(
+const commonFieldsSchema = v.pipe(
   v.object({
     ...referenceEntries,
     artists: createListSchema(mediaReferenceSchema),
@@ -83,28 +96,82 @@ export const mediaItemSchema = v.pipe(
     duration: optionalNumber,
     disc_number: optionalNumber,
     track_number: optionalNumber,
+    position: optionalNumber,
     favorite: optionalBoolean,
-    provider_mappings: createListSchema(v.object({ provider_instance: optionalString })),
+    is_playable: optionalBoolean,
+    provider_mappings: createListSchema(
+      v.object({ provider_instance: v.string(), item_id: v.string() }),
+    ),
   }),
-  v.transform((wire): MediaItem => {
-    const reference = toMediaReference(wire);
-    return {
-      ...reference,
-      image: reference.image ?? wire.album?.image ?? null,
-      artists: wire.artists,
-      album: wire.album,
-      year: wire.year,
-      durationSeconds: wire.duration,
-      discNumber: wire.disc_number,
-      trackNumber: wire.track_number,
-      isFavorite: wire.favorite ?? false,
-      providerInstanceIds: wire.provider_mappings.flatMap(
-        (mapping) => mapping.provider_instance ?? [],
-      ),
-    };
+  v.transform((wire): MediaItem => ({
+    uri: wire.uri,
+    itemId: wire.item_id,
+    provider: wire.provider,
+    mediaType: wire.media_type,
+    name: wire.name,
+    image: selectImage(wire) ?? wire.album?.image ?? null,
+    artists: wire.artists,
+    album: wire.album,
+    year: wire.year,
+    durationSeconds: wire.duration,
+    discNumber: wire.disc_number,
+    trackNumber: wire.track_number,
+    position: wire.position,
+    isFavorite: wire.favorite ?? false,
+    isPlayable: wire.is_playable ?? true,
+    providerMappings: wire.provider_mappings.map((mapping) => ({
+      instanceId: mapping.provider_instance,
+      itemId: mapping.item_id,
+    })),
+    providerInstanceIds: wire.provider_mappings.map((mapping) => mapping.provider_instance),
+  })),
+);
+
+const podcastFieldSchema = v.object({ podcast: allowMissing(mediaReferenceSchema) });
+
+const detailedItemSchema = v.pipe(
+  v.unknown(),
+  v.rawTransform(({ dataset: { value }, addIssue, NEVER }): MediaItem => {
+    const item = v.safeParse(commonFieldsSchema, value);
+    if (!item.success) {
+      addIssue({ expected: 'MediaItem' });
+      return NEVER;
+    }
+    const album = item.output.album ?? v.parse(podcastFieldSchema, value).podcast;
+    const image = item.output.image ?? album?.image ?? null;
+    return { ...item.output, ...v.parse(mediaDetailsSchema, value), album, image };
   }),
 );
 
-export function joinArtistNames(item: Pick<MediaItem, 'artists'>): string {
-  return item.artists.map((artist) => artist.name).join(', ');
+/** The types that fill long lists. They have no `MediaDetails`, and skip the cost of decoding them. */
+const TYPES_WITHOUT_DETAILS: unknown[] = ['track', 'album', 'artist'];
+
+export const mediaItemSchema: v.GenericSchema<unknown, MediaItem> = v.lazy((input) =>
+  TYPES_WITHOUT_DETAILS.includes((input as { media_type?: unknown } | null)?.media_type)
+    ? commonFieldsSchema
+    : detailedItemSchema,
+);
+
+/** An item with only the fields of `reference`, to draw until the whole item has loaded. */
+export function toMediaItem(reference: MediaReference): MediaItem {
+  return {
+    artists: [],
+    album: null,
+    year: null,
+    durationSeconds: null,
+    discNumber: null,
+    trackNumber: null,
+    position: null,
+    isFavorite: false,
+    isPlayable: true,
+    providerMappings: [],
+    providerInstanceIds: [],
+    ...reference,
+  };
+}
+
+/** The artists, or else the authors, on one line. */
+export function joinArtistNames(item: Pick<MediaItem, 'artists' | 'authorNames'>): string {
+  const artistNames = item.artists.map((artist) => artist.name);
+  return (artistNames.length > 0 ? artistNames : (item.authorNames ?? [])).join(', ');
 }
