@@ -1,4 +1,5 @@
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
+import { downgradePlayer, emulateOldestGrouping } from './oldest-players';
 import { emulateOldestPlaylists, splitIntoBatches } from './oldest-playlists';
 
 const NEWER_COMMANDS = [
@@ -40,6 +41,7 @@ function rewriteArguments(server: SimulatedServer, name: string, changes: object
 /** Makes `server` answer like 2.7.0. Its frames must also pass through `downgradeFrame`. */
 export function emulateOldestServer(server: SimulatedServer) {
   Object.assign(server.state.info, { server_version: '2.7.0', schema_version: 28 });
+  emulateOldestGrouping(server);
   emulateOldestPlaylists(server);
   for (const name of NEWER_COMMANDS) Reflect.deleteProperty(server.commands, name);
   for (const name of UNPAGED_COMMANDS) rewriteArguments(server, name, { limit: 0, offset: 0 });
@@ -55,6 +57,8 @@ export function emulateOldestServer(server: SimulatedServer) {
 /** Returns the frames that 2.7.0 sends in place of the 2.11 frame `text`. */
 export function downgradeFrame(text: string): string[] {
   return splitIntoBatches(JSON.parse(text) as object).map((frame) =>
-    JSON.stringify(frame, (key, value: unknown) => (NEWER_FIELDS.has(key) ? undefined : value)),
+    JSON.stringify(frame, (key, value: unknown) =>
+      NEWER_FIELDS.has(key) ? undefined : downgradePlayer(value),
+    ),
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { AddAccountScreen } from '../features/accounts';
 import { AlbumScreen, LibraryScreen } from '../features/library';
-import { RoomPickerSheet, RoomsScreen } from '../features/rooms';
+import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
 import { ScenesScreen } from '../features/scenes';
 import { SearchScreen } from '../features/search';
 import { ConfirmSheet } from '../navigation/ConfirmSheet';
@@ -28,4 +28,5 @@ export const MODALS: RouteTable<ModalParams> = {
 export const SHEETS: RouteTable<SheetParams> = {
   confirm: ConfirmSheet,
   roomPicker: RoomPickerSheet,
+  speakerPicker: SpeakerPickerSheet,
 };

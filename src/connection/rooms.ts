@@ -60,3 +60,12 @@ export function getGroupSpeakers(data: PlaybackData, playerId: string | null): P
   }
   return [...players].filter((player) => !player.isGroup);
 }
+
+/** The current id for a stored `playerId`, which differs after the server has merged players. */
+export function resolvePlayerId(data: PlaybackData, playerId: string): string {
+  if (data.players[playerId]) return playerId;
+  return (
+    Object.values(data.players).find(({ legacyIds }) => legacyIds.includes(playerId))?.id ??
+    playerId
+  );
+}

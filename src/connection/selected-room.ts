@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore, useStore } from 'zustand';
 import { openStoredRecord } from '../storage/stored-record';
 import type { PlaybackData } from './playback-state';
-import { getVisiblePlayers } from './rooms';
+import { getVisiblePlayers, resolvePlayerId } from './rooms';
 import { useSession } from './session-context';
 import { defineSessionService } from './session-service';
 
@@ -29,13 +29,15 @@ export const getRoomSelection = defineSessionService((session) => {
     }
   }
 
-  function selectInitialRoom(data: PlaybackData) {
-    const roomId = store.getState().roomId === null ? findInitialRoomId(data) : null;
-    if (roomId !== null) selectRoom(roomId);
+  /** Selects the first room, or follows the selected one to its new id. */
+  function resolveSelectedRoom(data: PlaybackData) {
+    const { roomId } = store.getState();
+    const resolvedId = roomId === null ? findInitialRoomId(data) : resolvePlayerId(data, roomId);
+    if (resolvedId !== null && resolvedId !== roomId) selectRoom(resolvedId);
   }
 
-  selectInitialRoom(session.playback.getState());
-  session.onDispose(session.playback.subscribe(selectInitialRoom));
+  resolveSelectedRoom(session.playback.getState());
+  session.onDispose(session.playback.subscribe(resolveSelectedRoom));
   return { store, selectRoom };
 });
 

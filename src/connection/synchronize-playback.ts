@@ -1,4 +1,5 @@
 import { subscribeToPlaybackEvents, type PlaybackEvent } from '../music-assistant/playback-events';
+import { applyPlayerFilter, type Player } from '../music-assistant/player';
 import { getPlayers } from '../music-assistant/player-commands';
 import { getQueues } from '../music-assistant/queue-commands';
 import { measureClockOffsetMs } from '../music-assistant/server-clock';
@@ -12,12 +13,17 @@ function indexById<Entity extends { id: string }>(entities: Entity[]): Record<st
 
 /** Loads the players and queues into `store` and follows their events until the socket closes. */
 export async function synchronizePlayback(
-  { client }: Connection,
+  { client, user }: Connection,
   store: PlaybackStore,
 ): Promise<void> {
+  const filterPlayer = (player: Player) => applyPlayerFilter(player, user.allowedPlayerIds);
   // An event that arrives during the load can be newer than the reply, so it is applied after it.
   let eventsDuringLoad: PlaybackEvent[] | null = [];
-  subscribeToPlaybackEvents(client, (event) => {
+  subscribeToPlaybackEvents(client, (receivedEvent) => {
+    const event =
+      receivedEvent.type === 'playerUpdated'
+        ? { ...receivedEvent, player: filterPlayer(receivedEvent.player) }
+        : receivedEvent;
     if (eventsDuringLoad) eventsDuringLoad.push(event);
     else store.updateServerDataInBatch((data) => applyPlaybackEvent(data, event));
   });
@@ -29,7 +35,7 @@ export async function synchronizePlayback(
   ]);
 
   const loadedData = eventsDuringLoad.reduce(applyPlaybackEvent, {
-    players: indexById(players),
+    players: indexById(players.map(filterPlayer)),
     queues: indexById(queues),
     clockOffsetMs,
     isLoaded: true,

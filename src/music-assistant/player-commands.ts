@@ -33,3 +33,7 @@ export async function sendGroupVolume(client: Client, playerId: string, volume: 
 export async function sendMuted(client: Client, playerId: string, isMuted: boolean) {
   await client.sendCommand('players/cmd/volume_mute', { player_id: playerId, muted: isMuted });
 }
+
+export async function sendPowered(client: Client, playerId: string, isPowered: boolean) {
+  await client.sendCommand('players/cmd/power', { player_id: playerId, powered: isPowered });
+}

@@ -144,3 +144,11 @@ export const playerSchema = v.pipe(
 );
 
 export type Player = v.InferOutput<typeof playerSchema>;
+
+/** Hides a player that the user's filter excludes. The server does not filter for administrators. */
+export function applyPlayerFilter(player: Player, allowedIds: string[]): Player {
+  const isAllowed =
+    allowedIds.length === 0 ||
+    [player.id, ...player.legacyIds].some((id) => allowedIds.includes(id));
+  return isAllowed ? player : { ...player, isHidden: true };
+}

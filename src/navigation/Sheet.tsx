@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,14 +15,19 @@ import { useColors } from '../ui/theme';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../ui/tokens';
 import { useViewport } from '../ui/viewport';
 import { useEntry } from './navigator';
+import { SheetFooter, SheetFooterContext } from './SheetFooter';
 
 const ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+/** The sheet follows vertical drags only, which leaves horizontal ones to its sliders. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 interface SheetProps {
   title: string;
   subtitle?: string;
   /** Artwork beside the title. */
   leading?: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -39,66 +44,83 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 /** The frame of a sheet route. It is as tall as its content, which scrolls when it does not fit. */
-export function Sheet({ title, subtitle, leading, children }: SheetProps) {
+export function Sheet({ title, subtitle, leading, footer, children }: SheetProps) {
   const { isOpen, close } = useEntry();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useViewport().width - sizes.maximumContentWidth) / 2);
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
-  return (
-    <BottomSheet
-      ref={sheetRef}
-      // As one accessible element, the sheet would hide its controls from VoiceOver.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={title}
-      enablePanDownToClose
-      topInset={insets.top + spacing.sm}
-      animationConfigs={ANIMATION}
-      backdropComponent={Backdrop}
-      style={{ marginHorizontal }}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.border, width: 38, height: 5 }}
-      onClose={close}
+  const footerView = footer && (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.md },
+      ]}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          onAccessibilityEscape={close}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={styles.header}>
-            {leading}
-            <View style={styles.titles}>
-              <Text role="heading" variant="section" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-                  {subtitle}
+      {footer}
+    </View>
+  );
+  const paddingBottom = footer ? footerHeight : insets.bottom + spacing.lg;
+
+  return (
+    <SheetFooterContext value={footerView}>
+      <BottomSheet
+        ref={sheetRef}
+        // As one accessible element, the sheet would hide its controls from VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={title}
+        enablePanDownToClose
+        activeOffsetY={DRAG_THRESHOLDS}
+        failOffsetX={DRAG_THRESHOLDS}
+        footerComponent={footer ? SheetFooter : undefined}
+        topInset={insets.top + spacing.sm}
+        animationConfigs={ANIMATION}
+        backdropComponent={Backdrop}
+        style={{ marginHorizontal }}
+        backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
+        handleIndicatorStyle={{ backgroundColor: colors.border, width: 38, height: 5 }}
+        onClose={close}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View onAccessibilityEscape={close} style={[styles.content, { paddingBottom }]}>
+            <View style={styles.header}>
+              {leading}
+              <View style={styles.titles}>
+                <Text role="heading" variant="section" numberOfLines={2}>
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                background="surfaceRaised"
+                onPress={close}
+              />
             </View>
-            <IconButton
-              icon={X}
-              label={t('common.close')}
-              background="surfaceRaised"
-              onPress={close}
-            />
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetFooterContext>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

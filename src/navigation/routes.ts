@@ -24,6 +24,8 @@ export interface SheetParams {
     isDestructive?: boolean;
     onConfirm: () => void;
   };
+  /** Edits the group of `roomId`, or of the selected room. */
+  speakerPicker: { roomId?: string };
   roomPicker: { onSelect?: (roomId: string) => void };
 }
 

@@ -65,6 +65,7 @@ export const typography = {
   largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 24, lineHeight: 29, fontWeight: '700', letterSpacing: -0.5 },
   section: { fontSize: 20, lineHeight: 25, fontWeight: '700', letterSpacing: -0.3 },
+  cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: '700', letterSpacing: -0.2 },
   button: { fontSize: 16, lineHeight: 21, fontWeight: '600', letterSpacing: -0.1 },
   row: { fontSize: 16, lineHeight: 21, fontWeight: '500', letterSpacing: -0.1 },
   body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },

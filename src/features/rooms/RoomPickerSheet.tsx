@@ -3,12 +3,13 @@ import type { SheetParams } from '../../navigation/routes';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
 import { NoRooms } from './NoRooms';
+import { getListedPlayers } from './room-selectors';
 import { RoomRow } from './RoomRow';
-import { useRoomIds } from './use-room-ids';
+import { useSortedIds } from './use-sorted-ids';
 
 export function RoomPickerSheet({ onSelect }: SheetParams['roomPicker']) {
   const { close } = useEntry();
-  const roomIds = useRoomIds();
+  const roomIds = useSortedIds(getListedPlayers);
 
   function handleSelect(roomId: string) {
     close();

@@ -1,29 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
-import Speaker from 'lucide-react-native/icons/speaker';
-import { getNowPlaying } from '../../connection/now-playing';
-import type { PlaybackData } from '../../connection/playback-state';
 import { getRoomLabel } from '../../connection/rooms';
 import { getRoomSelection, useSelectedRoomId } from '../../connection/selected-room';
 import { usePlayback, useSession } from '../../connection/session-context';
-import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
-import { IconBadge } from '../../ui/IconBadge';
 import { Row } from '../../ui/Row';
+import { describeRoomStatus } from './room-selectors';
+import { RoomIcon } from './RoomIcon';
 
-function describeRoomStatus(data: PlaybackData, roomId: string): string {
-  if (!data.players[roomId]?.isAvailable) return t('rooms.unavailable');
-  const nowPlaying = getNowPlaying(data, roomId);
-  if (!nowPlaying || nowPlaying.playbackState === 'idle') return t('rooms.ready');
-  return t(`rooms.${nowPlaying.playbackState}`, { title: nowPlaying.title });
-}
-
-/** Selects the room when pressed. */
+/** A row of the room picker. It selects the room when pressed. */
 export function RoomRow({
   roomId,
   onSelect,
 }: {
   roomId: string;
-  onSelect?: (roomId: string) => void;
+  onSelect: (roomId: string) => void;
 }) {
   const session = useSession();
   const isSelected = useSelectedRoomId() === roomId;
@@ -38,11 +28,11 @@ export function RoomRow({
       title={label}
       subtitle={status}
       disabled={!isAvailable}
-      leading={<IconBadge icon={Speaker} color={isSelected ? 'accent' : 'textPrimary'} />}
+      leading={<RoomIcon roomId={roomId} isSelected={isSelected} />}
       trailing={isSelected && <Icon icon={Check} color="accent" />}
       onPress={() => {
         getRoomSelection(session).selectRoom(roomId);
-        onSelect?.(roomId);
+        onSelect(roomId);
       }}
     />
   );

@@ -1,25 +1,64 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useSelectedRoomId } from '../../connection/selected-room';
+import { usePlayback } from '../../connection/session-context';
+import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollingContent } from '../../ui/ScrollingContent';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { GroupCard } from './GroupCard';
+import { IdleRoomRow } from './IdleRoomRow';
 import { NoRooms } from './NoRooms';
-import { RoomRow } from './RoomRow';
-import { useRoomIds } from './use-room-ids';
+import { PauseAllButton } from './PauseAllButton';
+import { getActiveLeaders, getIdleLeaders } from './room-selectors';
+import { useSortedIds } from './use-sorted-ids';
+
+function GroupSpeakersButton() {
+  const navigator = useNavigator();
+  const roomId = useSelectedRoomId();
+  const isAvailable = usePlayback((data) => data.players[roomId ?? '']?.isAvailable);
+  if (!isAvailable) return null;
+  return (
+    <IconButton
+      icon={SlidersHorizontal}
+      iconSize={18}
+      label={t('rooms.groupSpeakers')}
+      background="surfaceRaised"
+      onPress={() => navigator.openSheet({ name: 'speakerPicker', params: {} })}
+    />
+  );
+}
 
 export function RoomsScreen() {
-  const roomIds = useRoomIds();
+  const activeIds = useSortedIds(getActiveLeaders);
+  const idleIds = useSortedIds(getIdleLeaders);
   return (
-    <Screen title={t('common.tabs.rooms')}>
+    <Screen
+      title={t('common.tabs.rooms')}
+      actions={
+        <>
+          <PauseAllButton />
+          <GroupSpeakersButton />
+        </>
+      }
+    >
       <ScrollingContent>
-        {roomIds.length === 0 ? (
-          <NoRooms />
-        ) : (
-          <Card>
-            {roomIds.map((roomId) => (
-              <RoomRow key={roomId} roomId={roomId} />
-            ))}
-          </Card>
+        {activeIds.map((id) => (
+          <GroupCard key={id} leaderId={id} />
+        ))}
+        {idleIds.length > 0 && (
+          <>
+            <SectionLabel>{t('rooms.notPlaying')}</SectionLabel>
+            <Card>
+              {idleIds.map((id) => (
+                <IdleRoomRow key={id} leaderId={id} />
+              ))}
+            </Card>
+          </>
         )}
+        {activeIds.length + idleIds.length === 0 && <NoRooms />}
       </ScrollingContent>
     </Screen>
   );

@@ -1,2 +1,4 @@
+export { RoomChecklist } from './RoomChecklist';
 export { RoomPickerSheet } from './RoomPickerSheet';
 export { RoomsScreen } from './RoomsScreen';
+export { SpeakerPickerSheet } from './SpeakerPickerSheet';

@@ -1,0 +1,17 @@
+import { useShallow } from 'zustand/shallow';
+import { getNowPlaying } from '../../connection/now-playing';
+import { usePlayback } from '../../connection/session-context';
+
+/** What a room plays, without the position, so that a seek renders nothing. */
+export function useTrackSummary(roomId: string) {
+  return usePlayback(
+    useShallow((data) => {
+      const nowPlaying = getNowPlaying(data, roomId);
+      if (!nowPlaying) return null;
+      const { title, artist, image, palette, canPlayPause, playbackState } = nowPlaying;
+      const description = artist ? `${title} · ${artist}` : title;
+      const isPlaying = playbackState === 'playing';
+      return { title, description, image, palette, canPlayPause, isPlaying };
+    }),
+  );
+}
