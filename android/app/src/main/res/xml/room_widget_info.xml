@@ -1,0 +1,11 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/room_widget_description"
+    android:initialLayout="@layout/room_widget_empty"
+    android:minWidth="250dp"
+    android:minHeight="80dp"
+    android:previewLayout="@layout/room_widget_empty"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="4"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen" />

@@ -1,0 +1,46 @@
+import { AppRegistry, Image, Platform } from 'react-native';
+import type { ImageSource } from '../image';
+import NativeSurfaces from '../specs/NativeSurfaces';
+import type { Surfaces } from '../surfaces';
+
+/** Android runs timers in the background only during a headless task. SurfacesModule.kt ends it. */
+const NOTIFICATION_TASK_NAME = 'RoomNotification';
+
+function saveArtwork(source: ImageSource, fileName: string): Promise<void> {
+  return 'asset' in source
+    ? NativeSurfaces.saveArtwork(Image.resolveAssetSource(source.asset)?.uri ?? '', {}, fileName)
+    : NativeSurfaces.saveArtwork(source.uri, source.headers ?? {}, fileName);
+}
+
+export function createSurfaces(): Surfaces {
+  AppRegistry.registerHeadlessTask(
+    NOTIFICATION_TASK_NAME,
+    () => () => new Promise<void>(() => undefined),
+  );
+
+  return {
+    liveActivity: {
+      kind: Platform.OS === 'android' ? 'mediaNotification' : 'liveActivity',
+      isRunning: () => NativeSurfaces.isLiveActivityRunning(),
+      start: (snapshot) => NativeSurfaces.startLiveActivity(JSON.stringify(snapshot)),
+      update: (snapshot) => NativeSurfaces.updateLiveActivity(JSON.stringify(snapshot)),
+      end: (dismissAt) => NativeSurfaces.endLiveActivity(dismissAt),
+    },
+    artwork: {
+      save: saveArtwork,
+      remove: (fileName) => NativeSurfaces.removeArtwork(fileName),
+      clear: () => NativeSurfaces.clearArtwork(),
+    },
+    publishWidgetSnapshot: (snapshot) =>
+      NativeSurfaces.publishWidgetSnapshot(snapshot && JSON.stringify(snapshot)),
+    publishWatchState: (state) => NativeSurfaces.publishWatchState(JSON.stringify(state)),
+    subscribeToCommands(handleCommand) {
+      const subscription = NativeSurfaces.onCommand(async ({ requestId, commandJson }) => {
+        const state = await handleCommand(commandJson);
+        NativeSurfaces.replyToCommand(requestId, JSON.stringify(state));
+      });
+      NativeSurfaces.startCommandDelivery();
+      return () => subscription.remove();
+    },
+  };
+}
