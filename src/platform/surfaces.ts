@@ -24,7 +24,7 @@ export interface ArtworkStore {
 /** Receives the JSON of a `RemoteCommand`, which is not yet validated. It must not reject. */
 export type CommandHandler = (commandJson: string) => Promise<WatchState>;
 
-/** The places outside the app that display playback. */
+/** The system views outside the app that display playback. */
 export interface Surfaces {
   liveActivity: LiveActivity;
   artwork: ArtworkStore;
