@@ -25,7 +25,11 @@ async function serveImage(server: SimulatedServer, url: URL, response: ServerRes
     .end(image);
 }
 
-function serveRequest(server: SimulatedServer, request: IncomingMessage, response: ServerResponse) {
+export function serveRequest(
+  server: SimulatedServer,
+  request: IncomingMessage,
+  response: ServerResponse,
+) {
   const url = new URL(request.url ?? '/', 'http://127.0.0.1');
   response.setHeader('Access-Control-Allow-Origin', '*');
   if (url.pathname === '/info') {

@@ -7,7 +7,7 @@ import type {
 } from '../../src/platform/socket';
 
 export interface SocketHost {
-  openSocket: (listener: SocketListener) => Socket;
+  openSocket: (listener: SocketListener, headers?: RequestHeaders) => Socket;
 }
 
 export type HttpHost = (request: HttpRequest) => HttpResponse | Promise<HttpResponse>;
@@ -19,8 +19,8 @@ export function createMemoryNetwork() {
 
   const openSocket: SocketFactory = (url, listener, headers) => {
     attempts.push({ url, headers });
-    const host = hosts.get(url);
-    if (host) return host.openSocket(listener);
+    const host = hosts.get(url.replace(/\?.*/, ''));
+    if (host) return host.openSocket(listener, headers);
 
     let isClosed = false;
     void Promise.resolve().then(() => {

@@ -42,6 +42,11 @@ export async function authenticate(client: Client, token: string): Promise<User>
   }
 }
 
+/** The user of a socket that a proxy has already authenticated. */
+export async function getCurrentUser(client: Client): Promise<User> {
+  return decodeValue(userSchema, await client.sendCommand('auth/me'));
+}
+
 /** Servers before schema 133 send only English text, which they do not localize. */
 function getLoginFailure(translationKey: string | null, text: string | null): HandshakeFailure {
   const description = translationKey ?? text ?? '';

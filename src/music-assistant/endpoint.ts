@@ -6,6 +6,8 @@ export interface Endpoint {
   openSocket: (path: string, listener: SocketListener) => Socket;
   /** Returns null when this route cannot serve the image. */
   getImageSource: (path: string) => ImageSource | null;
+  /** Present behind Home Assistant's ingress, where it takes the place of a token on `/sendspin`. */
+  ingressClientKey?: string;
 }
 
 /** `baseUrl` is an HTTP or HTTPS URL without a trailing slash. Its path prefixes every request. */
