@@ -1,16 +1,26 @@
 import { findAutolinkingProblems } from './native-checks/autolinking';
-import { findConfigurationProblems } from './native-checks/configuration';
+import { findCodegenProblems } from './native-checks/codegen';
+import { findManifestProblems } from './native-checks/manifest';
+import { findMessageKeyProblems } from './native-checks/message-keys';
+import { findPropertyListProblems } from './native-checks/property-lists';
+import { findResourceProblems } from './native-checks/resources';
 import { findSyntaxProblems } from './native-checks/syntax';
-import { findTargetProblems } from './native-checks/xcode-targets';
+import { findTargetProblems } from './native-checks/targets';
 
 const CHECKS = [
   findSyntaxProblems,
   findTargetProblems,
-  findConfigurationProblems,
+  findMessageKeyProblems,
+  findPropertyListProblems,
+  findManifestProblems,
+  findResourceProblems,
+  findCodegenProblems,
   findAutolinkingProblems,
 ];
 
-const problems = CHECKS.flatMap((findProblems) => findProblems('.'));
+/** Usage: check-native [root directory] */
+const rootDirectory = process.argv[2] ?? '.';
+const problems = CHECKS.flatMap((findProblems) => findProblems(rootDirectory));
 console.log(
   problems.length > 0 ? problems.join('\n') : 'The native checks passed. They compile nothing.',
 );

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
 
 interface AutolinkingConfiguration {
   dependencies: Record<string, { platforms: Record<'ios' | 'android', object | null> }>;
@@ -6,7 +7,7 @@ interface AutolinkingConfiguration {
 
 /** Every native library must link on both platforms. */
 export function findAutolinkingProblems(rootDirectory: string): string[] {
-  const output = execFileSync('node_modules/.bin/react-native', ['config'], {
+  const output = execFileSync(resolve('node_modules/.bin/react-native'), ['config'], {
     cwd: rootDirectory,
     encoding: 'utf8',
   });

@@ -1,11 +1,15 @@
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
-import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { findSourceFiles } from './source-files';
+import { Lang, parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
+import { readSourceFiles, type SourceFile } from './source-files';
 
 registerDynamicLanguage({ swift, kotlin });
+
+/** Parses a Swift, Kotlin or TypeScript file. */
+export function parseSourceFile({ path, text }: SourceFile): SgNode {
+  if (path.endsWith('.ts')) return parse(Lang.TypeScript, text).root();
+  return parse(path.endsWith('.swift') ? 'swift' : 'kotlin', text).root();
+}
 
 /** A missing brace or parenthesis yields no `ERROR` node, only a leaf with no text. */
 function findInvalidNodes(node: SgNode): SgNode[] {
@@ -14,13 +18,9 @@ function findInvalidNodes(node: SgNode): SgNode[] {
 }
 
 export function findSyntaxProblems(rootDirectory: string): string[] {
-  return findSourceFiles(rootDirectory, '{ios,android}/**/*.{swift,kt}').flatMap((path) => {
-    const tree = parse(
-      path.endsWith('.swift') ? 'swift' : 'kotlin',
-      readFileSync(join(rootDirectory, path), 'utf8'),
-    );
-    return findInvalidNodes(tree.root()).map(
-      (node) => `${path}:${node.range().start.line + 1}: syntax error`,
-    );
-  });
+  return readSourceFiles(rootDirectory, '{ios,android}/**/*.{swift,kt}').flatMap((file) =>
+    findInvalidNodes(parseSourceFile(file)).map(
+      (node) => `${file.path}:${node.range().start.line + 1}: syntax error`,
+    ),
+  );
 }
