@@ -4,6 +4,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { WebSocketServer } from 'ws';
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
+import { answerHttpRequest } from './http-api';
 
 const COVER_DIRECTORY = 'src/ui/covers';
 const PROXY_SIZES = ['0', '80', '160', '256', '512', '1024'];
@@ -32,15 +33,12 @@ export function serveRequest(
 ) {
   const url = new URL(request.url ?? '/', 'http://127.0.0.1');
   response.setHeader('Access-Control-Allow-Origin', '*');
-  if (url.pathname === '/info') {
-    response
-      .writeHead(200, { 'Content-Type': 'application/json' })
-      .end(JSON.stringify(server.state.info));
-  } else if (url.pathname.startsWith('/imageproxy')) {
+  if (url.pathname.startsWith('/imageproxy')) {
     void serveImage(server, url, response);
-  } else {
-    response.writeHead(404).end();
+    return;
   }
+  const { status, headers, body } = answerHttpRequest(server, url.pathname);
+  response.writeHead(status, headers).end(body);
 }
 
 /** Serves `server` over HTTP and WebSocket on 127.0.0.1. Port 0 selects a free port. */

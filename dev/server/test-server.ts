@@ -1,8 +1,10 @@
+import type { HttpResponse } from '../../src/platform/http';
 import type { Socket, SocketListener } from '../../src/platform/socket';
 import { CommandRefusal } from '../../src/simulated-server/command';
 import { issueToken } from '../../src/simulated-server/commands/authentication';
 import { createSimulatedServer } from '../../src/simulated-server/create-server';
 import { createDemoState } from '../../src/simulated-server/demo/demo-server';
+import { answerHttpRequest } from './http-api';
 import { downgradeFrame, emulateOldestServer } from './oldest-server';
 
 export interface TestServerOptions {
@@ -58,6 +60,11 @@ export function createTestServer({
     receivedCommands,
     /** A long-lived token of the user `listener`. */
     token: issueToken(server, 'listener', 'Test', true).token,
+
+    answerHttpRequest(path: string): HttpResponse {
+      if (!isReachable) throw new TypeError('Network request failed');
+      return answerHttpRequest(server, path);
+    },
 
     /** The arguments of each received command with this name. */
     getReceivedArguments: (name: string) =>

@@ -3,9 +3,22 @@ import type { User } from '../music-assistant/authentication';
 import type { Client } from '../music-assistant/client';
 import { HandshakeError } from '../music-assistant/errors';
 
+/** How Settings names a route to the server. */
+export interface RouteDescription {
+  /** Contains no address, because the diagnostics report includes it. */
+  title: string;
+  address: string;
+}
+
 export interface Connection {
   client: Client;
   user: User;
+  /** The token that authenticated `client`. Absent on a route that identifies the user itself. */
+  token?: string;
+  /** Absent in the demo. */
+  route?: RouteDescription;
+  /** Present on a fallback route. Connects through the routes that the account prefers to it. */
+  connectPreferredRoute?: Connector;
 }
 
 /** Opens and authenticates a client. Aborting `signal` must close every socket that it opened. */
@@ -26,7 +39,10 @@ interface ConnectionContext {
 }
 
 type ConnectionEvent =
+  /** Starts an attempt unless a socket is opening or open. */
   | { type: 'connect' }
+  /** Closes any socket and starts an attempt, through `connect` if given. Restarts the backoff. */
+  | { type: 'reconnect'; connect?: Connector }
   | { type: 'disconnect' }
   | { type: 'opened'; connection: Connection }
   | { type: 'failed'; error: unknown };
@@ -49,6 +65,11 @@ export const connectionMachine = setup({
   // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- XState infers the machine's types from this assertion.
   types: {} as { context: ConnectionContext; events: ConnectionEvent; input: Connector },
   actors: { socketActor },
+  actions: {
+    // One failure is usually the socket that the system closed in the background, which is no
+    // outage to report. After several, the status stays `reconnecting` during the new attempt.
+    restartBackoff: assign({ failureCount: ({ context }) => (context.failureCount > 1 ? 1 : 0) }),
+  },
   delays: {
     retryDelay: ({ context }) =>
       INITIAL_RETRY_DELAYS_MS[context.failureCount - 1] ?? STEADY_RETRY_DELAY_MS,
@@ -61,7 +82,12 @@ export const connectionMachine = setup({
   states: {
     disconnected: { on: { connect: 'active' } },
     active: {
-      invoke: { src: 'socketActor', input: ({ context }) => ({ connect: context.connect }) },
+      invoke: {
+        src: 'socketActor',
+        input: ({ context, event }) => ({
+          connect: (event.type === 'reconnect' ? event.connect : undefined) ?? context.connect,
+        }),
+      },
       exit: assign({ connection: null }),
       initial: 'opening',
       states: {
@@ -80,6 +106,7 @@ export const connectionMachine = setup({
         open: {},
       },
       on: {
+        reconnect: { target: 'active', reenter: true, actions: 'restartBackoff' },
         failed: [
           {
             guard: ({ event: { error } }) =>
@@ -96,8 +123,11 @@ export const connectionMachine = setup({
         ],
       },
     },
-    waitingToRetry: { after: { retryDelay: 'active' }, on: { connect: 'active' } },
-    needsSignIn: { on: { connect: 'active' } },
+    waitingToRetry: {
+      after: { retryDelay: 'active' },
+      on: { connect: 'active', reconnect: { target: 'active', actions: 'restartBackoff' } },
+    },
+    needsSignIn: { on: { connect: { target: 'active', actions: 'restartBackoff' } } },
   },
 });
 

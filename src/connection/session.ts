@@ -8,6 +8,7 @@ import type { KeyValueStore } from '../platform/storage';
 import type { ToastStore } from '../ui/toast-store';
 import { connectionMachine, type Connection, type Connector } from './connection-machine';
 import { createPlaybackStore, type PlaybackStore } from './playback-store';
+import { probeConnection } from './probe-connection';
 import { synchronizePlayback } from './synchronize-playback';
 
 const CATALOG_STALE_TIME_MS = 5 * 60_000;
@@ -30,6 +31,8 @@ export interface Session extends Omit<SessionOptions, 'connect' | 'initialEndpoi
   connectionActor: ActorRefFrom<typeof connectionMachine>;
   /** The route of the current or last connection. */
   endpoint: StoreApi<Endpoint>;
+  /** When the server last confirmed contact: at each connection, then by a probe every 20 s. */
+  lastContactAt: StoreApi<number | null>;
   playback: PlaybackStore;
   queryClient: QueryClient;
   /** For commands, which must not run later: throws `ConnectionClosedError` while offline. */
@@ -60,6 +63,7 @@ function createQueryClient(): QueryClient {
 export function createSession({ connect, initialEndpoint, ...options }: SessionOptions): Session {
   const connectionActor = createActor(connectionMachine, { input: connect });
   const endpoint = createStore<Endpoint>(() => initialEndpoint);
+  const lastContactAt = createStore<number | null>(() => null);
   const playback = createPlaybackStore();
   const queryClient = createQueryClient();
   const connectionListeners: ((connection: Connection) => void)[] = [];
@@ -68,6 +72,7 @@ export function createSession({ connect, initialEndpoint, ...options }: SessionO
 
   function handleConnectionOpened(connection: Connection) {
     endpoint.setState(connection.client.endpoint, true);
+    probeConnection(connection.client, () => lastContactAt.setState(Date.now(), true));
     // Closing hands a failed load to the machine's backoff.
     synchronizePlayback(connection, playback).catch(connection.client.close);
     // The server does not replay events, so everything read before this connection may be outdated.
@@ -93,6 +98,7 @@ export function createSession({ connect, initialEndpoint, ...options }: SessionO
     ...options,
     connectionActor,
     endpoint,
+    lastContactAt,
     playback,
     queryClient,
     getClient,

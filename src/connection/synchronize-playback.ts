@@ -28,16 +28,18 @@ export async function synchronizePlayback(
     else store.updateServerDataInBatch((data) => applyPlaybackEvent(data, event));
   });
 
-  const [clockOffsetMs, players, queues] = await Promise.all([
-    measureClockOffsetMs(client),
-    getPlayers(client),
-    getQueues(client),
-  ]);
+  // An old server reports its time over HTTP, which must neither delay nor fail the load.
+  measureClockOffsetMs(client).then(
+    (clockOffsetMs) => store.updateServerData((data) => ({ ...data, clockOffsetMs })),
+    () => undefined,
+  );
+
+  const [players, queues] = await Promise.all([getPlayers(client), getQueues(client)]);
 
   const loadedData = eventsDuringLoad.reduce(applyPlaybackEvent, {
     players: indexById(players.map(filterPlayer)),
     queues: indexById(queues),
-    clockOffsetMs,
+    clockOffsetMs: store.getState().clockOffsetMs,
     isLoaded: true,
     isLive: true,
   });

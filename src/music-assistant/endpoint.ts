@@ -1,3 +1,4 @@
+import type { HttpClient, HttpRequest, HttpResponse } from '../platform/http';
 import type { ImageSource } from '../platform/image';
 import type { RequestHeaders, Socket, SocketFactory, SocketListener } from '../platform/socket';
 
@@ -8,6 +9,11 @@ export interface Endpoint {
   getImageSource: (path: string) => ImageSource | null;
   /** Present behind Home Assistant's ingress, where it takes the place of a token on `/sendspin`. */
   ingressClientKey?: string;
+  /** Absent on a route that carries no HTTP requests. */
+  sendRequest?: (
+    path: string,
+    options?: Omit<HttpRequest, 'url' | 'headers'>,
+  ) => Promise<HttpResponse>;
 }
 
 /** `baseUrl` is an HTTP or HTTPS URL without a trailing slash. Its path prefixes every request. */
@@ -15,10 +21,14 @@ export function createHttpEndpoint(
   baseUrl: string,
   openSocket: SocketFactory,
   headers?: RequestHeaders,
+  sendHttpRequest?: HttpClient,
 ): Endpoint {
   return {
     openSocket: (path, listener) =>
       openSocket(baseUrl.replace(/^http/, 'ws') + path, listener, headers),
     getImageSource: (path) => ({ uri: baseUrl + path, headers, cacheKey: path }),
+    sendRequest:
+      sendHttpRequest &&
+      ((path, options) => sendHttpRequest({ ...options, url: baseUrl + path, headers })),
   };
 }

@@ -55,6 +55,7 @@ export type HandshakeFailure =
   | 'differentServer'
   | 'setupRequired'
   | 'invalidCredentials'
+  | 'passwordRequired'
   | 'accountDisabled'
   | 'rateLimited'
   | 'invalidToken';

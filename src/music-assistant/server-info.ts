@@ -30,6 +30,10 @@ const serverInfoSchema = v.pipe(
 
 export type ServerInfo = v.InferOutput<typeof serverInfoSchema>;
 
+export function isServerInfo(json: unknown): boolean {
+  return v.is(serverInfoSchema, json);
+}
+
 /** Decodes the first frame of a socket. Throws `HandshakeError` unless the server is supported. */
 export function decodeServerInfo(frame: unknown): ServerInfo {
   const result = v.safeParse(serverInfoSchema, frame);

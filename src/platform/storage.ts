@@ -11,4 +11,5 @@ export interface SecureStore {
   get: (key: string) => Promise<string | null>;
   set: (key: string, secret: string) => Promise<void>;
   remove: (key: string) => Promise<void>;
+  getKeys: () => Promise<string[]>;
 }

@@ -14,6 +14,19 @@ export interface StoredRecord<Value> {
   remove: () => void;
 }
 
+/** Decodes the stored text of a record in `format`. */
+export function createEnvelopeSchema<Value>(format: RecordFormat<Value>) {
+  return v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.object({ version: v.literal(format.version), value: format.schema }),
+  );
+}
+
+export function getBackupKey(key: string): string {
+  return `unreadable.${key}.${Date.now()}`;
+}
+
 /**
  * One JSON value, stored as `{version, value}` under `key`. A record that is malformed or has
  * another version is copied to `unreadable.<key>.<time>` before a write replaces it.
@@ -23,11 +36,7 @@ export function openStoredRecord<Value>(
   key: string,
   format: RecordFormat<Value>,
 ): StoredRecord<Value> {
-  const envelopeSchema = v.pipe(
-    v.string(),
-    v.parseJson(),
-    v.object({ version: v.literal(format.version), value: format.schema }),
-  );
+  const envelopeSchema = createEnvelopeSchema(format);
 
   return {
     read() {
@@ -38,7 +47,7 @@ export function openStoredRecord<Value>(
     write(value) {
       const previousText = store.get(key);
       if (previousText !== undefined && !v.safeParse(envelopeSchema, previousText).success) {
-        store.set(`unreadable.${key}.${Date.now()}`, previousText);
+        store.set(getBackupKey(key), previousText);
       }
       store.set(key, JSON.stringify({ version: format.version, value }));
     },

@@ -47,6 +47,9 @@ export function addServer(
 ): TestServer {
   const server = createTestServer(options);
   platform.network.hosts.set(`${url.replace(/^http/, 'ws')}/ws`, server);
+  platform.network.httpHosts.set(url, (request) =>
+    server.answerHttpRequest(request.url.slice(url.length)),
+  );
   return server;
 }
 
@@ -90,7 +93,7 @@ export async function launchSignedInApp({ prepareServer, ...options }: SignedInO
       serverUrl: SERVER_URL,
       authMethod: 'token',
       username: 'listener',
-      token: server.token,
+      secrets: { token: server.token },
     }),
   );
   await advanceTime();

@@ -1,15 +1,16 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type FieldPathByValue } from 'react-hook-form';
 import { t } from '../../text/translate';
 import { IconButton } from '../../ui/IconButton';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
 import type { AccountFormValues } from './account-form';
+import { getFailureHint } from './sign-in-error';
 
 interface AccountFieldProps extends TextFieldProps {
   control: Control<AccountFormValues>;
-  name: 'address' | 'username' | 'password' | 'token';
+  name: FieldPathByValue<AccountFormValues, string>;
   isSecret?: boolean;
 }
 
@@ -27,7 +28,7 @@ export function AccountField({ control, name, isSecret = false, ...props }: Acco
       onChangeText={onChange}
       onBlur={onBlur}
       error={error?.message}
-      errorHint={error?.type === 'unreachable' ? t('accounts.errors.unreachableHint') : undefined}
+      errorHint={getFailureHint(error?.type)}
       autoCapitalize="none"
       autoCorrect={false}
       secureTextEntry={isSecret && !isRevealed}

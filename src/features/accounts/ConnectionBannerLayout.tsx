@@ -1,43 +1,9 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useConnectionStatus, useIsOffline, useSession } from '../../connection/session-context';
-import { useNavigator } from '../../navigation/navigator';
-import { t } from '../../text/translate';
-import { Banner } from '../../ui/Banner';
+import { useIsOffline } from '../../connection/session-context';
 import { spacing } from '../../ui/tokens';
-
-function ConnectionBanner() {
-  const session = useSession();
-  const navigator = useNavigator();
-
-  if (useConnectionStatus() === 'needsSignIn') {
-    return (
-      <Banner
-        icon={KeyRound}
-        title={t('accounts.banner.needsSignIn')}
-        detail={t('accounts.banner.needsSignInDetail')}
-        action={{
-          label: t('accounts.banner.signIn'),
-          onPress: () => navigator.openModal({ name: 'addAccount', params: {} }),
-        }}
-      />
-    );
-  }
-  return (
-    <Banner
-      icon={WifiOff}
-      title={t('accounts.banner.unreachable')}
-      detail={t('accounts.banner.unreachableDetail')}
-      action={{
-        label: t('common.retry'),
-        onPress: () => session.connectionActor.send({ type: 'connect' }),
-      }}
-    />
-  );
-}
+import { ConnectionBanner } from './ConnectionBanner';
 
 /** Shows the offline banner above `children`. The banner then takes over the top safe area. */
 export function ConnectionBannerLayout({ children }: { children: ReactNode }) {

@@ -1,24 +1,43 @@
-import type { Connector } from '../../connection/connection-machine';
-import { authenticate } from '../../music-assistant/authentication';
+import type { Connection } from '../../connection/connection-machine';
 import { openClient } from '../../music-assistant/client';
-import type { Endpoint } from '../../music-assistant/endpoint';
-import { HandshakeError } from '../../music-assistant/errors';
-import type { Account, AccountRepository } from './account-repository';
+import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
+import { getAccountRoutes, type AccountRoute, type RouteContext } from './account-routes';
+import { raceAttempts } from './race-attempts';
 
-export function createAccountConnector(
-  account: Account,
-  endpoint: Endpoint,
-  repository: AccountRepository,
-): Connector {
-  return async (signal) => {
-    const [client, token] = await Promise.all([
-      openClient(endpoint, signal),
-      repository.readToken(account.id),
-    ]);
-    // On another network, another server can have this address. It must not see the token.
-    if (client.serverInfo.serverId !== account.serverId)
-      throw new HandshakeError('differentServer');
-    if (token === null) throw new HandshakeError('invalidToken');
-    return { client, user: await authenticate(client, token) };
+/** How long a silent route delays the next one. */
+const ROUTE_DELAY_MS = 500;
+
+async function openRoute(route: AccountRoute, serverId: string, signal: AbortSignal) {
+  if (signal.aborted) throw new ConnectionClosedError();
+  const client = await openClient(await route.openEndpoint(signal), signal);
+  if (client.serverInfo.serverId === serverId) return { route, client };
+  // On another network, another server can have this address. It must not see the token.
+  client.close();
+  throw new HandshakeError('differentServer');
+}
+
+async function connectRoutes(
+  routes: AccountRoute[],
+  serverId: string,
+  signal: AbortSignal,
+): Promise<Connection> {
+  const { route, client } = await raceAttempts(
+    routes.map((candidate) => (attemptSignal) => openRoute(candidate, serverId, attemptSignal)),
+    { delayMs: ROUTE_DELAY_MS, signal },
+  );
+  const preferredRoutes = routes.slice(0, routes.indexOf(route));
+  return {
+    client,
+    ...(await route.authenticate(client)),
+    route: { title: route.title, address: route.address },
+    connectPreferredRoute:
+      preferredRoutes.length > 0
+        ? (nextSignal) => connectRoutes(preferredRoutes, serverId, nextSignal)
+        : undefined,
   };
+}
+
+/** Connects through the first of the account's routes that reaches its server. */
+export function connectAccount(context: RouteContext, signal: AbortSignal): Promise<Connection> {
+  return connectRoutes(getAccountRoutes(context), context.account.serverId, signal);
 }

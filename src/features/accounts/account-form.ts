@@ -1,68 +1,119 @@
 import * as v from 'valibot';
-import { describeError } from '../../connection/describe-error';
-import { ConnectionClosedError, HandshakeError, TimeoutError } from '../../music-assistant/errors';
 import { t } from '../../text/translate';
+import { accountSchema, type Account, type AccountWithSecrets } from './account';
 import { getCandidateUrls } from './address';
 
-const addressSchema = v.pipe(
+const MAXIMUM_ADDRESS_LENGTH = 2000;
+const MAXIMUM_LABEL_LENGTH = 60;
+const MAXIMUM_HEADER_LENGTH = 8000;
+export const MAXIMUM_HEADER_COUNT = 8;
+/** The socket's own handshake sets these. */
+const RESERVED_HEADER_PATTERN = /^(host|connection|upgrade|content-length|sec-websocket-.*)$/i;
+
+const optionalAddressSchema = v.pipe(
   v.string(),
   v.trim(),
-  v.nonEmpty(t('accounts.errors.addressRequired')),
-  v.check((address) => getCandidateUrls(address).length > 0, t('accounts.errors.addressInvalid')),
+  v.check(
+    (address) =>
+      address === '' ||
+      (address.length <= MAXIMUM_ADDRESS_LENGTH && getCandidateUrls(address).length > 0),
+    t('accounts.errors.addressInvalid'),
+  ),
 );
 
 /** A pasted token can be wrapped over lines, quoted, or copied with its header's scheme. */
 function normalizeToken(text: string): string {
-  return text.replace(/^\s*bearer\s+/i, '').replace(/[\s"']/g, '');
+  return text.replace(/^[\s"']*bearer\s+/i, '').replace(/[\s"'“”\u200b]/g, '');
 }
 
-export const accountFormSchema = v.variant('method', [
+const headerSchema = v.pipe(
   v.object({
-    method: v.literal('server'),
-    address: addressSchema,
-    username: v.pipe(v.string(), v.trim(), v.nonEmpty(t('accounts.errors.usernameRequired'))),
-    password: v.pipe(v.string(), v.nonEmpty(t('accounts.errors.passwordRequired'))),
-    token: v.string(),
-  }),
-  v.object({
-    method: v.literal('token'),
-    address: addressSchema,
-    username: v.string(),
-    password: v.string(),
-    token: v.pipe(
+    name: v.pipe(
       v.string(),
-      v.transform(normalizeToken),
-      v.nonEmpty(t('accounts.errors.tokenRequired')),
+      v.transform((name) => name.trim().replace(/\s*:$/, '')),
+      v.regex(/^[\w!#$%&'*+.^`|~-]*$/, t('accounts.errors.headerNameInvalid')),
+      v.check((name) => !RESERVED_HEADER_PATTERN.test(name), t('accounts.errors.headerReserved')),
+    ),
+    value: v.pipe(
+      v.string(),
+      v.trim(),
+      v.maxLength(MAXIMUM_HEADER_LENGTH, t('accounts.errors.headerValueTooLong')),
+      v.regex(/^[\x20-\x7e]*$/, t('accounts.errors.headerValueInvalid')),
     ),
   }),
-]);
+  v.forward(
+    v.check(({ name, value }) => name !== '' || value === '', t('accounts.errors.headerNameRequired')),
+    ['name'],
+  ),
+  v.forward(
+    v.check(({ name, value }) => name === '' || value !== '', t('accounts.errors.headerValueRequired')),
+    ['value'],
+  ),
+);
 
-export type AccountFormValues = v.InferOutput<typeof accountFormSchema>;
+const fieldsSchema = v.object({
+  method: accountSchema.entries.authMethod,
+  address: v.pipe(optionalAddressSchema, v.nonEmpty(t('accounts.errors.addressRequired'))),
+  remoteAddress: optionalAddressSchema,
+  username: v.pipe(v.string(), v.trim()),
+  password: v.string(),
+  token: v.pipe(v.string(), v.transform(normalizeToken)),
+  label: v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(
+      MAXIMUM_LABEL_LENGTH,
+      t('accounts.errors.labelTooLong', { maximum: MAXIMUM_LABEL_LENGTH }),
+    ),
+  ),
+  headers: v.pipe(
+    v.array(headerSchema),
+    v.filterItems(({ name }) => name !== ''),
+  ),
+});
 
-interface FieldFailure {
-  field: 'address' | 'password' | 'token';
-  type: string;
-  message: string;
+export type AccountFormValues = v.InferOutput<typeof fieldsSchema>;
+
+/** True when an empty password or token means the one that `account` already has. */
+export function canKeepCredentials(
+  account: Account | undefined,
+  { method, username }: Pick<AccountFormValues, 'method' | 'username'>,
+): boolean {
+  if (account?.authMethod !== method || account.needsSignIn) return false;
+  return method !== 'server' || username.trim().toLowerCase() === account.username.toLowerCase();
 }
 
-/** Returns the message for a failed sign-in and the field that it belongs beside. */
-export function describeSignInFailure(error: unknown): FieldFailure {
-  if (error instanceof ConnectionClosedError || error instanceof TimeoutError) {
-    return { field: 'address', type: 'unreachable', message: t('accounts.errors.unreachable') };
-  }
-  if (!(error instanceof HandshakeError)) {
-    return { field: 'address', type: 'unexpected', message: describeError(error) };
+/** `account` is the one that the form edits. */
+export function createAccountFormSchema(account?: Account) {
+  function requireCredential(method: Account['authMethod'], field: 'username' | 'password' | 'token') {
+    const isValid = (values: AccountFormValues) =>
+      values.method !== method || values[field] !== '' || canKeepCredentials(account, values);
+    return v.forward<AccountFormValues, v.CheckIssue<AccountFormValues>, [typeof field]>(
+      v.check(isValid, t(`accounts.errors.${field}Required`)),
+      [field] as never,
+    );
   }
 
-  const failure = { type: error.failure, message: t(`accounts.errors.${error.failure}`) };
-  switch (error.failure) {
-    case 'invalidToken':
-      return { ...failure, field: 'token' };
-    case 'invalidCredentials':
-    case 'accountDisabled':
-    case 'rateLimited':
-      return { ...failure, field: 'password' };
-    default:
-      return { ...failure, field: 'address' };
-  }
+  return v.pipe(
+    fieldsSchema,
+    requireCredential('server', 'username'),
+    requireCredential('server', 'password'),
+    requireCredential('token', 'token'),
+  );
+}
+
+export function getInitialFormValues(saved?: AccountWithSecrets): AccountFormValues {
+  const account = saved?.account;
+  const proxiedUrl = account?.remoteUrl ?? account?.serverUrl ?? '';
+  const headers = saved?.secrets.headersByUrl?.[proxiedUrl] ?? {};
+  return {
+    method: account?.authMethod ?? 'server',
+    address: account?.serverUrl ?? '',
+    remoteAddress: account?.remoteUrl ?? '',
+    username: account?.username ?? '',
+    password: '',
+    token: '',
+    label: account?.label ?? '',
+    headers: Object.entries(headers).map(([name, value]) => ({ name, value })),
+  };
 }

@@ -1,80 +1,152 @@
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand';
-import { createSession, type Session } from '../../connection/session';
-import { createHttpEndpoint } from '../../music-assistant/endpoint';
+import type { Session } from '../../connection/session';
 import type { PlatformServices } from '../../platform/platform-services';
+import { t } from '../../text/translate';
 import type { ToastStore } from '../../ui/toast-store';
-import { createAccountConnector } from './account-connector';
-import { createAccountRepository, type Account } from './account-repository';
-import type { SignInResult } from './sign-in';
+import type { Account, SignInResult } from './account';
+import { createAccountRepository } from './account-repository';
+import { openAccountSession } from './account-session';
+import { revokeCreatedToken } from './account-tokens';
+import { createLocalNetworkPermission } from './local-network-permission';
 
 export interface AccountState {
   accounts: Account[];
   /** The session of the active account or of the demo. Without one, the app shows Welcome. */
   session: Session | null;
+  /** Differs between any two sessions, also between two of one account. */
+  sessionKey: number;
 }
+
+type Identity = Pick<Account, 'serverId' | 'username'>;
+
+const isSameUser = (first: Identity, second: Identity) =>
+  first.serverId === second.serverId && first.username === second.username;
 
 /** Owns the saved accounts and the one active session. */
 export function createAccountManager(platform: PlatformServices, toasts: ToastStore) {
   const repository = createAccountRepository(platform);
+  const localNetworkPermission = createLocalNetworkPermission(platform);
   const store = createStore<AccountState>(() => ({
     accounts: repository.readAccounts(),
     session: null,
+    sessionKey: 0,
   }));
+  const dependencies = { platform, repository, toasts, localNetworkPermission, updateAccount };
+  const publishAccounts = () => store.setState({ accounts: repository.readAccounts() });
 
-  function replaceSession(session: Session | null) {
-    store.getState().session?.dispose();
-    store.setState({ session });
+  /** The old session ends first, so that what it stores on disposal is there for the new one. */
+  function replaceSession(openSession: () => Session | null) {
+    const { session, sessionKey } = store.getState();
+    session?.dispose();
+    store.setState({ session: openSession(), sessionKey: sessionKey + 1 });
   }
 
-  function openAccountSession(account: Account): Session {
-    const endpoint = createHttpEndpoint(account.serverUrl, platform.openSocket);
-    return createSession({
-      id: account.id,
-      isDemo: false,
-      serverId: account.serverId,
-      connect: createAccountConnector(account, endpoint, repository),
-      initialEndpoint: endpoint,
-      storage: repository.openAccountStorage(account.id),
-      toasts,
-    });
+  function activateAccount(account: Account | undefined) {
+    replaceSession(() => (account ? openAccountSession(account, dependencies) : null));
+    // Without the stored id, the next launch opens the first account.
+    try {
+      if (account?.id === repository.activeAccountId.read()) return;
+      if (account) repository.activeAccountId.write(account.id);
+      else repository.activeAccountId.remove();
+    } catch {
+      toasts.showToast({ title: t('accounts.errors.saveFailed') });
+    }
   }
 
   function restoreActiveAccount() {
     const { accounts } = store.getState();
     const activeId = repository.activeAccountId.read();
-    const account = accounts.find(({ id }) => id === activeId) ?? accounts[0];
-    replaceSession(account ? openAccountSession(account) : null);
+    activateAccount(accounts.find(({ id }) => id === activeId) ?? accounts[0]);
+  }
+
+  /** Changes fields that need no new connection. Returns false when storage cannot write. */
+  function updateAccount(id: string, changes: Partial<Account>): boolean {
+    const account = repository.readAccount(id);
+    try {
+      if (account) repository.writeAccount({ ...account, ...changes });
+    } catch {
+      return false;
+    }
+    publishAccounts();
+    return true;
+  }
+
+  /** Stores `result` under `id`, over that account's earlier fields and secrets if it exists. */
+  async function storeSignIn(id: string, { secrets, ...details }: SignInResult) {
+    const previousAccount = repository.readAccount(id);
+    const previousSecrets = await repository.readSecrets(id);
+    const account = { ...previousAccount, ...details, id, needsSignIn: false };
+    const nextSecrets = { ...previousSecrets, ...secrets };
+    // The secrets go first, so that a stored account always has them.
+    await repository.writeSecrets(id, nextSecrets);
+    repository.writeAccount(account);
+    publishAccounts();
+
+    const { session } = store.getState();
+    if (session?.id === id && previousAccount && isSameUser(previousAccount, account)) {
+      const needsSignIn = session.connectionActor.getSnapshot().matches('needsSignIn');
+      session.connectionActor.send({ type: needsSignIn ? 'connect' : 'reconnect' });
+    } else if (session?.id === id) {
+      activateAccount(account);
+    }
+    if (previousAccount && previousSecrets.token !== nextSecrets.token) {
+      void revokeCreatedToken({ platform, account: previousAccount, secrets: previousSecrets });
+    }
+    return account;
   }
 
   /** Saves and activates the account. Signing in again as the same user keeps that account's data. */
-  async function addAccount({ token, ...details }: SignInResult) {
-    const existingAccount = store
-      .getState()
-      .accounts.find(
-        ({ serverId, username }) => serverId === details.serverId && username === details.username,
-      );
-    const account = { ...details, id: existingAccount?.id ?? uuid.v4() };
-    await repository.saveAccount(account, token);
-    repository.activeAccountId.write(account.id);
-    store.setState({ accounts: repository.readAccounts() });
-    replaceSession(openAccountSession(account));
+  async function addAccount(result: SignInResult) {
+    const existing = store.getState().accounts.find((account) => isSameUser(account, result));
+    const account = await storeSignIn(existing?.id ?? uuid.v4(), result);
+    if (store.getState().session?.id !== account.id) activateAccount(account);
+  }
+
+  /** Removes the account with its secrets and data, and revokes a token that the app created. */
+  async function deleteAccount(id: string) {
+    const account = repository.readAccount(id);
+    if (!account) return;
+    const secrets = await repository.readSecrets(id).catch(() => ({}));
+    const { accounts, session } = store.getState();
+    const remainingAccounts = accounts.filter((other) => other.id !== id);
+    if (session?.id === id) activateAccount(remainingAccounts[0]);
+    store.setState({ accounts: remainingAccounts });
+
+    // Secrets that the secure store fails to remove are orphans, which the next launch removes.
+    await Promise.allSettled([repository.removeAccount(id), platform.clearImageCache()]);
+    if (await revokeCreatedToken({ platform, account, secrets })) return;
+    toasts.showToast({
+      title: t('accounts.delete.notRevoked'),
+      detail: t('accounts.delete.notRevokedDetail'),
+    });
   }
 
   async function startDemo() {
     // Loaded on demand, so that a normal launch does not evaluate the simulated server.
     const { createDemoSession } = await import('./demo-session');
-    replaceSession(createDemoSession(toasts));
+    replaceSession(() => createDemoSession(toasts));
   }
 
   restoreActiveAccount();
+  repository.removeOrphanedSecrets().catch(() => undefined);
 
   return {
     store,
+    toasts,
+    localNetworkPermission,
+    readSecrets: repository.readSecrets,
     addAccount,
+    /** Stores a tested edit. The active account reconnects; another one stays inactive. */
+    editAccount: storeSignIn,
+    updateAccount,
+    switchAccount(id: string) {
+      if (store.getState().session?.id !== id) activateAccount(repository.readAccount(id));
+    },
+    deleteAccount,
     startDemo,
     exitDemo: restoreActiveAccount,
-    dispose: () => replaceSession(null),
+    dispose: () => replaceSession(() => null),
   };
 }
 

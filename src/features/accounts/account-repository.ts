@@ -1,42 +1,54 @@
 import * as v from 'valibot';
 import type { PlatformServices } from '../../platform/platform-services';
 import { createPrefixedStore } from '../../storage/prefixed-store';
+import { openSecretRecord } from '../../storage/secret-record';
 import { openStoredRecord } from '../../storage/stored-record';
+import { accountSchema, secretsSchema, type Account, type AccountSecrets } from './account';
 
-const accountSchema = v.object({
-  id: v.string(),
-  label: v.string(),
-  /** Compared with the server's own before a token is sent. */
-  serverId: v.string(),
-  serverUrl: v.string(),
-  /** With `server` the app created the token from a password; with `token` the user pasted it. */
-  authMethod: v.picklist(['server', 'token']),
-  username: v.string(),
-});
-
-export type Account = v.InferOutput<typeof accountSchema>;
+const SECRETS_KEY_PATTERN = /^(?:unreadable\.)?secrets\.([^.]+)/;
 
 /** Stores each account in its own record, so that an unreadable one costs no other. */
 export function createAccountRepository({ keyValueStore, secureStore }: PlatformServices) {
   const accountStore = createPrefixedStore(keyValueStore, 'account.');
   const openAccount = (id: string) =>
     openStoredRecord(accountStore, id, { version: 1, schema: accountSchema });
-  const getTokenKey = (accountId: string) => `token.${accountId}`;
+  const openSecrets = (id: string) =>
+    openSecretRecord(secureStore, `secrets.${id}`, { version: 1, schema: secretsSchema });
+  const openAccountStorage = (id: string) => createPrefixedStore(keyValueStore, `data.${id}.`);
+
+  /** Removes the secrets of every account that has no record. The Keychain outlives an uninstall. */
+  async function removeOrphanedSecrets() {
+    for (const key of await secureStore.getKeys()) {
+      const id = SECRETS_KEY_PATTERN.exec(key)?.[1];
+      if (id !== undefined && accountStore.get(id) === undefined) await secureStore.remove(key);
+    }
+  }
 
   return {
     activeAccountId: openStoredRecord(keyValueStore, 'activeAccountId', {
       version: 1,
       schema: v.string(),
     }),
-    readAccounts: () => accountStore.getKeys().flatMap((id) => openAccount(id).read() ?? []),
-    readToken: (accountId: string) => secureStore.get(getTokenKey(accountId)),
-    openAccountStorage: (accountId: string) =>
-      createPrefixedStore(keyValueStore, `data.${accountId}.`),
+    /** Sorted by label. */
+    readAccounts: () =>
+      accountStore
+        .getKeys()
+        .flatMap((id) => openAccount(id).read() ?? [])
+        .sort((first, second) => first.label.localeCompare(second.label)),
+    readAccount: (id: string) => openAccount(id).read(),
+    writeAccount: (account: Account) => openAccount(account.id).write(account),
+    /** Rejects when the secure store cannot be read, which must not look like a missing token. */
+    readSecrets: async (id: string): Promise<AccountSecrets> =>
+      (await openSecrets(id).read()) ?? {},
+    writeSecrets: (id: string, secrets: AccountSecrets) => openSecrets(id).write(secrets),
+    openAccountStorage,
+    removeOrphanedSecrets,
 
-    /** Writes the token first, so that a stored account always has one. */
-    async saveAccount(account: Account, token: string) {
-      await secureStore.set(getTokenKey(account.id), token);
-      openAccount(account.id).write(account);
+    async removeAccount(id: string) {
+      const storage = openAccountStorage(id);
+      storage.getKeys().forEach(storage.remove);
+      openAccount(id).remove();
+      await removeOrphanedSecrets();
     },
   };
 }

@@ -1,5 +1,7 @@
 export { createAccountManager, type AccountManager } from './account-manager';
 export { AccountsContext, useAccounts, useAccountState } from './accounts-context';
+export { AccountsScreen } from './AccountsScreen';
 export { AddAccountScreen } from './AddAccountScreen';
 export { ConnectionBannerLayout } from './ConnectionBannerLayout';
+export { EditAccountScreen } from './EditAccountScreen';
 export { WelcomeScreen } from './WelcomeScreen';

@@ -1,78 +1,76 @@
-import {
-  authenticate,
-  createLongLivedToken,
-  logIn,
-  logOut,
-  type PasswordCredentials,
-} from '../../music-assistant/authentication';
-import { openClient, type Client } from '../../music-assistant/client';
-import { createHttpEndpoint } from '../../music-assistant/endpoint';
-import { CommandError, HandshakeError } from '../../music-assistant/errors';
-import type { PlatformServices } from '../../platform/platform-services';
-import { t } from '../../text/translate';
-import type { Account } from './account-repository';
-import { getCandidateUrls } from './address';
+import { authenticate, logIn, type User } from '../../music-assistant/authentication';
+import type { Client } from '../../music-assistant/client';
+import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
+import { isSetupRequired } from '../../music-assistant/probe';
+import type { SignInResult } from './account';
+import type { AccountFormValues } from './account-form';
+import { exchangeLoginToken } from './account-tokens';
+import { findServer, type SignInContext } from './find-server';
+import type { AddressField } from './sign-in-error';
 
-type Credentials =
-  { method: 'token'; token: string } | ({ method: 'server' } & PasswordCredentials);
+export type TestResult = SignInResult & { uncheckedField?: AddressField };
 
-export type SignInRequest = { address: string } & Credentials;
-export type SignInResult = Omit<Account, 'id'> & { token: string };
+/** Tests the form's addresses and credentials. It stores nothing and never returns a password. */
+export type SignIn = (context: SignInContext, values: AccountFormValues) => Promise<TestResult>;
 
-/** Tries every reading of `address` at once and resolves with the first that is a server. */
-async function findServer(platform: PlatformServices, address: string, signal: AbortSignal) {
-  const attempts = getCandidateUrls(address).map(async (serverUrl) => ({
-    serverUrl,
-    client: await openClient(createHttpEndpoint(serverUrl, platform.openSocket), signal),
-  }));
-  try {
-    return await Promise.any(attempts);
-  } catch (error) {
-    // A server's refusal says more than another candidate's closed port.
-    const errors = (error as AggregateError).errors as Error[];
-    throw errors.find((cause) => cause instanceof HandshakeError) ?? errors[0] ?? error;
-  }
+interface Grant {
+  user: User;
+  token: string;
+  /** Undefined for a token that the user pasted. */
+  tokenCreatedAt: number | undefined;
 }
 
-/** Replaces the login token, which expires within 90 days, where the user's role allows it. */
-async function exchangeLoginToken(client: Client, loginToken: string, deviceName: string) {
-  let token: string;
-  try {
-    token = await createLongLivedToken(client, t('accounts.tokenName', { deviceName }));
-  } catch (error) {
-    // The server refuses guests.
-    if (error instanceof CommandError) return loginToken;
-    throw error;
-  }
-  await logOut(client);
-  return token;
+/** Finds the server at the form's addresses and builds the account from what `getGrant` returns. */
+export async function signInAtAddress(
+  context: SignInContext,
+  values: AccountFormValues,
+  getGrant: (client: Client) => Promise<Grant>,
+): Promise<TestResult> {
+  const { client, headersByUrl, ...addresses } = await findServer(context, values);
+  const { user, token, tokenCreatedAt } = await getGrant(client).catch(async (error: unknown) => {
+    const isNewServer =
+      error instanceof ConnectionClosedError && (await isSetupRequired(client, context.signal));
+    throw isNewServer ? new HandshakeError('setupRequired') : error;
+  });
+  return {
+    ...addresses,
+    label: values.label || client.serverInfo.name,
+    serverId: client.serverInfo.serverId,
+    authMethod: values.method,
+    username: user.username,
+    tokenCreatedAt,
+    secrets: { token, headersByUrl },
+  };
 }
 
-/** Tests the address and the credentials. It stores nothing, and it never returns the password. */
-export async function signIn(
-  platform: PlatformServices,
-  request: SignInRequest,
-): Promise<SignInResult> {
-  const controller = new AbortController();
-  try {
-    const { client, serverUrl } = await findServer(platform, request.address, controller.signal);
-    const firstToken =
-      request.method === 'token'
-        ? request.token
-        : await logIn(client, request, platform.deviceName);
-    const user = await authenticate(client, firstToken);
-    return {
-      label: client.serverInfo.name,
-      serverId: client.serverInfo.serverId,
-      serverUrl,
-      authMethod: request.method,
-      username: user.username,
-      token:
-        request.method === 'token'
-          ? firstToken
-          : await exchangeLoginToken(client, firstToken, platform.deviceName),
-    };
-  } finally {
-    controller.abort();
+/** Authenticates with the edited account's token, which only its own server may see. */
+async function reuseSavedToken({ saved }: SignInContext, client: Client): Promise<Grant> {
+  if (saved?.account.serverId !== client.serverInfo.serverId) {
+    throw new HandshakeError('differentServer');
   }
+  const { token } = saved.secrets;
+  if (token === undefined) throw new HandshakeError('invalidToken');
+  const user = await authenticate(client, token);
+  return { user, token, tokenCreatedAt: saved.account.tokenCreatedAt };
 }
+
+export const signInWithToken: SignIn = (context, values) =>
+  signInAtAddress(context, values, async (client) => {
+    const { token } = values;
+    if (token === '') return reuseSavedToken(context, client);
+    return { user: await authenticate(client, token), token, tokenCreatedAt: undefined };
+  });
+
+export const signInWithPassword: SignIn = (context, values) =>
+  signInAtAddress(context, values, async (client) => {
+    if (values.password === '') {
+      return reuseSavedToken(context, client).catch((error: unknown) => {
+        const isTokenRejected = error instanceof HandshakeError && error.failure === 'invalidToken';
+        throw isTokenRejected ? new HandshakeError('passwordRequired') : error;
+      });
+    }
+    const loginToken = await logIn(client, values, context.platform.deviceName);
+    const user = await authenticate(client, loginToken);
+    const token = await exchangeLoginToken(client, loginToken, context.platform);
+    return { user, token, tokenCreatedAt: Date.now() };
+  });

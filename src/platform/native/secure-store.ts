@@ -1,5 +1,6 @@
 import {
   ACCESSIBLE,
+  getAllGenericPasswordServices,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
@@ -26,4 +27,6 @@ export const secureStore: SecureStore = {
   async remove(key) {
     await resetGenericPassword({ service: key });
   },
+
+  getKeys: () => getAllGenericPasswordServices(),
 };

@@ -3,6 +3,13 @@ export const settings = {
   demoDetail: 'Invented music. Nothing is saved.',
   exitDemo: 'Exit demo',
   server: 'Server',
+  status: {
+    connected: 'Connected',
+    connecting: 'Connecting…',
+    reconnecting: 'Not connected',
+    disconnected: 'Not connected',
+    needsSignIn: 'Needs sign-in',
+  },
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   saveFailed: 'Couldn’t save this setting',

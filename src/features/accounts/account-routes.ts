@@ -1,0 +1,57 @@
+import type { Connection, RouteDescription } from '../../connection/connection-machine';
+import { authenticate } from '../../music-assistant/authentication';
+import type { Client } from '../../music-assistant/client';
+import { createHttpEndpoint, type Endpoint } from '../../music-assistant/endpoint';
+import { HandshakeError } from '../../music-assistant/errors';
+import type { PlatformServices } from '../../platform/platform-services';
+import type { RequestHeaders } from '../../platform/socket';
+import { t } from '../../text/translate';
+import type { AccountWithSecrets } from './account';
+import { formatAddress } from './address';
+
+/** One way to reach an account's server. */
+export interface AccountRoute extends RouteDescription {
+  /** Aborting `signal` releases whatever the endpoint holds. */
+  openEndpoint: (signal: AbortSignal) => Endpoint | Promise<Endpoint>;
+  /** Runs only after the server has shown the account's server id. */
+  authenticate: (client: Client) => Promise<Pick<Connection, 'user' | 'token'>>;
+}
+
+export interface RouteContext extends AccountWithSecrets {
+  platform: PlatformServices;
+}
+
+export function createUrlEndpoint(
+  platform: PlatformServices,
+  url: string,
+  headers?: RequestHeaders,
+): Endpoint {
+  return createHttpEndpoint(url, platform.openSocket, headers, platform.sendHttpRequest);
+}
+
+function createUrlRoutes(
+  { platform, secrets }: RouteContext,
+  url: string | undefined,
+  title: string,
+): AccountRoute[] {
+  if (url === undefined) return [];
+  return [
+    {
+      title,
+      address: formatAddress(url),
+      openEndpoint: () => createUrlEndpoint(platform, url, secrets.headersByUrl?.[url]),
+      async authenticate(client) {
+        if (secrets.token === undefined) throw new HandshakeError('invalidToken');
+        return { user: await authenticate(client, secrets.token), token: secrets.token };
+      },
+    },
+  ];
+}
+
+/** Returns the account's routes, most preferred first. */
+export function getAccountRoutes(context: RouteContext): AccountRoute[] {
+  return [
+    ...createUrlRoutes(context, context.account.serverUrl, t('accounts.routes.direct')),
+    ...createUrlRoutes(context, context.account.remoteUrl, t('accounts.routes.remote')),
+  ];
+}

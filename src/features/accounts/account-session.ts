@@ -1,0 +1,75 @@
+import { getConnectionStatus } from '../../connection/connection-machine';
+import { createSession, type Session } from '../../connection/session';
+import { superviseConnection } from '../../connection/supervise-connection';
+import type { PlatformServices } from '../../platform/platform-services';
+import type { ToastStore } from '../../ui/toast-store';
+import type { Account } from './account';
+import { connectAccount } from './account-connector';
+import type { AccountRepository } from './account-repository';
+import { createUrlEndpoint } from './account-routes';
+import { renewTokenIfDue } from './account-tokens';
+import type { LocalNetworkPermission } from './local-network-permission';
+
+interface SessionDependencies {
+  platform: PlatformServices;
+  repository: AccountRepository;
+  toasts: ToastStore;
+  localNetworkPermission: LocalNetworkPermission;
+  updateAccount: (id: string, changes: Partial<Account>) => boolean;
+}
+
+/** Looks for a denied permission once in each outage, and after each return to the foreground. */
+function checkPermissionOnFailure(
+  session: Session,
+  { platform, localNetworkPermission }: SessionDependencies,
+) {
+  const checkAccess = () => {
+    const isOnLocalNetwork = ['wifi', 'ethernet'].includes(
+      platform.networkMonitor.getConnectionType(),
+    );
+    const isOffline = getConnectionStatus(session.connectionActor.getSnapshot()) === 'reconnecting';
+    if (isOnLocalNetwork && isOffline) void localNetworkPermission.checkAccess();
+  };
+  session.connectionActor.subscribe((snapshot) => {
+    // A return to the foreground restarts the count.
+    if (snapshot.matches('waitingToRetry') && snapshot.context.failureCount <= 2) checkAccess();
+  });
+}
+
+export function openAccountSession(account: Account, dependencies: SessionDependencies): Session {
+  const { platform, repository, toasts, updateAccount } = dependencies;
+  const { id } = account;
+
+  const session = createSession({
+    id,
+    isDemo: false,
+    serverId: account.serverId,
+    // Each attempt reads the stored account, so that an edit or a renewal needs no new session.
+    async connect(signal) {
+      const secrets = await repository.readSecrets(id);
+      const currentAccount = repository.readAccount(id) ?? account;
+      return connectAccount({ platform, account: currentAccount, secrets }, signal);
+    },
+    initialEndpoint: createUrlEndpoint(platform, account.serverUrl),
+    storage: repository.openAccountStorage(id),
+    toasts,
+  });
+
+  superviseConnection(session, platform);
+  checkPermissionOnFailure(session, dependencies);
+
+  session.onConnection(({ client }) => {
+    updateAccount(id, {
+      needsSignIn: false,
+      lastConnectedAt: Date.now(),
+      serverVersion: client.serverInfo.version,
+    });
+    // After a failure the old token still works, and the next connection tries again.
+    renewTokenIfDue(session, dependencies).catch(() => undefined);
+  });
+  session.connectionActor.subscribe((snapshot) => {
+    if (snapshot.matches('needsSignIn')) updateAccount(id, { needsSignIn: true });
+  });
+
+  return session;
+}

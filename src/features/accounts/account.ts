@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+
+/** A new optional field needs no new record version. */
+export const accountSchema = v.object({
+  id: v.string(),
+  label: v.string(),
+  /** Compared with the server's own before a token is sent. */
+  serverId: v.string(),
+  serverUrl: v.string(),
+  /** Tried when `serverUrl` fails. */
+  remoteUrl: v.optional(v.string()),
+  authMethod: v.picklist(['server', 'token']),
+  username: v.string(),
+  /** Present when the app created the token. Only such a token is renewed or revoked. */
+  tokenCreatedAt: v.optional(v.number()),
+  needsSignIn: v.optional(v.boolean()),
+  lastConnectedAt: v.optional(v.number()),
+  /** As of the last connection. */
+  serverVersion: v.optional(v.string()),
+});
+
+export type Account = v.InferOutput<typeof accountSchema>;
+
+/** Everything of an account that belongs in the secure store. Every field is optional. */
+export const secretsSchema = v.object({
+  token: v.optional(v.string()),
+  /** The request headers of an access proxy, by the base URL that receives them. */
+  headersByUrl: v.optional(v.record(v.string(), v.record(v.string(), v.string()))),
+});
+
+export type AccountSecrets = v.InferOutput<typeof secretsSchema>;
+
+export interface AccountWithSecrets {
+  account: Account;
+  secrets: AccountSecrets;
+}
+
+/** The outcome of a successful Test. */
+export type SignInResult = Omit<Account, 'id'> & { secrets: AccountSecrets };

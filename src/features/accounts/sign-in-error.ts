@@ -1,0 +1,77 @@
+import { describeError } from '../../connection/describe-error';
+import {
+  ConnectionClosedError,
+  HandshakeError,
+  TimeoutError,
+  type HandshakeFailure,
+} from '../../music-assistant/errors';
+import { t } from '../../text/translate';
+
+export type SignInFailure =
+  | HandshakeFailure
+  | 'unreachable'
+  | 'unreachableOverHttps'
+  | 'localNetworkDenied'
+  | 'untrustedCertificate'
+  | 'homeAssistant'
+  | 'accessDenied'
+  | 'socketBlocked';
+
+export type AddressField = 'address' | 'remoteAddress';
+
+/** The address in the form's `field` cannot be used. */
+export class AddressError extends Error {
+  override readonly name = 'AddressError';
+
+  constructor(
+    readonly field: AddressField,
+    readonly failure: SignInFailure,
+  ) {
+    super(`The address in field "${field}" failed: ${failure}.`);
+  }
+}
+
+interface FieldFailure {
+  field: AddressField | 'password' | 'token';
+  type: string;
+  message: string;
+}
+
+const CREDENTIAL_FIELDS: Partial<Record<SignInFailure, FieldFailure['field']>> = {
+  invalidToken: 'token',
+  invalidCredentials: 'password',
+  passwordRequired: 'password',
+  accountDisabled: 'password',
+  rateLimited: 'password',
+};
+
+const HINTS: Partial<Record<string, string>> = {
+  unreachable: t('accounts.hints.unreachable'),
+  unreachableOverHttps: t('accounts.hints.unreachableOverHttps'),
+  localNetworkDenied: t('accounts.hints.localNetworkDenied'),
+  untrustedCertificate: t('accounts.hints.untrustedCertificate'),
+  homeAssistant: t('accounts.hints.homeAssistant'),
+  accessDenied: t('accounts.hints.accessDenied'),
+  socketBlocked: t('accounts.hints.socketBlocked'),
+} satisfies Partial<Record<SignInFailure, string>>;
+
+/** Returns the advice below a field's error of this `type`. */
+export function getFailureHint(type: string | undefined): string | undefined {
+  return type === undefined ? undefined : HINTS[type];
+}
+
+function describeFailure(field: FieldFailure['field'], failure: SignInFailure): FieldFailure {
+  return { field, type: failure, message: t(`accounts.errors.${failure}`) };
+}
+
+/** Returns the message for a failed sign-in and the field that it belongs beside. */
+export function describeSignInFailure(error: unknown): FieldFailure {
+  if (error instanceof AddressError) return describeFailure(error.field, error.failure);
+  if (error instanceof HandshakeError) {
+    return describeFailure(CREDENTIAL_FIELDS[error.failure] ?? 'address', error.failure);
+  }
+  if (error instanceof ConnectionClosedError || error instanceof TimeoutError) {
+    return describeFailure('address', 'unreachable');
+  }
+  return { field: 'address', type: 'unexpected', message: describeError(error) };
+}
