@@ -24,12 +24,15 @@ const LAYERS = [
 const NATIVE_SERVICE_LIBRARIES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  '@sentry/react-native',
+  'react-native-config',
   'react-native-audio-api',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-mmkv',
   'react-native-quick-crypto',
   'react-native-turbo-image',
+  'react-native-zeroconf',
   'react-native-webview',
 ];
 

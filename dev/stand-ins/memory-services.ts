@@ -3,6 +3,7 @@ import type { PlatformServices } from '../../src/platform/platform-services';
 import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
 import { createMemoryStore } from '../../src/storage/memory-store';
 import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
+import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryNetwork } from './memory-network';
 
 export function createSecureStore(store: KeyValueStore): SecureStore {
@@ -10,6 +11,7 @@ export function createSecureStore(store: KeyValueStore): SecureStore {
     get: (key) => Promise.resolve(store.get(key) ?? null),
     set: (key, secret) => Promise.resolve().then(() => store.set(key, secret)),
     remove: (key) => Promise.resolve().then(() => store.remove(key)),
+    getKeys: () => Promise.resolve(store.getKeys()),
   };
 }
 
@@ -25,6 +27,8 @@ export function createMemoryServices() {
     sendHttpRequest: network.sendHttpRequest,
     appLifecycle: createMemoryLifecycle(),
     networkMonitor: createMemoryNetworkMonitor(),
+    localNetwork: createMemoryLocalNetwork(),
+    clearImageCache: () => Promise.resolve(),
     haptics: { playImpact: () => undefined },
     CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),
   } satisfies PlatformServices;

@@ -17,6 +17,7 @@ import { MODALS, SHEETS } from './route-tables';
 /** From back to front: Welcome or Home, modals, sheets, the toast. */
 export function RootNavigation({ toasts }: { toasts: ToastStore }) {
   const session = useAccountState((state) => state.session);
+  const sessionKey = useAccountState((state) => state.sessionKey);
   const modals = useNavigationState((state) => state.modals);
   const hasSheet = useNavigationState((state) => state.sheets.length > 0);
   const safeAreaBottom = useSafeAreaInsets().bottom;
@@ -37,7 +38,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
   if (!session) return layers;
   return (
     // The key remounts every screen on a switch, so no component keeps another account's state.
-    <SessionContext key={session.id} value={session}>
+    <SessionContext key={sessionKey} value={session}>
       <QueryClientProvider client={session.queryClient}>{layers}</QueryClientProvider>
     </SessionContext>
   );

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { AddAccountScreen } from '../features/accounts';
+import { AccountsScreen, AddAccountScreen, EditAccountScreen } from '../features/accounts';
 import { AlbumScreen, LibraryScreen } from '../features/library';
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
 import { ScenesScreen } from '../features/scenes';
@@ -18,11 +18,13 @@ export const ROOT_SCREENS: Record<Tab, ComponentType> = {
 };
 
 export const SCREENS: RouteTable<ScreenParams> = {
+  accounts: AccountsScreen,
   album: AlbumScreen,
 };
 
 export const MODALS: RouteTable<ModalParams> = {
   addAccount: AddAccountScreen,
+  editAccount: EditAccountScreen,
 };
 
 export const SHEETS: RouteTable<SheetParams> = {

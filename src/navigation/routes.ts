@@ -6,12 +6,14 @@ export type Tab = (typeof TABS)[number];
 
 /** Screens pushed on a tab's stack, under the mini player, with their props. */
 export interface ScreenParams {
+  accounts: object;
   album: { album: MediaItem };
 }
 
 /** Screens that cover the tabs or Welcome, such as forms. There may be no session. */
 export interface ModalParams {
   addAccount: object;
+  editAccount: { accountId: string };
 }
 
 /** Bottom sheets, above every screen. */

@@ -3,6 +3,7 @@ import type { AppLifecycle } from './app-lifecycle';
 import type { Haptics } from './haptics';
 import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
+import type { LocalNetwork } from './local-network';
 import type { NetworkMonitor } from './network-monitor';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
@@ -17,6 +18,9 @@ export interface PlatformServices {
   sendHttpRequest: HttpClient;
   appLifecycle: AppLifecycle;
   networkMonitor: NetworkMonitor;
+  localNetwork: LocalNetwork;
+  /** Empties the disk cache of `CachedImage`. */
+  clearImageCache: () => Promise<void>;
   haptics: Haptics;
   CachedImage: ComponentType<CachedImageProps>;
 }

@@ -15,7 +15,12 @@ interface FormDisclosureProps {
 }
 
 /** A collapsible group of optional fields. */
-export function FormDisclosure({ title, isInitiallyOpen, hasError, children }: FormDisclosureProps) {
+export function FormDisclosure({
+  title,
+  isInitiallyOpen,
+  hasError,
+  children,
+}: FormDisclosureProps) {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   if (hasError && !isOpen) setIsOpen(true);
 

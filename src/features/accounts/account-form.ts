@@ -42,11 +42,17 @@ const headerSchema = v.pipe(
     ),
   }),
   v.forward(
-    v.check(({ name, value }) => name !== '' || value === '', t('accounts.errors.headerNameRequired')),
+    v.check(
+      ({ name, value }) => name !== '' || value === '',
+      t('accounts.errors.headerNameRequired'),
+    ),
     ['name'],
   ),
   v.forward(
-    v.check(({ name, value }) => name === '' || value !== '', t('accounts.errors.headerValueRequired')),
+    v.check(
+      ({ name, value }) => name === '' || value !== '',
+      t('accounts.errors.headerValueRequired'),
+    ),
     ['value'],
   ),
 );
@@ -85,7 +91,10 @@ export function canKeepCredentials(
 
 /** `account` is the one that the form edits. */
 export function createAccountFormSchema(account?: Account) {
-  function requireCredential(method: Account['authMethod'], field: 'username' | 'password' | 'token') {
+  function requireCredential(
+    method: Account['authMethod'],
+    field: 'username' | 'password' | 'token',
+  ) {
     const isValid = (values: AccountFormValues) =>
       values.method !== method || values[field] !== '' || canKeepCredentials(account, values);
     return v.forward<AccountFormValues, v.CheckIssue<AccountFormValues>, [typeof field]>(

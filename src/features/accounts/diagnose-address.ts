@@ -9,7 +9,8 @@ import type { SignInFailure } from './sign-in-error';
 
 const REQUEST_TIMEOUT_MS = 3000;
 /** OkHttp describes the certificate in words; SocketRocket reports a Secure Transport status. */
-const CERTIFICATE_REASON_PATTERN = /certifica|trust anchor|not verified|server cert|-98(0[78]|1[2-5]|43)/i;
+const CERTIFICATE_REASON_PATTERN =
+  /certifica|trust anchor|not verified|server cert|-98(0[78]|1[2-5]|43)/i;
 const ACCESS_DENIED_REASON_PATTERN = /\b40[137]\b/;
 
 const hubManifestSchema = v.object({ name: v.literal('Home Assistant') });

@@ -50,7 +50,8 @@ async function openAddress(
   const hadAccess = localNetworkPermission.store.getState() === 'granted';
 
   async function retryAfterPrompt(error: unknown) {
-    if (error instanceof HandshakeError || signal.aborted || !isPrivateAddress(address)) throw error;
+    if (error instanceof HandshakeError || signal.aborted || !isPrivateAddress(address))
+      throw error;
     const access = await localNetworkPermission.requestAccess();
     if (access === 'denied') throw new AddressError(field, 'localNetworkDenied');
     if (hadAccess || access === 'unknown') throw error;

@@ -1,11 +1,13 @@
 import { Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
+import TurboImage from 'react-native-turbo-image';
 import { adaptWebSocket } from '../adapt-web-socket';
 import type { PlatformServices } from '../platform-services';
 import { sendFetchRequest } from '../send-fetch-request';
 import { appLifecycle } from './app-lifecycle';
 import { NativeCachedImage } from './NativeCachedImage';
 import { createKeyValueStore } from './key-value-store';
+import { localNetwork } from './local-network';
 import { createNetworkMonitor } from './network-monitor';
 import { secureStore } from './secure-store';
 
@@ -24,6 +26,8 @@ export function createNativeServices(): PlatformServices {
     sendHttpRequest: sendFetchRequest,
     appLifecycle,
     networkMonitor: createNetworkMonitor(),
+    localNetwork,
+    clearImageCache: TurboImage.clearDiskCache,
     haptics: { playImpact: () => trigger('impactLight') },
     CachedImage: NativeCachedImage,
   };

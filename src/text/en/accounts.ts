@@ -54,7 +54,8 @@ export const accounts = {
     headerNameInvalid: 'Use only letters, digits and hyphens, like X-Access-Key.',
     headerReserved: 'The app sets this header itself.',
     headerValueRequired: 'Enter the header’s value.',
-    headerValueInvalid: 'A value can’t contain line breaks, accents or symbols like “smart” quotes.',
+    headerValueInvalid:
+      'A value can’t contain line breaks, accents or symbols like “smart” quotes.',
     headerValueTooLong: 'That value is too long for a header.',
     unreachable: 'Server unreachable',
     unreachableOverHttps: 'Server unreachable',
