@@ -1,4 +1,5 @@
 import { createServer } from 'vite';
+import { addDemoActivity } from '../src/simulated-server/demo/demo-activity';
 import { DEMO_CREDENTIALS, startDemoPlayback } from '../src/simulated-server/demo/demo-server';
 import { listenOnLoopback } from './server/listen-on-loopback';
 import { createTestServer } from './server/test-server';
@@ -8,6 +9,7 @@ const PREFERRED_SERVER_PORT = 18095;
 
 async function startDevelopmentServers() {
   const server = createTestServer();
+  addDemoActivity(server.state);
   startDemoPlayback(server);
   const listener = await listenOnLoopback(server, PREFERRED_SERVER_PORT).catch(() =>
     listenOnLoopback(server),

@@ -1,5 +1,6 @@
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
 import { downgradePlayer, emulateOldestGrouping } from './oldest-players';
+import { emulateOldestCatalog } from './oldest-catalog';
 import { emulateOldestPlaylists, splitIntoBatches } from './oldest-playlists';
 
 const NEWER_COMMANDS = [
@@ -18,7 +19,14 @@ const NEWER_ARGUMENTS: Record<string, string[]> = {
 };
 
 /** Lists that 2.7 returns whole, whatever `limit` and `offset` say. */
-const UNPAGED_COMMANDS = ['music/albums/album_tracks', 'music/playlists/playlist_tracks'];
+const UNPAGED_COMMANDS = [
+  'music/albums/album_tracks',
+  'music/artists/artist_albums',
+  'music/artists/artist_tracks',
+  'music/browse',
+  'music/podcasts/podcast_episodes',
+  'music/playlists/playlist_tracks',
+];
 
 const NEWER_FIELDS = new Set([
   'access',
@@ -42,6 +50,7 @@ function rewriteArguments(server: SimulatedServer, name: string, changes: object
 export function emulateOldestServer(server: SimulatedServer) {
   Object.assign(server.state.info, { server_version: '2.7.0', schema_version: 28 });
   emulateOldestGrouping(server);
+  emulateOldestCatalog(server);
   emulateOldestPlaylists(server);
   for (const name of NEWER_COMMANDS) Reflect.deleteProperty(server.commands, name);
   for (const name of UNPAGED_COMMANDS) rewriteArguments(server, name, { limit: 0, offset: 0 });

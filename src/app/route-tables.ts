@@ -1,6 +1,18 @@
 import type { ComponentType } from 'react';
 import { AccountsScreen, AddAccountScreen, EditAccountScreen } from '../features/accounts';
-import { AlbumScreen, LibraryScreen } from '../features/library';
+import {
+  AlbumScreen,
+  ArtistScreen,
+  ArtistTracksScreen,
+  AudiobookScreen,
+  BrowseScreen,
+  FolderScreen,
+  LibraryFilterSheet,
+  LibraryScreen,
+  LibrarySortSheet,
+  PodcastScreen,
+} from '../features/library';
+import { ItemMenuSheet } from '../features/media-items';
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
 import { ScenesScreen } from '../features/scenes';
 import { SearchScreen } from '../features/search';
@@ -20,6 +32,12 @@ export const ROOT_SCREENS: Record<Tab, ComponentType> = {
 export const SCREENS: RouteTable<ScreenParams> = {
   accounts: AccountsScreen,
   album: AlbumScreen,
+  artist: ArtistScreen,
+  artistTracks: ArtistTracksScreen,
+  audiobook: AudiobookScreen,
+  browse: BrowseScreen,
+  folder: FolderScreen,
+  podcast: PodcastScreen,
 };
 
 export const MODALS: RouteTable<ModalParams> = {
@@ -29,6 +47,9 @@ export const MODALS: RouteTable<ModalParams> = {
 
 export const SHEETS: RouteTable<SheetParams> = {
   confirm: ConfirmSheet,
+  itemMenu: ItemMenuSheet,
+  libraryFilter: LibraryFilterSheet,
+  librarySort: LibrarySortSheet,
   roomPicker: RoomPickerSheet,
   speakerPicker: SpeakerPickerSheet,
 };

@@ -4,17 +4,23 @@ import { getImageSource, type ImageReference } from '../music-assistant/images';
 import { Artwork, type ArtworkProps } from '../ui/Artwork';
 import { useSession } from './session-context';
 
-interface ServerArtworkProps extends Omit<ArtworkProps, 'source'> {
+interface ServerArtworkProps extends Omit<ArtworkProps, 'source' | 'fallbackSource'> {
   image: ImageReference | null;
+  /** Drawn when `image` is null or fails to load, such as the cover of a track's album. */
+  fallbackImage?: ImageReference | null;
 }
 
 /** Artwork at the displayed size, from the address in use. */
-export function ServerArtwork({ image, ...props }: ServerArtworkProps) {
+export function ServerArtwork({ image, fallbackImage, ...props }: ServerArtworkProps) {
   const session = useSession();
   const endpoint = useStore(session.endpoint);
-  const source =
-    image && getImageSource(endpoint, image, PixelRatio.getPixelSizeForLayoutSize(props.size));
-  // Two servers can use the same path for different images.
-  const cacheKey = `${session.serverId}:${source?.cacheKey ?? ''}`;
-  return <Artwork {...props} source={source && { ...source, cacheKey }} />;
+  const pixelSize = PixelRatio.getPixelSizeForLayoutSize(props.size);
+
+  function getSource(reference: ImageReference | null | undefined) {
+    const source = reference ? getImageSource(endpoint, reference, pixelSize) : null;
+    // Two servers can use the same path for different images.
+    return source && { ...source, cacheKey: `${session.serverId}:${source.cacheKey}` };
+  }
+
+  return <Artwork {...props} source={getSource(image)} fallbackSource={getSource(fallbackImage)} />;
 }

@@ -9,6 +9,12 @@ const MINIMUM_SCHEMA_VERSIONS = {
   canSearchOneProvider: 63,
   /** The owner of a playlist can rename it. Before this, only an admin can. */
   canRenameOwnPlaylists: 133,
+  canReadTopTracks: 31,
+  /** Recommendations arrive without their items. */
+  canLoadRecommendationItems: 63,
+  canReadLetterIndex: 133,
+  /** `music/favorites/set_item` exists. */
+  canSetFavorite: 133,
   /** Detail lists take `limit` and `offset`, and are cut to 500 items without them. */
   canPageDetailLists: 133,
   /** `metadata/get_track_lyrics` exists. */

@@ -8,6 +8,8 @@ import {
 } from './decoding';
 
 export interface Chapter {
+  /** 1-based. */
+  position: number;
   name: string;
   startSeconds: number;
 }
@@ -45,8 +47,12 @@ const personNamesSchema = createListSchema(
 );
 
 const chapterSchema = v.pipe(
-  v.object({ name: v.string(), start: v.number() }),
-  v.transform((wire): Chapter => ({ name: wire.name, startSeconds: wire.start })),
+  v.object({ position: v.number(), name: v.string(), start: v.number() }),
+  v.transform((wire): Chapter => ({
+    position: wire.position,
+    name: wire.name,
+    startSeconds: wire.start,
+  })),
 );
 
 export const mediaDetailsSchema = v.pipe(

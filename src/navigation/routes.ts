@@ -1,4 +1,6 @@
+import type { LibraryType } from '../music-assistant/library';
 import type { MediaItem } from '../music-assistant/media-item';
+import type { IconShape } from '../ui/Icon';
 
 export const TABS = ['library', 'search', 'rooms', 'scenes', 'settings'] as const;
 
@@ -8,12 +10,26 @@ export type Tab = (typeof TABS)[number];
 export interface ScreenParams {
   accounts: object;
   album: { album: MediaItem };
+  artist: { artist: MediaItem };
+  artistTracks: { artist: MediaItem };
+  audiobook: { audiobook: MediaItem };
+  browse: object;
+  folder: { folder: MediaItem };
+  podcast: { podcast: MediaItem };
 }
 
 /** Screens that cover the tabs or Welcome, such as forms. There may be no session. */
 export interface ModalParams {
   addAccount: object;
   editAccount: { accountId: string };
+}
+
+/** A command that a screen adds to the item menu. The menu disables it while offline. */
+export interface MenuAction {
+  label: string;
+  icon: IconShape;
+  isDestructive?: boolean;
+  onPress: () => void;
 }
 
 /** Bottom sheets, above every screen. */
@@ -28,6 +44,14 @@ export interface SheetParams {
   };
   /** Edits the group of `roomId`, or of the selected room. */
   speakerPicker: { roomId?: string };
+  itemMenu: {
+    item: MediaItem;
+    /** The album, artist or podcast on screen, which the menu does not link to. */
+    parentUri?: string;
+    extraActions?: MenuAction[];
+  };
+  libraryFilter: object;
+  librarySort: { mediaType: LibraryType };
   roomPicker: { onSelect?: (roomId: string) => void };
 }
 

@@ -8,6 +8,8 @@ import { radii } from './tokens';
 
 export interface ArtworkProps {
   source: ImageSource | null;
+  /** Drawn when `source` is null or fails to load. */
+  fallbackSource?: ImageSource | null;
   /** Supplies the initials and the color when there is no image. */
   name: string;
   size: number;
@@ -26,22 +28,31 @@ function ArtworkPlaceholder({ name, size }: Pick<ArtworkProps, 'name' | 'size'>)
   );
 }
 
-export function Artwork({ source, name, size, radius = radii.thumbnail }: ArtworkProps) {
+export function Artwork({
+  source: preferredSource,
+  fallbackSource,
+  name,
+  size,
+  radius = radii.thumbnail,
+}: ArtworkProps) {
   const { CachedImage } = usePlatform();
   const backgroundColor = useColors().surfaceRaised;
   // A failed image is not requested again until its address changes or the view is mounted again.
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const source = [preferredSource, fallbackSource].find(
+    (candidate) => candidate && ('asset' in candidate || !failedUris.includes(candidate.uri)),
+  );
 
   function renderContent() {
     if (source && 'asset' in source)
       return <Image source={source.asset} style={{ width: size, height: size }} />;
-    if (!source || source.uri === failedUri) return <ArtworkPlaceholder name={name} size={size} />;
+    if (!source) return <ArtworkPlaceholder name={name} size={size} />;
     return (
       <CachedImage
         key={source.uri}
         source={source}
         size={size}
-        onError={() => setFailedUri(source.uri)}
+        onError={() => setFailedUris([...failedUris.slice(-1), source.uri])}
       />
     );
   }

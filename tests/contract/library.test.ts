@@ -1,26 +1,28 @@
 import { getImageSource } from '../../src/music-assistant/images';
-import { getAlbumCount, getAlbumTracks, getLibraryAlbums } from '../../src/music-assistant/library';
+import { getAlbumTracks } from '../../src/music-assistant/item-contents';
+import { getLibraryCount, getLibraryPage } from '../../src/music-assistant/library';
 import { getImagePalette } from '../../src/music-assistant/palette';
 import { getProviders } from '../../src/music-assistant/providers';
 import type { RemoteImageSource } from '../../src/platform/image';
 import { setUpContractTarget } from './contract-target';
 
 const target = setUpContractTarget();
+const ALBUMS = { mediaType: 'album' } as const;
 
 async function getAlbumWithImage() {
-  const { items } = await getLibraryAlbums(target.client, { offset: 0, limit: 50 });
-  return items.find((album) => album.image)!;
+  const { items } = await getLibraryPage(target.client, ALBUMS, { offset: 0, limit: 50 });
+  return items.find((album) => album?.image)!;
 }
 
 test('consecutive pages continue each other', async () => {
-  const both = await getLibraryAlbums(target.client, { offset: 0, limit: 4 });
-  const second = await getLibraryAlbums(target.client, { offset: 2, limit: 2 });
+  const both = await getLibraryPage(target.client, ALBUMS, { offset: 0, limit: 4 });
+  const second = await getLibraryPage(target.client, ALBUMS, { offset: 2, limit: 2 });
   expect(second.items).toEqual(both.items.slice(2));
 });
 
 test('the count is the end of the list', async () => {
-  const count = await getAlbumCount(target.client);
-  const page = await getLibraryAlbums(target.client, { offset: count - 1, limit: 5 });
+  const count = (await getLibraryCount(target.client, ALBUMS))!;
+  const page = await getLibraryPage(target.client, ALBUMS, { offset: count - 1, limit: 5 });
   expect(page).toMatchObject({ items: [{ mediaType: 'album' }], isLastPage: true });
 });
 

@@ -1,4 +1,5 @@
-import { getAlbumTracks, getLibraryAlbums } from '../../src/music-assistant/library';
+import { getAlbumTracks } from '../../src/music-assistant/item-contents';
+import { getLibraryPage } from '../../src/music-assistant/library';
 import { subscribeToPlaybackEvents } from '../../src/music-assistant/playback-events';
 import { sendTransportCommand } from '../../src/music-assistant/player-commands';
 import { getQueues, playMedia } from '../../src/music-assistant/queue-commands';
@@ -27,7 +28,8 @@ describeWithPlayers('playback', () => {
 
   beforeEach(async () => {
     playerId = target.playerIds[0];
-    for (album of (await getLibraryAlbums(target.client, { offset: 0, limit: 20 })).items) {
+    const range = { offset: 0, limit: 20 };
+    for (album of (await getLibraryPage(target.client, { mediaType: 'album' }, range)).items) {
       tracks = await getAlbumTracks(target.client, album);
       if (tracks.length >= 3) break;
     }

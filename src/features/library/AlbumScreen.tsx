@@ -1,107 +1,79 @@
-import { LegendList } from '@legendapp/list/react-native';
 import Music from 'lucide-react-native/icons/music';
-import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../connection/QueryFallback';
-import { useImageTint } from '../../connection/use-image-tint';
 import { joinArtistNames, type MediaItem } from '../../music-assistant/media-item';
-import type { Provider } from '../../music-assistant/providers';
 import type { ScreenParams } from '../../navigation/routes';
 import { formatTotalDuration } from '../../text/format-duration';
 import { t } from '../../text/translate';
-import { useBottomInset } from '../../ui/bottom-inset';
 import { EmptyState } from '../../ui/EmptyState';
+import { SectionLabel } from '../../ui/SectionLabel';
 import { SkeletonRows } from '../../ui/Skeleton';
-import { ThemeContext, useTheme } from '../../ui/theme';
-import { applyTintToTheme } from '../../ui/tint';
-import { sizes } from '../../ui/tokens';
-import { usePlayMedia } from '../now-playing';
+import { spacing } from '../../ui/tokens';
+import { DetailList, PlayButtons, useOpenItem, useWholeItem } from '../media-items';
 import { AlbumTrackRow } from './AlbumTrackRow';
-import { DetailHeader } from './DetailHeader';
-import { DetailTopBar } from './DetailTopBar';
-import { useAlbumTracks, useProviders } from './library-queries';
-import { PlayButtons } from './PlayButtons';
+import { useAlbumTracks, useProviderName } from './detail-queries';
+import { joinDetails } from './join-details';
 
-/** The scroll offset at which the header's title passes under the top bar. */
-const TITLE_SCROLL_OFFSET = 190;
+/** Services number a single disc 0 or 1, or not at all. */
+const getDiscNumber = (track: MediaItem) => Math.max(1, track.discNumber ?? 1);
 
-/** "2024 · 11 tracks · 44 min · Home library", with only the parts that are known. */
-function describeAlbum(
-  album: MediaItem,
-  tracks: MediaItem[] = [],
-  providers: Provider[] = [],
-): string {
-  const totalSeconds = tracks.reduce((sum, track) => sum + (track.durationSeconds ?? 0), 0);
-  return [
-    album.year,
-    tracks.length > 0 && t('library.trackCount', { count: tracks.length }),
-    totalSeconds > 0 && formatTotalDuration(totalSeconds),
-    providers.find(({ instanceId }) => album.providerInstanceIds.includes(instanceId))?.name,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+/** The number of the disc that starts at `index`, or null on a single disc and within a disc. */
+function findStartingDisc(tracks: MediaItem[], index: number): number | null {
+  const discNumbers = tracks.map(getDiscNumber);
+  const isStart = new Set(discNumbers).size > 1 && discNumbers[index] !== discNumbers[index - 1];
+  return isStart ? (discNumbers[index] ?? null) : null;
 }
 
-export function AlbumScreen({ album }: ScreenParams['album']) {
-  const tracks = useAlbumTracks(album);
-  const providers = useProviders();
-  const tint = useImageTint(album.image);
-  const pageTheme = useTheme();
-  const playMedia = usePlayMedia();
-  const paddingBottom = useBottomInset();
-  const [isTitleCovered, setIsTitleCovered] = useState(false);
+export function AlbumScreen(params: ScreenParams['album']) {
+  const { item: album } = useWholeItem(params.album);
+  const query = useAlbumTracks(params.album);
+  const providerName = useProviderName(album);
+  const openItem = useOpenItem();
+  const tracks = query.data ?? [];
+  const totalSeconds = tracks.reduce((sum, track) => sum + (track.durationSeconds ?? 0), 0);
+  const [artist] = album.artists;
+
+  function renderTrack(track: MediaItem, index: number) {
+    const discNumber = findStartingDisc(tracks, index);
+    return (
+      <View style={styles.row}>
+        {discNumber !== null && <SectionLabel>{t('library.disc', { discNumber })}</SectionLabel>}
+        <AlbumTrackRow album={album} albumUri={params.album.uri} track={track} index={index} />
+      </View>
+    );
+  }
 
   return (
-    <ThemeContext value={tint ? applyTintToTheme(pageTheme, tint) : pageTheme}>
-      <LegendList
-        data={tracks.data ?? []}
-        keyExtractor={(track, index) => `${index}:${track.uri}`}
-        estimatedItemSize={sizes.row}
-        recycleItems
-        showImmediately
-        contentContainerStyle={{ paddingBottom }}
-        onScroll={(event) =>
-          setIsTitleCovered(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
-        }
-        renderItem={({ item: track, index }) => (
-          <AlbumTrackRow
-            track={track}
-            index={index}
-            onPress={() =>
-              void playMedia({
-                uris: [album.uri],
-                option: 'replace',
-                startUri: track.uri,
-                isShuffled: false,
-              })
-            }
-          />
-        )}
-        ListHeaderComponent={
-          <DetailHeader
-            item={album}
-            tint={tint}
-            subtitle={joinArtistNames(album)}
-            details={describeAlbum(album, tracks.data, providers.data)}
-          >
-            <PlayButtons uri={album.uri} />
-          </DetailHeader>
-        }
-        ListEmptyComponent={
-          <QueryFallback
-            query={tracks}
-            errorTitle={t('library.tracksFailed')}
-            skeleton={<SkeletonRows rowCount={8} />}
-            empty={
-              <EmptyState
-                icon={Music}
-                title={t('library.noTracks.title')}
-                message={t('library.noTracks.message')}
-              />
-            }
-          />
-        }
-      />
-      <DetailTopBar title={album.name} isSolid={isTitleCovered} />
-    </ThemeContext>
+    <DetailList
+      item={album}
+      subtitle={joinArtistNames(album)}
+      onSubtitlePress={artist && (() => openItem(artist))}
+      details={joinDetails([
+        album.year,
+        tracks.length > 0 && t('mediaItems.trackCount', { count: tracks.length }),
+        totalSeconds > 0 && formatTotalDuration(totalSeconds),
+        providerName,
+      ])}
+      rows={tracks}
+      renderRow={renderTrack}
+      fallback={
+        <QueryFallback
+          query={query}
+          errorTitle={t('library.tracksFailed')}
+          skeleton={<SkeletonRows rowCount={8} />}
+          empty={
+            <EmptyState
+              icon={Music}
+              title={t('library.noTracks.title')}
+              message={t('library.noTracks.message')}
+            />
+          }
+        />
+      }
+    >
+      <PlayButtons uri={params.album.uri} />
+    </DetailList>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.screen } });

@@ -1,34 +1,45 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { StyleSheet, View } from 'react-native';
-import { getActiveQueue } from '../../connection/rooms';
-import { useSelectedRoomId } from '../../connection/selected-room';
-import { usePlayback } from '../../connection/session-context';
-import type { MediaItem } from '../../music-assistant/media-item';
+import { joinArtistNames, type MediaItem } from '../../music-assistant/media-item';
 import { formatClockTime } from '../../text/format-duration';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { ItemMenuButton, useIsCurrentItem, useItemMenu } from '../media-items';
+import { usePlayMedia } from '../now-playing';
 
 interface AlbumTrackRowProps {
+  album: MediaItem;
+  /** The URI that listed `track`. `album` can be the library's version, with another URI. */
+  albumUri: string;
   track: MediaItem;
   index: number;
-  onPress: () => void;
 }
 
-export function AlbumTrackRow({ track, index, onPress }: AlbumTrackRowProps) {
-  const roomId = useSelectedRoomId();
-  const isCurrent = usePlayback(
-    (data) => getActiveQueue(data, roomId)?.currentItem?.mediaItem?.uri === track.uri,
-  );
+export function AlbumTrackRow({ album, albumUri, track, index }: AlbumTrackRowProps) {
+  const playMedia = usePlayMedia();
+  const isCurrent = useIsCurrentItem(track.uri);
+  const menuParams = { item: track, parentUri: track.album?.uri };
+  const { onLongPress } = useItemMenu(menuParams);
   const borderBottomColor = useColors().separator;
+  const artistNames = joinArtistNames(track);
+  const hasOwnArtists = album.artists.length > 0 && artistNames !== joinArtistNames(album);
 
   return (
     <Row
       title={track.name}
       titleColor={isCurrent ? 'accent' : 'textPrimary'}
-      onPress={onPress}
+      subtitle={hasOwnArtists ? artistNames : undefined}
+      onPress={() =>
+        void playMedia({
+          uris: [albumUri],
+          option: 'replace',
+          startUri: track.uri,
+          isShuffled: false,
+        })
+      }
+      onLongPress={onLongPress}
       style={[styles.row, { borderBottomColor }]}
       leading={
         <View style={styles.number}>
@@ -48,11 +59,12 @@ export function AlbumTrackRow({ track, index, onPress }: AlbumTrackRowProps) {
           </Text>
         )
       }
+      accessory={<ItemMenuButton {...menuParams} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: spacing.screen, borderBottomWidth: 1 },
+  row: { borderBottomWidth: 1 },
   number: { minWidth: 22 },
 });

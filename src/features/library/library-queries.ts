@@ -1,32 +1,39 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useSession } from '../../connection/session-context';
+import { useState } from 'react';
 import { useCatalogQuery } from '../../connection/use-catalog-query';
-import { getAlbumCount, getAlbumTracks, getLibraryAlbums } from '../../music-assistant/library';
-import type { MediaReference } from '../../music-assistant/media-item';
-import { getProviders } from '../../music-assistant/providers';
+import { usePagedList } from '../../connection/use-paged-list';
+import {
+  getLetterIndex,
+  getLibraryCount,
+  getLibraryPage,
+  type LibraryQuery,
+} from '../../music-assistant/library';
 
-const PAGE_SIZE = 40;
+export function useLibraryCount(query: LibraryQuery, enabled: boolean): number | undefined {
+  const { mediaType, providerInstanceId = null, isFavoritesOnly = false } = query;
+  const { data } = useCatalogQuery(
+    ['library', mediaType, 'count', providerInstanceId, isFavoritesOnly],
+    (client) => getLibraryCount(client, query),
+    { enabled },
+  );
+  return data ?? undefined;
+}
 
-export function useAlbums() {
-  const session = useSession();
-  return useInfiniteQuery({
-    queryKey: ['library', 'album', 'pages'],
-    queryFn: async ({ pageParam: offset }) =>
-      getLibraryAlbums(await session.waitForClient(), { offset, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.isLastPage ? null : offset + PAGE_SIZE),
-    select: (data) => data.pages.flatMap((page) => page.items),
+/** One segment's items. Its count and letter index are requested after its first page. */
+export function useLibraryList(query: LibraryQuery, pageSize: number) {
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const totalCount = useLibraryCount(query, hasLoaded);
+  const { data: letters = [] } = useCatalogQuery(
+    ['library', query.mediaType, 'letters', query],
+    (client) => getLetterIndex(client, query),
+    { enabled: hasLoaded },
+  );
+  const list = usePagedList({
+    queryKey: ['library', query.mediaType, 'list', query],
+    pageSize,
+    totalCount,
+    loadPage: (client, range) => getLibraryPage(client, query, range),
   });
-}
+  if (!hasLoaded && !list.isPending) setHasLoaded(true);
 
-export function useAlbumCount(options: { enabled: boolean }) {
-  return useCatalogQuery(['library', 'album', 'count'], getAlbumCount, options);
-}
-
-export function useAlbumTracks(album: MediaReference) {
-  return useCatalogQuery(['albumTracks', album.uri], (client) => getAlbumTracks(client, album));
-}
-
-export function useProviders() {
-  return useCatalogQuery(['providers'], getProviders);
+  return { list, letters, hasLoaded, totalCount };
 }

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { common } from './common';
 import { library } from './library';
+import { mediaItems } from './media-items';
 import { nowPlaying } from './now-playing';
 import { queue } from './queue';
 import { reorder } from './reorder';
@@ -12,6 +13,7 @@ export const catalog = {
   accounts,
   common,
   library,
+  mediaItems,
   nowPlaying,
   queue,
   reorder,

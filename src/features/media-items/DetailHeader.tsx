@@ -1,24 +1,41 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ServerArtwork } from '../../connection/ServerArtwork';
 import type { MediaReference } from '../../music-assistant/media-item';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { Tint } from '../../ui/tint';
 import { radii, shadows, sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 import { useViewport } from '../../ui/viewport';
+import { ItemArtwork } from './ItemArtwork';
 
 interface DetailHeaderProps {
   item: MediaReference;
   tint: Tint | null;
   subtitle: string;
+  onSubtitlePress?: () => void;
   details: string;
   /** The buttons below the text. */
   children: ReactNode;
 }
 
-export function DetailHeader({ item, tint, subtitle, details, children }: DetailHeaderProps) {
+function Subtitle({ text, onPress }: { text: string; onPress?: () => void }) {
+  const label = (
+    <Text variant="button" color="accent" isCentered numberOfLines={2}>
+      {text}
+    </Text>
+  );
+  if (!onPress) return label;
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.link}>
+      {label}
+    </Touchable>
+  );
+}
+
+export function DetailHeader(props: DetailHeaderProps) {
+  const { item, tint, subtitle, onSubtitlePress, details, children } = props;
   const { isDark, colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const artworkSize = Math.min(260, Math.round(useViewport().width * 0.54));
@@ -32,22 +49,13 @@ export function DetailHeader({ item, tint, subtitle, details, children }: Detail
       }}
     >
       <View style={styles.content}>
-        <View style={styles.artwork}>
-          <ServerArtwork
-            image={item.image}
-            name={item.name}
-            size={artworkSize}
-            radius={radii.cover}
-          />
+        <View style={[styles.artwork, item.mediaType === 'artist' && styles.round]}>
+          <ItemArtwork item={item} size={artworkSize} radius={radii.cover} />
         </View>
         <Text role="heading" variant="title" isCentered numberOfLines={3}>
           {item.name}
         </Text>
-        {subtitle !== '' && (
-          <Text variant="button" color="accent" isCentered numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
+        {subtitle !== '' && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
         <Text variant="secondary" color="textSecondary" isCentered style={styles.details}>
           {details || ' '}
         </Text>
@@ -68,5 +76,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   artwork: { borderRadius: radii.cover, boxShadow: shadows.cover, marginBottom: spacing.md },
+  round: { borderRadius: radii.round },
+  // The padding reaches the touch target's height, and the margin keeps it out of the layout.
+  link: { paddingVertical: spacing.md, marginVertical: -spacing.md, zIndex: 1 },
   details: { marginBottom: spacing.md },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,8 +7,15 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 
+interface DetailTopBarProps {
+  title: string;
+  isSolid: boolean;
+  /** Buttons at the end of the bar. */
+  actions?: ReactNode;
+}
+
 /** Floats over a detail screen. It gains a background and the title once the header has scrolled. */
-export function DetailTopBar({ title, isSolid }: { title: string; isSolid: boolean }) {
+export function DetailTopBar({ title, isSolid, actions }: DetailTopBarProps) {
   const insets = useSafeAreaInsets();
   const backgroundColor = useColors().background;
   const fadeStyle = useAnimatedStyle(() => ({
@@ -35,6 +43,7 @@ export function DetailTopBar({ title, isSolid }: { title: string; isSolid: boole
         </Text>
       </Animated.View>
       <BackButton />
+      {actions}
     </View>
   );
 }
@@ -46,6 +55,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     flexDirection: 'row',
+    justifyContent: 'space-between',
     paddingBottom: spacing.xs,
     pointerEvents: 'box-none',
   },

@@ -9,8 +9,15 @@ import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
 import { usePlayMedia } from '../now-playing';
 
+interface PlayButtonsProps {
+  uri: string;
+  canShuffle?: boolean;
+  /** The server continues a started episode or audiobook by itself. This only changes the label. */
+  isResuming?: boolean;
+}
+
 /** Play and Shuffle for an album or another list. Play names the room that it will play in. */
-export function PlayButtons({ uri }: { uri: string }) {
+export function PlayButtons({ uri, canShuffle = true, isResuming = false }: PlayButtonsProps) {
   const playMedia = usePlayMedia();
   const canSendCommands = useCanSendCommands();
   const roomId = useSelectedRoomId();
@@ -26,7 +33,11 @@ export function PlayButtons({ uri }: { uri: string }) {
   return (
     <View style={styles.buttons}>
       <Button
-        label={room === null ? t('library.chooseRoom') : t('library.playInRoom', { room })}
+        label={
+          room === null
+            ? t('mediaItems.chooseRoom')
+            : t(isResuming ? 'mediaItems.resumeInRoom' : 'mediaItems.playInRoom', { room })
+        }
         icon={Play}
         isIconFilled
         disabled={!canSendCommands}
@@ -34,15 +45,17 @@ export function PlayButtons({ uri }: { uri: string }) {
         onPress={() => void startPlayback('play')}
         style={styles.play}
       />
-      <Button
-        variant="tonal"
-        label={t('library.shuffle')}
-        icon={Shuffle}
-        disabled={!canSendCommands}
-        isBusy={pendingButton === 'shuffle'}
-        onPress={() => void startPlayback('shuffle')}
-        style={styles.shuffle}
-      />
+      {canShuffle && (
+        <Button
+          variant="tonal"
+          label={t('mediaItems.shuffle')}
+          icon={Shuffle}
+          disabled={!canSendCommands}
+          isBusy={pendingButton === 'shuffle'}
+          onPress={() => void startPlayback('shuffle')}
+          style={styles.shuffle}
+        />
+      )}
     </View>
   );
 }

@@ -1,0 +1,67 @@
+import { createStore, useStore } from 'zustand';
+import { subscribeToCatalogEvents, type CatalogEvent } from '../music-assistant/catalog-events';
+import { setFavorite } from '../music-assistant/favorites';
+import type { MediaItem } from '../music-assistant/media-item';
+import { t } from '../text/translate';
+import { runCommand } from './run-command';
+import { useSession } from './session-context';
+import { defineSessionService } from './session-service';
+
+/** Favorite states by URI. They are newer than the `isFavorite` of any loaded item. */
+type FavoriteStates = Partial<Record<string, boolean>>;
+
+export const getFavorites = defineSessionService((session) => {
+  const store = createStore(() => ({
+    confirmed: {} as FavoriteStates,
+    requested: {} as FavoriteStates,
+  }));
+  /** The server runs commands concurrently, so the changes to one item are sent in sequence. */
+  const lastCommands = new Map<string, Promise<unknown>>();
+
+  function recordState(source: 'confirmed' | 'requested', uri: string, isFavorite?: boolean) {
+    store.setState((state) => ({ [source]: { ...state[source], [uri]: isFavorite } }));
+  }
+
+  function handleEvent(event: CatalogEvent) {
+    if (event.type === 'favoriteChanged') recordState('confirmed', event.uri, event.isFavorite);
+    if (event.type !== 'itemChanged' || event.isFavorite === null) return;
+    // A library sync reports every item, and most are no favorites.
+    if (event.isFavorite || event.uri in store.getState().confirmed) {
+      recordState('confirmed', event.uri, event.isFavorite);
+    }
+  }
+
+  session.onConnection(({ client }) => {
+    store.setState({ confirmed: {} });
+    subscribeToCatalogEvents(client, handleEvent);
+  });
+
+  /** Shows the change at once, and withdraws it with a toast when the server refuses. */
+  async function changeFavorite(item: MediaItem, isFavorite: boolean) {
+    recordState('requested', item.uri, isFavorite);
+    const command = Promise.resolve(lastCommands.get(item.uri)).then(() =>
+      runCommand(session, {
+        failureTitle: t('mediaItems.favoriteFailed'),
+        send: (client) => setFavorite(client, item, isFavorite),
+      }),
+    );
+    lastCommands.set(item.uri, command);
+
+    if (await command) recordState('confirmed', item.uri, isFavorite);
+    if (lastCommands.get(item.uri) !== command) return;
+    lastCommands.delete(item.uri);
+    recordState('requested', item.uri, undefined);
+  }
+
+  return { store, changeFavorite };
+});
+
+/** Offer the control only when `canBeFavorite(item)`. */
+export function useFavorite(item: MediaItem) {
+  const { store, changeFavorite } = getFavorites(useSession());
+  const isFavorite = useStore(
+    store,
+    (state) => state.requested[item.uri] ?? state.confirmed[item.uri] ?? item.isFavorite,
+  );
+  return { isFavorite, toggleFavorite: () => void changeFavorite(item, !isFavorite) };
+}

@@ -1,0 +1,118 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { t } from '../../text/translate';
+import { useBottomInset } from '../../ui/bottom-inset';
+import { usePlatform } from '../../ui/platform-context';
+import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
+import { radii, shadows, sizes, spacing } from '../../ui/tokens';
+import type { IndexEntry } from './index-entries';
+
+const ENTRY_HEIGHT = 17;
+const BUBBLE_SIZE = 60;
+
+interface IndexBarProps {
+  entries: IndexEntry[];
+  onSelect: (entry: IndexEntry) => void;
+}
+
+/** The A–Z strip at the edge of a list. A touch or a drag selects the entry under the finger. */
+export function IndexBar({ entries, onSelect }: IndexBarProps) {
+  const { haptics } = usePlatform();
+  const backgroundColor = useColors().textPrimary;
+  const bottom = useBottomInset();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
+  // The bar shrinks on a short screen.
+  const [entryHeight, setEntryHeight] = useState(ENTRY_HEIGHT);
+  const barPageY = useRef(0);
+  const selectedLabel = entries[selectedIndex]?.label;
+
+  const clampIndex = (index: number) => Math.max(0, Math.min(entries.length - 1, index));
+  const getTouchedIndex = (event: GestureResponderEvent) =>
+    clampIndex(Math.floor((event.nativeEvent.pageY - barPageY.current) / entryHeight));
+
+  function selectEntry(index: number) {
+    const entry = entries[index];
+    if (!entry) return;
+    setSelectedIndex(index);
+    haptics.playImpact();
+    onSelect(entry);
+  }
+
+  function startDrag(event: GestureResponderEvent) {
+    barPageY.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    setIsDragging(true);
+    selectEntry(getTouchedIndex(event));
+    // On Android, true keeps the pager from taking over the touch.
+    return true;
+  }
+
+  return (
+    <View style={[styles.track, { bottom }]}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('library.listIndex')}
+        aria-valuetext={selectedLabel}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectEntry(clampIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)))
+        }
+        onLayout={(event) => setEntryHeight(event.nativeEvent.layout.height / entries.length)}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={startDrag}
+        onResponderMove={(event) => {
+          if (getTouchedIndex(event) !== selectedIndex) selectEntry(getTouchedIndex(event));
+        }}
+        onResponderRelease={() => setIsDragging(false)}
+        onResponderTerminate={() => setIsDragging(false)}
+        style={[styles.bar, { height: entries.length * ENTRY_HEIGHT }]}
+      >
+        {entries.map((entry) => (
+          <View key={entry.label} style={styles.entry}>
+            <Text variant="tab" color="accent" allowFontScaling={false} selectable={false}>
+              {entry.mark}
+            </Text>
+          </View>
+        ))}
+        {isDragging && (
+          <View
+            style={[
+              styles.bubble,
+              { backgroundColor, top: (selectedIndex + 0.5) * entryHeight - BUBBLE_SIZE / 2 },
+            ]}
+          >
+            <Text variant="title" color="background" allowFontScaling={false} numberOfLines={1}>
+              {selectedLabel}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    position: 'absolute',
+    top: sizes.touchTarget,
+    right: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: { width: spacing.xl, maxHeight: '100%', paddingLeft: spacing.xs },
+  entry: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  bubble: {
+    position: 'absolute',
+    right: sizes.touchTarget + spacing.md,
+    width: BUBBLE_SIZE + spacing.lg,
+    height: BUBBLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+});

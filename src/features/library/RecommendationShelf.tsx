@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { createRange } from '../../connection/page-window';
+import { useIsOffline } from '../../connection/session-context';
+import { useCatalogQuery } from '../../connection/use-catalog-query';
+import { getRecommendationItems, type Recommendation } from '../../music-assistant/browse';
+import { Skeleton } from '../../ui/Skeleton';
+import { spacing } from '../../ui/tokens';
+import { GRID_GAP, MediaTile, MediaTileSkeleton } from '../media-items';
+import { SectionHeading } from './SectionHeading';
+import { TileRow } from './TileRow';
+
+const TILE_SIZE = 136;
+const MAXIMUM_TILE_COUNT = 20;
+
+/** A row of suggestions. It loads when it scrolls into view, and is hidden when it has none. */
+export function RecommendationShelf({ recommendation }: { recommendation: Recommendation }) {
+  const isOffline = useIsOffline();
+  const { data: items = [], isPending } = useCatalogQuery(
+    ['browse', 'recommendation', recommendation],
+    (client) => getRecommendationItems(client, recommendation),
+  );
+  if (isPending ? isOffline : items.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeading title={recommendation.name} />
+      {isPending ? (
+        <Skeleton>
+          <TileRow>
+            {createRange(0, 3).map((index) => (
+              <MediaTileSkeleton key={index} size={TILE_SIZE} />
+            ))}
+          </TileRow>
+        </Skeleton>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tiles}
+        >
+          {items.slice(0, MAXIMUM_TILE_COUNT).map((item, index) => (
+            <MediaTile key={index} item={item} size={TILE_SIZE} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { gap: GRID_GAP, paddingHorizontal: spacing.screen } });

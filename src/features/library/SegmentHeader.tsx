@@ -1,0 +1,71 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { StyleSheet, View } from 'react-native';
+import { useProviders } from '../../connection/use-providers';
+import type { LibraryQuery } from '../../music-assistant/library';
+import { useNavigator } from '../../navigation/navigator';
+import { t } from '../../text/translate';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { joinDetails } from './join-details';
+import { getSortOrderLabel, isFiltered } from './library-options';
+import { RecentlyPlayed } from './RecentlyPlayed';
+
+interface SegmentHeaderProps {
+  query: LibraryQuery;
+  /** The header's own requests wait for the first page. */
+  hasLoaded: boolean;
+  itemCount: number | undefined;
+}
+
+function SortButton({ mediaType, sortOrder = 'name' }: LibraryQuery) {
+  const navigator = useNavigator();
+  const order = getSortOrderLabel(mediaType, sortOrder);
+  return (
+    <Touchable
+      aria-label={t('library.sortedBy', { order })}
+      onPress={() => navigator.openSheet({ name: 'librarySort', params: { mediaType } })}
+      style={styles.sortButton}
+    >
+      <Text variant="label" color="textSecondary">
+        {order}
+      </Text>
+      <Icon icon={ArrowDownUp} size={15} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+export function SegmentHeader({ query, hasLoaded, itemCount }: SegmentHeaderProps) {
+  const { data: providers } = useProviders({ enabled: hasLoaded });
+  const summary = joinDetails([
+    itemCount && t(`library.counts.${query.mediaType}`, { count: itemCount }),
+    query.isFavoritesOnly && t('library.favorites'),
+    providers?.find(({ instanceId }) => instanceId === query.providerInstanceId)?.name,
+  ]);
+
+  return (
+    <View style={styles.header}>
+      {query.mediaType === 'album' && !isFiltered(query) && <RecentlyPlayed canLoad={hasLoaded} />}
+      <View style={styles.summaryRow}>
+        <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.summary}>
+          {summary}
+        </Text>
+        {itemCount !== 0 && <SortButton {...query} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.screen },
+  summaryRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, marginLeft: 2 },
+  sortButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+});

@@ -1,0 +1,70 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { defineSessionService } from '../../connection/session-service';
+import { subscribeToCatalogEvents, type CatalogEvent } from '../../music-assistant/catalog-events';
+
+/** A library sync sends thousands of events. They cost one reload of the open lists per interval. */
+const BATCH_INTERVAL_MS = 1000;
+
+/** The detail lists that can contain an item, by its media type. */
+const CONTAINING_LIST_KEYS: Partial<Record<string, QueryKey[]>> = {
+  album: [['artistAlbums']],
+  track: [['albumTracks'], ['artistTracks']],
+  podcast: [['episodes']],
+};
+
+function getOutdatedKeys(event: CatalogEvent): QueryKey[] {
+  switch (event.type) {
+    case 'itemChanged':
+      return [
+        ['library', event.mediaType],
+        ['item', event.mediaType],
+        ...(CONTAINING_LIST_KEYS[event.mediaType] ?? []),
+      ];
+    case 'favoriteChanged':
+      return [
+        ['library', event.mediaType],
+        ['item', event.mediaType],
+      ];
+    case 'itemPlayed':
+      if (event.mediaType === 'podcast_episode') return [['recentlyPlayed'], ['episodes']];
+      if (event.mediaType === 'audiobook') return [['recentlyPlayed'], ['item', 'audiobook']];
+      return [['recentlyPlayed']];
+    case 'libraryChanged':
+      return [['library']];
+    case 'providersChanged':
+      return [['providers'], ['library'], ['browse']];
+  }
+}
+
+/** Reloads what the server's events make outdated. Only queries on screen are requested again. */
+export const followCatalogUpdates = defineSessionService((session) => {
+  const outdatedKeys = new Map<string, QueryKey>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleReload() {
+    if (outdatedKeys.size > 0) timer ??= setTimeout(() => void reloadQueries(), BATCH_INTERVAL_MS);
+  }
+
+  /** The next batch waits for this one, so that a slow reply is not canceled again and again. */
+  async function reloadQueries() {
+    const queryKeys = [...outdatedKeys.values()];
+    outdatedKeys.clear();
+    await Promise.all(
+      queryKeys.map((queryKey) => session.queryClient.invalidateQueries({ queryKey })),
+    );
+    timer = undefined;
+    scheduleReload();
+  }
+
+  session.onConnection(({ client }) =>
+    subscribeToCatalogEvents(client, (event) => {
+      for (const queryKey of getOutdatedKeys(event)) outdatedKeys.set(queryKey.join(), queryKey);
+      scheduleReload();
+    }),
+  );
+  session.onDispose(() => {
+    outdatedKeys.clear();
+    clearTimeout(timer);
+  });
+  return {};
+});

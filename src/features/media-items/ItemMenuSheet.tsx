@@ -1,0 +1,126 @@
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import Heart from 'lucide-react-native/icons/heart';
+import ListEnd from 'lucide-react-native/icons/list-end';
+import ListStart from 'lucide-react-native/icons/list-start';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Play from 'lucide-react-native/icons/play';
+import Podcast from 'lucide-react-native/icons/podcast';
+import { StyleSheet, View } from 'react-native';
+import { useFavorite } from '../../connection/favorites';
+import { useCanSendCommands } from '../../connection/session-context';
+import { canBeFavorite } from '../../music-assistant/favorites';
+import type { MediaItem, MediaReference } from '../../music-assistant/media-item';
+import { useEntry } from '../../navigation/navigator';
+import type { MenuAction, SheetParams } from '../../navigation/routes';
+import { Sheet } from '../../navigation/Sheet';
+import { t } from '../../text/translate';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { useColors } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/tokens';
+import { usePlayMedia } from '../now-playing';
+import { describeItem } from './describe-item';
+import { ItemArtwork } from './ItemArtwork';
+import { useOpenItem } from './use-open-item';
+import { useWholeItem } from './use-whole-item';
+
+/** A row that sends a command. It closes the menu, and is disabled while offline. */
+function CommandRow({ label, icon, isDestructive, onPress }: MenuAction) {
+  const { close } = useEntry();
+  const canSendCommands = useCanSendCommands();
+  const color = isDestructive ? 'danger' : 'textPrimary';
+  return (
+    <Row
+      title={label}
+      titleColor={color}
+      leading={<Icon icon={icon} color={color} />}
+      disabled={!canSendCommands}
+      onPress={() => {
+        close();
+        onPress();
+      }}
+    />
+  );
+}
+
+function QueueRows({ item }: { item: MediaItem }) {
+  const playMedia = usePlayMedia();
+  const rows = [
+    { option: 'play', label: t('mediaItems.playNow'), icon: Play },
+    { option: 'next', label: t('mediaItems.playNext'), icon: ListStart },
+    { option: 'add', label: t('mediaItems.addToQueue'), icon: ListEnd },
+  ] as const;
+  return rows.map(({ option, ...row }) => (
+    <CommandRow
+      key={option}
+      {...row}
+      onPress={() => void playMedia({ uris: [item.uri], option })}
+    />
+  ));
+}
+
+/** Leaves the menu open, so that the changed heart is the feedback. */
+function FavoriteRow({ item }: { item: MediaItem }) {
+  const { isFavorite, toggleFavorite } = useFavorite(item);
+  const canSendCommands = useCanSendCommands();
+  return (
+    <Row
+      title={isFavorite ? t('mediaItems.removeFavorite') : t('mediaItems.favorite')}
+      leading={
+        <Icon icon={Heart} color={isFavorite ? 'accent' : 'textPrimary'} isFilled={isFavorite} />
+      }
+      disabled={!canSendCommands}
+      onPress={toggleFavorite}
+    />
+  );
+}
+
+function getLinkAppearance({ mediaType }: MediaReference) {
+  if (mediaType === 'artist') return { label: t('mediaItems.goToArtist'), icon: MicVocal };
+  if (mediaType === 'podcast') return { label: t('mediaItems.goToPodcast'), icon: Podcast };
+  return { label: t('mediaItems.goToAlbum'), icon: Disc3 };
+}
+
+function LinkRow({ target }: { target: MediaReference }) {
+  const openItem = useOpenItem();
+  const { label, icon } = getLinkAppearance(target);
+  return (
+    <Row
+      title={label}
+      subtitle={target.name}
+      leading={<Icon icon={icon} />}
+      onPress={() => openItem(target)}
+    />
+  );
+}
+
+export function ItemMenuSheet(params: SheetParams['itemMenu']) {
+  const { item } = useWholeItem(params.item);
+  const borderTopColor = useColors().separator;
+  const linkTargets = [...(item.album ? [item.album] : []), ...item.artists].filter(
+    (target) => target.uri !== params.parentUri,
+  );
+
+  return (
+    <Sheet
+      title={item.name}
+      subtitle={describeItem(item)}
+      leading={<ItemArtwork item={item} size={sizes.thumbnail} />}
+    >
+      <View style={[styles.rows, { borderTopColor }]}>
+        {item.isPlayable && <QueueRows item={item} />}
+        {canBeFavorite(item) && <FavoriteRow item={item} />}
+        {linkTargets.map((target) => (
+          <LinkRow key={target.uri} target={target} />
+        ))}
+        {params.extraActions?.map((action) => (
+          <CommandRow key={action.label} {...action} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginTop: spacing.sm, paddingTop: spacing.xs, borderTopWidth: 1 },
+});

@@ -1,0 +1,8 @@
+import { joinArtistNames, type MediaItem } from '../../music-assistant/media-item';
+import { t } from '../../text/translate';
+
+/** The second line of a row or tile: who made the item, or else what it is. */
+export function describeItem(item: MediaItem): string {
+  const candidates = [joinArtistNames(item), item.album?.name, item.owner];
+  return candidates.find(Boolean) ?? t(`mediaItems.types.${item.mediaType}`);
+}

@@ -1,0 +1,15 @@
+export { DetailHeader } from './DetailHeader';
+export { DetailList } from './DetailList';
+export { DetailTopBar } from './DetailTopBar';
+export { ItemMenuButton } from './ItemMenuButton';
+export { ItemMenuSheet } from './ItemMenuSheet';
+export { ItemArtwork } from './ItemArtwork';
+export { MediaRow } from './MediaRow';
+export { getTileCaptionHeight, MediaTile, MediaTileSkeleton } from './MediaTile';
+export { PlayButtons } from './PlayButtons';
+export { useDetailScreen } from './use-detail-screen';
+export { GRID_GAP, useGridLayout } from './use-grid-layout';
+export { useIsCurrentItem } from './use-is-current-item';
+export { useItemMenu } from './use-item-menu';
+export { useOpenItem } from './use-open-item';
+export { useWholeItem } from './use-whole-item';
