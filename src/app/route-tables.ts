@@ -13,9 +13,15 @@ import {
   PodcastScreen,
 } from '../features/library';
 import { ItemMenuSheet } from '../features/media-items';
+import {
+  AddToPlaylistScreen,
+  CreatePlaylistScreen,
+  PlaylistScreen,
+  RenamePlaylistScreen,
+} from '../features/playlists';
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
 import { ScenesScreen } from '../features/scenes';
-import { SearchScreen } from '../features/search';
+import { MediaPickerScreen, SearchResultsScreen, SearchScreen } from '../features/search';
 import { ConfirmSheet } from '../navigation/ConfirmSheet';
 import type { ModalParams, ScreenParams, SheetParams, Tab } from '../navigation/routes';
 import type { RouteTable } from '../navigation/RouteView';
@@ -37,11 +43,17 @@ export const SCREENS: RouteTable<ScreenParams> = {
   audiobook: AudiobookScreen,
   browse: BrowseScreen,
   folder: FolderScreen,
+  playlist: PlaylistScreen,
   podcast: PodcastScreen,
+  searchResults: SearchResultsScreen,
 };
 
 export const MODALS: RouteTable<ModalParams> = {
   addAccount: AddAccountScreen,
+  addToPlaylist: AddToPlaylistScreen,
+  createPlaylist: CreatePlaylistScreen,
+  mediaPicker: MediaPickerScreen,
+  renamePlaylist: RenamePlaylistScreen,
   editAccount: EditAccountScreen,
 };
 

@@ -9,24 +9,32 @@ export interface LibraryRights {
   canWrite: boolean;
   /** May also change the playlists of other users. */
   canManage: boolean;
+  canRename: boolean;
 }
 
-const BUILTIN_ROLES = ['admin', 'user', 'guest'];
+const BUILTIN_ROLE_SCOPES = new Map([
+  ['admin', ['*']],
+  ['user', ['library.write']],
+  ['guest', []],
+]);
 
-/** Only a custom role costs a request. Servers that have custom roles have `auth/scopes`. */
+/** Only a custom role costs a request. Every server that has custom roles has `auth/scopes`. */
+async function getRoleScopes(client: Client, role: string): Promise<string[]> {
+  const builtinScopes = BUILTIN_ROLE_SCOPES.get(role);
+  if (builtinScopes) return builtinScopes;
+  const result = await client.sendCommand('auth/scopes');
+  return decodeValue(v.record(v.string(), stringList), result)[role] ?? [];
+}
+
 export async function getLibraryRights(client: Client, user: User): Promise<LibraryRights> {
-  if (BUILTIN_ROLES.includes(user.role)) {
-    return { userId: user.id, canWrite: user.role !== 'guest', canManage: user.role === 'admin' };
-  }
-  const scopesByRole = decodeValue(
-    v.record(v.string(), stringList),
-    await client.sendCommand('auth/scopes'),
-  );
-  const scopes = scopesByRole[user.role] ?? [];
+  const scopes = await getRoleScopes(client, user.role);
   const hasScope = (scope: string) => scopes.includes('*') || scopes.includes(scope);
+  const canWrite = hasScope('library.write');
+  const canManage = hasScope('library.manage');
   return {
     userId: user.id,
-    canWrite: hasScope('library.write'),
-    canManage: hasScope('library.manage'),
+    canWrite,
+    canManage,
+    canRename: client.capabilities.canRenameOwnPlaylists ? canWrite : canManage,
   };
 }

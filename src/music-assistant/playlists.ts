@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodeList, decodeValue } from './decoding';
+import { getLibraryPage } from './library';
 import { mediaItemSchema, type MediaItem, type MediaReference } from './media-item';
 import { decodeTask, type ServerTask } from './tasks';
 
@@ -14,6 +15,11 @@ const PLAYLIST_TIMEOUT_MS = 120_000;
 /** An entry of a playlist. `position` is 1-based and can skip numbers, so it is not an index. */
 export type PlaylistTrack = MediaItem & { position: number };
 
+/** The server expands an album or a playlist into its tracks. */
+export function canBeAddedToPlaylist({ mediaType }: MediaReference): boolean {
+  return ['track', 'album', 'playlist'].includes(mediaType);
+}
+
 function getItemKey(playlist: MediaReference) {
   return { item_id: playlist.itemId, provider_instance_id_or_domain: playlist.provider };
 }
@@ -24,6 +30,19 @@ export async function getPlaylist(client: Client, playlist: MediaReference): Pro
     mediaItemSchema,
     await client.sendCommand('music/playlists/get', getItemKey(playlist), SLOW_COMMAND_TIMEOUT_MS),
   );
+}
+
+export async function getLibraryPlaylists(client: Client): Promise<MediaItem[]> {
+  const playlists: MediaItem[] = [];
+  for (let offset = 0; ; offset += PAGE_SIZE) {
+    const page = await getLibraryPage(
+      client,
+      { mediaType: 'playlist' },
+      { offset, limit: PAGE_SIZE },
+    );
+    playlists.push(...page.items.filter((playlist) => playlist !== null));
+    if (page.isLastPage) return playlists;
+  }
 }
 
 interface PlaylistTrackOptions {

@@ -1,5 +1,6 @@
 import type { LibraryType } from '../music-assistant/library';
-import type { MediaItem } from '../music-assistant/media-item';
+import type { MediaItem, MediaReference } from '../music-assistant/media-item';
+import type { SearchableType } from '../music-assistant/search';
 import type { IconShape } from '../ui/Icon';
 
 export const TABS = ['library', 'search', 'rooms', 'scenes', 'settings'] as const;
@@ -15,12 +16,25 @@ export interface ScreenParams {
   audiobook: { audiobook: MediaItem };
   browse: object;
   folder: { folder: MediaItem };
+  playlist: { playlist: MediaItem };
   podcast: { podcast: MediaItem };
+  searchResults: {
+    query: string;
+    filter: SearchableType | 'all';
+    sourceId: string;
+    sourceName: string;
+  };
 }
 
 /** Screens that cover the tabs or Welcome, such as forms. There may be no session. */
 export interface ModalParams {
   addAccount: object;
+  /** `item` is a track, or an album or playlist whose tracks are added. */
+  addToPlaylist: { item: MediaReference };
+  /** Opens the new playlist, unless `onCreate` takes it. */
+  createPlaylist: { onCreate?: (playlist: MediaItem) => void };
+  mediaPicker: { onSelect: (item: MediaItem) => void };
+  renamePlaylist: { playlist: MediaItem };
   editAccount: { accountId: string };
 }
 

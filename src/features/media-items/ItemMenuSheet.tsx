@@ -1,6 +1,7 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import Heart from 'lucide-react-native/icons/heart';
 import ListEnd from 'lucide-react-native/icons/list-end';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Play from 'lucide-react-native/icons/play';
@@ -8,9 +9,11 @@ import Podcast from 'lucide-react-native/icons/podcast';
 import { StyleSheet, View } from 'react-native';
 import { useFavorite } from '../../connection/favorites';
 import { useCanSendCommands } from '../../connection/session-context';
+import { useLibraryRights } from '../../connection/use-library-rights';
 import { canBeFavorite } from '../../music-assistant/favorites';
 import type { MediaItem, MediaReference } from '../../music-assistant/media-item';
-import { useEntry } from '../../navigation/navigator';
+import { canBeAddedToPlaylist } from '../../music-assistant/playlists';
+import { useEntry, useNavigator } from '../../navigation/navigator';
 import type { MenuAction, SheetParams } from '../../navigation/routes';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
@@ -57,6 +60,18 @@ function QueueRows({ item }: { item: MediaItem }) {
       onPress={() => void playMedia({ uris: [item.uri], option })}
     />
   ));
+}
+
+function AddToPlaylistRow({ item }: { item: MediaItem }) {
+  const navigator = useNavigator();
+  if (!useLibraryRights()?.canWrite) return null;
+  return (
+    <CommandRow
+      label={t('mediaItems.addToPlaylist')}
+      icon={ListPlus}
+      onPress={() => navigator.openModal({ name: 'addToPlaylist', params: { item } })}
+    />
+  );
 }
 
 /** Leaves the menu open, so that the changed heart is the feedback. */
@@ -109,6 +124,7 @@ export function ItemMenuSheet(params: SheetParams['itemMenu']) {
     >
       <View style={[styles.rows, { borderTopColor }]}>
         {item.isPlayable && <QueueRows item={item} />}
+        {canBeAddedToPlaylist(item) && <AddToPlaylistRow item={item} />}
         {canBeFavorite(item) && <FavoriteRow item={item} />}
         {linkTargets.map((target) => (
           <LinkRow key={target.uri} target={target} />

@@ -1,3 +1,4 @@
+export { describeItem } from './describe-item';
 export { DetailHeader } from './DetailHeader';
 export { DetailList } from './DetailList';
 export { DetailTopBar } from './DetailTopBar';

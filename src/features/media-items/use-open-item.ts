@@ -9,6 +9,8 @@ function getItemRoute(item: MediaItem): Route<ScreenParams> | null {
       return { name: 'album', params: { album: item } };
     case 'artist':
       return { name: 'artist', params: { artist: item } };
+    case 'playlist':
+      return { name: 'playlist', params: { playlist: item } };
     case 'podcast':
       return { name: 'podcast', params: { podcast: item } };
     case 'audiobook':

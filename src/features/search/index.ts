@@ -1,1 +1,4 @@
+export { MediaField } from './MediaField';
+export { MediaPickerScreen } from './MediaPickerScreen';
+export { SearchResultsScreen } from './SearchResultsScreen';
 export { SearchScreen } from './SearchScreen';

@@ -3,9 +3,11 @@ import { common } from './common';
 import { library } from './library';
 import { mediaItems } from './media-items';
 import { nowPlaying } from './now-playing';
+import { playlists } from './playlists';
 import { queue } from './queue';
 import { reorder } from './reorder';
 import { rooms } from './rooms';
+import { search } from './search';
 import { settings } from './settings';
 import { volume } from './volume';
 
@@ -15,9 +17,11 @@ export const catalog = {
   library,
   mediaItems,
   nowPlaying,
+  playlists,
   queue,
   reorder,
   rooms,
+  search,
   settings,
   volume,
 } as const;

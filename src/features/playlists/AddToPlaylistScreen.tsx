@@ -1,0 +1,143 @@
+import { LegendList } from '@legendapp/list/react-native';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { QueryFallback } from '../../connection/QueryFallback';
+import { useCanSendCommands, useSession } from '../../connection/session-context';
+import { useLibraryRights } from '../../connection/use-library-rights';
+import { useProviders } from '../../connection/use-providers';
+import type { MediaItem } from '../../music-assistant/media-item';
+import { BackButton } from '../../navigation/BackButton';
+import { useEntry, useNavigator } from '../../navigation/navigator';
+import type { ModalParams } from '../../navigation/routes';
+import { foldText } from '../../text/fold-text';
+import { t } from '../../text/translate';
+import { useBottomInset } from '../../ui/bottom-inset';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconBadge } from '../../ui/IconBadge';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { SkeletonRows } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { sizes, spacing } from '../../ui/tokens';
+import { ItemArtwork } from '../media-items';
+import {
+  findPlaylistProvider,
+  getPlaylistPermissions,
+  usePlaylistServices,
+} from './playlist-permissions';
+import { useLibraryPlaylists } from './playlist-queries';
+import { addItem } from './track-edits';
+
+/** A shorter list fits on one screen and needs no filter field. */
+const FILTER_THRESHOLD = 8;
+
+export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
+  const session = useSession();
+  const navigator = useNavigator();
+  const { close } = useEntry();
+  const playlistsQuery = useLibraryPlaylists();
+  const providersQuery = useProviders();
+  const rights = useLibraryRights();
+  const canCreatePlaylist = usePlaylistServices().length > 0;
+  const canSendCommands = useCanSendCommands();
+  const paddingBottom = useBottomInset();
+  const [filterText, setFilterText] = useState('');
+
+  const editablePlaylists = (playlistsQuery.data ?? []).filter(
+    (playlist) =>
+      playlist.uri !== item.uri &&
+      getPlaylistPermissions(playlist, providersQuery.data, rights).canEditTracks,
+  );
+  const playlists = editablePlaylists.filter(({ name }) =>
+    foldText(name).includes(foldText(filterText)),
+  );
+  const emptyCause = editablePlaylists.length === 0 ? 'none' : 'noMatch';
+
+  function choosePlaylist(playlist: MediaItem) {
+    Keyboard.dismiss();
+    close();
+    void addItem(session, playlist, item);
+  }
+
+  function renderPlaylist({ item: playlist }: { item: MediaItem }) {
+    const provider = findPlaylistProvider(playlist, providersQuery.data);
+    return (
+      <Row
+        title={playlist.name}
+        subtitle={[provider?.serviceName, provider?.accountLabel].filter(Boolean).join(' · ')}
+        leading={<ItemArtwork item={playlist} size={sizes.thumbnail} />}
+        disabled={!canSendCommands}
+        onPress={() => choosePlaylist(playlist)}
+        style={styles.row}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('playlists.add.title')} topBar={<BackButton />}>
+      <Text color="textSecondary" numberOfLines={1} style={styles.itemName}>
+        {canSendCommands ? item.name : t('common.errors.unreachable')}
+      </Text>
+      {editablePlaylists.length > FILTER_THRESHOLD && (
+        <SearchField
+          label={t('playlists.add.filter')}
+          clearLabel={t('search.clear')}
+          value={filterText}
+          onChangeText={setFilterText}
+        />
+      )}
+      <LegendList
+        data={playlists}
+        extraData={renderPlaylist}
+        keyExtractor={(playlist) => playlist.uri}
+        renderItem={renderPlaylist}
+        estimatedItemSize={sizes.rowWithArtwork}
+        recycleItems
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          canCreatePlaylist ? (
+            <Row
+              title={t('playlists.create.title')}
+              titleColor="accent"
+              leading={<IconBadge icon={Plus} diameter={sizes.thumbnail} color="accent" />}
+              disabled={!canSendCommands}
+              onPress={() =>
+                navigator.openModal({
+                  name: 'createPlaylist',
+                  params: { onCreate: choosePlaylist },
+                })
+              }
+              style={styles.row}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <QueryFallback
+            query={providersQuery.data ? playlistsQuery : providersQuery}
+            errorTitle={t('playlists.add.listFailed')}
+            skeleton={<SkeletonRows rowCount={6} hasArtwork />}
+            empty={
+              <EmptyState
+                icon={ListMusic}
+                title={t(`playlists.add.${emptyCause}.title`)}
+                message={t(`playlists.add.${emptyCause}.message`)}
+              />
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  itemName: { paddingHorizontal: spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.md },
+  list: { flex: 1 },
+  row: { paddingHorizontal: spacing.screen },
+});

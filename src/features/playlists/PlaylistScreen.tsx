@@ -1,0 +1,129 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useCanSendCommands, useSession } from '../../connection/session-context';
+import { useProviders } from '../../connection/use-providers';
+import type { PlaylistTrack } from '../../music-assistant/playlists';
+import type { Provider } from '../../music-assistant/providers';
+import type { ScreenParams } from '../../navigation/routes';
+import { formatTotalDuration } from '../../text/format-duration';
+import { t } from '../../text/translate';
+import { useBottomInset } from '../../ui/bottom-inset';
+import { IconButton } from '../../ui/IconButton';
+import { ReorderableList } from '../../ui/reorder/ReorderableList';
+import { ThemeContext } from '../../ui/theme';
+import { DetailHeader, DetailTopBar, PlayButtons, useDetailScreen } from '../media-items';
+import { usePendingEdits, type PlaylistEdit } from './edit-queue';
+import { PendingEdits } from './PendingEdits';
+import { applyMove, createMove, toEntries, type PlaylistEntry } from './playlist-entries';
+import { findPlaylistProvider, usePlaylistPermissions } from './playlist-permissions';
+import { usePlaylistDetails, usePlaylistTracks, usePlaylistUpdates } from './playlist-queries';
+import { PlaylistFooter } from './PlaylistFooter';
+import { PlaylistMenuButton } from './PlaylistMenuButton';
+import { PlaylistTrackRow } from './PlaylistTrackRow';
+import { moveEntry } from './track-edits';
+
+/** "8 tracks · 32 min · Streamly · Family", with only the parts that are known. */
+function describePlaylist(tracks: PlaylistTrack[], provider: Provider | undefined): string {
+  const totalSeconds = tracks.reduce((sum, track) => sum + (track.durationSeconds ?? 0), 0);
+  return [
+    tracks.length > 0 && t('playlists.trackCount', { count: tracks.length }),
+    totalSeconds > 0 && formatTotalDuration(totalSeconds),
+    provider?.serviceName,
+    provider?.accountLabel,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Compares the count too: once one of two copies is gone, the other has the first one's key. */
+function getPendingEditType(edits: PlaylistEdit[], { key, occurrenceCount }: PlaylistEntry) {
+  return edits
+    .filter((edit) => edit.type === 'remove' || edit.type === 'move')
+    .findLast(({ entry }) => entry.key === key && entry.occurrenceCount === occurrenceCount)?.type;
+}
+
+export function PlaylistScreen(params: ScreenParams['playlist']) {
+  const session = useSession();
+  const playlist = usePlaylistDetails(params.playlist);
+  const tracksQuery = usePlaylistTracks(playlist);
+  const provider = findPlaylistProvider(playlist, useProviders().data);
+  const permissions = usePlaylistPermissions(playlist);
+  const pendingEdits = usePendingEdits(playlist.uri);
+  const canSendCommands = useCanSendCommands();
+  const { tint, theme, isTitleCovered, onScroll } = useDetailScreen(playlist);
+  const paddingBottom = useBottomInset();
+  const [isReordering, setIsReordering] = useState(false);
+  // Each edit ends with its own reload.
+  usePlaylistUpdates(playlist.uri, pendingEdits.length === 0);
+
+  const { tracks = [], isComplete = false } = tracksQuery.data ?? {};
+  const entries = pendingEdits
+    .filter((edit) => edit.type === 'move')
+    .reduce(applyMove, toEntries(tracks));
+
+  function getMovableName(entry: PlaylistEntry) {
+    const isRemoving = getPendingEditType(pendingEdits, entry) === 'remove';
+    return isReordering && canSendCommands && !isRemoving ? entry.track.name : null;
+  }
+
+  return (
+    <ThemeContext value={theme}>
+      <ReorderableList
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        getMovableName={getMovableName}
+        paddingBottom={paddingBottom}
+        onScroll={onScroll}
+        onMove={({ fromIndex, toIndex }) => {
+          const move = createMove(entries, fromIndex, toIndex);
+          if (move) void moveEntry(session, playlist, move);
+        }}
+        renderRow={(entry, _index, handle) => (
+          <PlaylistTrackRow
+            playlist={playlist}
+            permissions={permissions}
+            entry={entry}
+            pendingEditType={getPendingEditType(pendingEdits, entry)}
+            handle={handle}
+          />
+        )}
+        ListHeaderComponent={
+          <DetailHeader
+            item={playlist}
+            tint={tint}
+            subtitle={playlist.owner === provider?.name ? '' : (playlist.owner ?? '')}
+            details={describePlaylist(isComplete ? tracks : [], provider)}
+          >
+            {!(isComplete && tracks.length === 0) && <PlayButtons uri={playlist.uri} />}
+            <PendingEdits edits={pendingEdits} />
+          </DetailHeader>
+        }
+        ListFooterComponent={
+          <PlaylistFooter query={tracksQuery} canEditTracks={permissions.canEditTracks} />
+        }
+      />
+      <DetailTopBar
+        title={playlist.name}
+        isSolid={isTitleCovered}
+        actions={
+          isReordering ? (
+            <IconButton
+              icon={Check}
+              label={t('playlists.done')}
+              color="onAccent"
+              background="accent"
+              onPress={() => setIsReordering(false)}
+            />
+          ) : (
+            <PlaylistMenuButton
+              playlist={playlist}
+              provider={provider}
+              permissions={permissions}
+              onReorder={isComplete && tracks.length > 1 ? () => setIsReordering(true) : undefined}
+            />
+          )
+        }
+      />
+    </ThemeContext>
+  );
+}

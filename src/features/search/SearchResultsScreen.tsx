@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SEARCHABLE_TYPES } from '../../music-assistant/search';
+import { BackButton } from '../../navigation/BackButton';
+import type { ScreenParams } from '../../navigation/routes';
+import { t } from '../../text/translate';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { FilterChips } from './FilterChips';
+import { HitRow } from './HitRow';
+import { SourceResults } from './SourceResults';
+
+/** "See all" for one section of a search. */
+export function SearchResultsScreen({ query, sourceId, ...props }: ScreenParams['searchResults']) {
+  const [filter, setFilter] = useState(props.filter);
+  return (
+    <Screen title={props.sourceName} topBar={<BackButton />}>
+      <Text color="textSecondary" numberOfLines={1} style={styles.query}>
+        {t('search.resultsFor', { query })}
+      </Text>
+      <FilterChips mediaTypes={SEARCHABLE_TYPES} filter={filter} onSelect={setFilter} />
+      <SourceResults
+        sourceId={sourceId}
+        query={query}
+        filter={filter}
+        offeredTypes={SEARCHABLE_TYPES}
+        renderHit={(hit) => <HitRow hit={hit} />}
+        onClearFilter={() => setFilter('all')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  query: { paddingHorizontal: spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.sm },
+});
