@@ -64,7 +64,7 @@ export function GroupCard({ leaderId }: { leaderId: string }) {
         )}
       </View>
       <GroupMembers leaderId={leaderId} name={name} />
-      {isSelected && <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor }]} />}
+      {isSelected && <View style={[styles.outline, { borderColor }]} />}
     </TintedCard>
   );
 }
@@ -74,5 +74,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
-  outline: { borderWidth: 2, borderRadius: radii.card, pointerEvents: 'none' },
+  outline: {
+    position: 'absolute',
+    inset: -spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.card + spacing.xs,
+    pointerEvents: 'none',
+  },
 });

@@ -4,7 +4,7 @@ import { getNowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands, usePlayback } from '../../connection/session-context';
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
-import { spacing } from '../../ui/tokens';
+import { DISABLED_OPACITY, spacing } from '../../ui/tokens';
 import { SpeakerVolume } from '../volume';
 import { CheckMark } from './CheckMark';
 import { describeRoomStatus } from './room-selectors';
@@ -39,6 +39,7 @@ export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }:
   const lockReason = usePlayback((data) =>
     isPending ? null : getLockReason(data, roomId, playerId),
   );
+  const isDisabled = lockReason !== null || !canSendCommands;
 
   return (
     <View style={!isStacked && styles.inline}>
@@ -48,9 +49,16 @@ export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }:
         aria-busy={isPending}
         title={name}
         subtitle={isPending ? t('rooms.picker.pending') : (lockReason ?? status)}
-        leading={<CheckMark isChecked={isChecked} isPending={isPending} />}
-        disabled={lockReason !== null || !canSendCommands}
-        onPress={onToggle}
+        titleColor={isDisabled ? 'textSecondary' : 'textPrimary'}
+        subtitleLineCount={lockReason === null ? 1 : 2}
+        leading={
+          <View style={isDisabled && styles.disabled}>
+            <CheckMark isChecked={isChecked} isPending={isPending} />
+          </View>
+        }
+        // `disabled` would dim the whole row and make the reason hard to read.
+        aria-disabled={isDisabled}
+        onPress={() => !isDisabled && onToggle()}
         style={!isStacked && styles.inlineRow}
       />
       {(lockReason === null || isChecked) && (
@@ -62,6 +70,7 @@ export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }:
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  disabled: { opacity: DISABLED_OPACITY },
   inlineRow: { flex: 1 },
   inlineVolume: { width: '44%' },
 });
