@@ -8,7 +8,7 @@ import {
   type LibraryType,
   type SortOrder,
 } from '../../music-assistant/library';
-import { openStoredRecord } from '../../storage/stored-record';
+import { createStoredSetting } from '../../storage/stored-setting';
 import { t } from '../../text/translate';
 
 interface LibraryFilter {
@@ -20,38 +20,30 @@ const NO_FILTER: LibraryFilter = { providerInstanceId: null, isFavoritesOnly: fa
 
 /** Each segment's order is stored. The filter is not, so that a launch never hides music. */
 export const getLibraryOptions = defineSessionService((session) => {
-  const record = openStoredRecord(session.storage, 'librarySortOrders', {
+  const sortOrders = createStoredSetting(session.storage, 'librarySortOrders', {
     version: 1,
     schema: v.record(v.string(), v.string()),
+    defaultValue: {},
   });
-  const store = createStore(() => ({ filter: NO_FILTER, sortOrders: record.read() ?? {} }));
-
-  function setSortOrder(mediaType: LibraryType, sortOrder: SortOrder) {
-    const sortOrders = { ...store.getState().sortOrders, [mediaType]: sortOrder };
-    store.setState({ sortOrders });
-    try {
-      record.write(sortOrders);
-    } catch {
-      // With storage full, the order holds until the app exits.
-    }
-  }
+  const filter = createStore(() => NO_FILTER);
 
   return {
-    store,
-    setSortOrder,
-    changeFilter: (changes: Partial<LibraryFilter>) =>
-      store.setState({ filter: { ...store.getState().filter, ...changes } }),
-    clearFilter: () => store.setState({ filter: NO_FILTER }),
+    sortOrders,
+    filter,
+    setSortOrder: (mediaType: LibraryType, sortOrder: SortOrder) =>
+      sortOrders.setValue({ ...sortOrders.getState(), [mediaType]: sortOrder }),
+    changeFilter: (changes: Partial<LibraryFilter>) => filter.setState(changes),
+    clearFilter: () => filter.setState(NO_FILTER),
   };
 });
 
 export function useLibraryFilter(): LibraryFilter {
-  return useStore(getLibraryOptions(useSession()).store, (state) => state.filter);
+  return useStore(getLibraryOptions(useSession()).filter);
 }
 
 export function useSortOrder(mediaType: LibraryType): SortOrder {
-  const { store } = getLibraryOptions(useSession());
-  const storedOrder = useStore(store, (state) => state.sortOrders[mediaType]);
+  const { sortOrders } = getLibraryOptions(useSession());
+  const storedOrder = useStore(sortOrders, (orders) => orders[mediaType]);
   return getSortOrders(mediaType).find((order) => order === storedOrder) ?? 'name';
 }
 

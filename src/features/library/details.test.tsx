@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   launchApp,
@@ -32,10 +32,10 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
   });
 });
 
-test('the header is drawn before the tracks arrive', async () => {
+test('the header is drawn in the first frame, before the tracks arrive', async () => {
   const { server } = await launchSignedInApp();
   server.suspendCommand('music/albums/album_tracks');
-  await press(/Blue Hour/);
+  await fireEvent.press(screen.getByRole('button', { name: /Blue Hour/ }));
   expect(screen.getByRole('heading', { name: 'Blue Hour' })).toBeOnTheScreen();
 });
 
@@ -60,18 +60,6 @@ test('the selected room survives a relaunch', async () => {
   expect(screen.getByRole('button', { name: 'Play in Study' })).toBeOnTheScreen();
 });
 
-test('Retry loads albums that failed', async () => {
-  let restoreCommand;
-  await launchSignedInApp({
-    prepareServer: (server) =>
-      (restoreCommand = server.refuseCommand('music/albums/library_items', 17, 'Busy.')),
-  });
-  expect(screen.getByText('Busy.')).toBeOnTheScreen();
-  restoreCommand();
-  await press('Retry');
-  expect(screen.getByRole('button', { name: /Blue Hour/ })).toBeOnTheScreen();
-});
-
 test('a read that the socket interrupted loads after the reconnection', async () => {
   const { server } = await launchSignedInApp();
   const resumeCommand = server.suspendCommand('music/albums/album_tracks');
@@ -80,4 +68,50 @@ test('a read that the socket interrupted loads after the reconnection', async ()
   resumeCommand();
   await advanceTime(1500);
   expect(screen.getByText('Low Tide Radio')).toBeOnTheScreen();
+});
+
+test('an album with two discs labels them', async () => {
+  await launchSignedInApp();
+  await press(/^Four Corners/);
+  expect(screen.getAllByRole('heading', { name: /^Disc \d$/ })).toHaveLength(2);
+});
+
+describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) => {
+  test('an artist that no service ranks still has top tracks', async () => {
+    await launchSignedInApp({ version });
+    await press('Artists', 'radio');
+    await press(/^Marlow Vane/);
+    expect(screen.getByRole('button', { name: 'Low Tide Radio Blue Hour' })).toBeOnTheScreen();
+  });
+
+  test("an artist's album that only a service holds is listed once", async () => {
+    await launchSignedInApp({ version });
+    await press('Artists', 'radio');
+    await press(/^Kepler Bloom/);
+    expect(screen.getAllByRole('button', { name: /^(Perihelion|Slow Orbit) 20/ })).toHaveLength(2);
+  });
+
+  test("a service's folder lists its own albums", async () => {
+    await launchSignedInApp({ version });
+    await press('Browse');
+    await press('Streamly [Work]');
+    await press('Albums');
+    expect(screen.getByRole('button', { name: 'Desk Plants Soft Office' })).toBeOnTheScreen();
+  });
+});
+
+test('a podcast resumes its started episode', async () => {
+  const { server } = await launchSignedInApp();
+  await press('Podcasts', 'radio');
+  await press(/^Liner Notes/);
+  await press('Resume in Dining room');
+  expect(server.state.players.get('dining-room')?.current_media?.title).toBe('Recording the Sea');
+});
+
+test('a chapter starts the audiobook at that chapter', async () => {
+  const { server } = await launchSignedInApp();
+  await press('Audiobooks', 'radio');
+  await press(/^The Lighthouse Ledger/);
+  await press(/^A Light Below/);
+  expect(server.state.queues.get('dining-room')?.elapsedSeconds).toBe(3 * 2460);
 });

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { serveLargeLibrary } from '../dev/server/large-library';
+import type { AppDriver } from './support/app-driver';
+import { testFlow } from './support/test-flow';
+
+/** The number that ends the name of the generated track in the middle of the screen. */
+async function getCentralTrackNumber(app: AppDriver): Promise<number> {
+  const handle = await app.page.waitForFunction(() => {
+    const text = document.elementFromPoint(150, 450)?.closest('button')?.innerText ?? '';
+    return Number(/^\w+ \w+ (\d+)/.exec(text)?.[1]);
+  });
+  return handle.jsonValue();
+}
+
+async function openLargeLibrary(app: AppDriver) {
+  serveLargeLibrary(app.server, { trackCount: 500_000 });
+  await app.signIn();
+  await app.press('Tracks', 'radio');
+  await app.waitForText('500,000 tracks');
+}
+
+testFlow('a letter of 500,000 tracks is still in view after going back', async (app) => {
+  await openLargeLibrary(app);
+  await app.page.getByText('R', { exact: true }).click({ force: true });
+  await app.waitForText(/^Restless \w+ 326930$/);
+  const expectedNumber = await getCentralTrackNumber(app);
+  await app.press('Browse');
+  await app.press('Back');
+  assert.equal(await getCentralTrackNumber(app), expectedNumber);
+});
+
+testFlow('scrolling continues in order past the end of a block of rows', async (app) => {
+  await openLargeLibrary(app);
+  await app.page.mouse.move(150, 450);
+  for (const rowNumber of [3400, 3600, 3800, 4000, 4200]) {
+    await app.page.mouse.wheel(0, (rowNumber - (await getCentralTrackNumber(app))) * 62);
+    await app.waitForText(new RegExp(`^Amber \\w+ ${rowNumber}$`));
+  }
+  assert.ok(Math.abs((await getCentralTrackNumber(app)) - 4200) <= 2);
+});
