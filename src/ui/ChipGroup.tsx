@@ -1,8 +1,10 @@
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useViewport } from './viewport';
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -19,8 +21,20 @@ export function ChipGroup<Value extends string>({
   onSelect,
 }: ChipGroupProps<Value>) {
   const colors = useColors();
+  const { width } = useViewport();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const chipCenters = useRef(new Map<Value, number>());
+
+  // The selection can change by other means than a press, such as a swipe between pages.
+  useEffect(() => {
+    const center = chipCenters.current.get(selectedValue);
+    if (center !== undefined)
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+  }, [selectedValue, width]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -37,6 +51,9 @@ export function ChipGroup<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              chipCenters.current.set(option.value, layout.x + layout.width / 2);
+            }}
             style={styles.target}
           >
             <View
