@@ -33,7 +33,7 @@ export const scenarios: Scenario[] = [
     await app.press('Filter');
     await app.press('Favorites', 'radio');
     await capture('library-filter');
-    await app.press('Streamly [Work]', 'radio');
+    await app.press('Music Assistant', 'radio');
     await app.press('Close');
     await capture('library-no-matches');
     await app.press('Clear filters');

@@ -43,11 +43,14 @@ test.each([
   ['Streamly [Work]', 'Streamly', 'Work'],
   ['Kids [upstairs]', 'Streamly', 'Kids [upstairs]'],
   ['Streamly [Work]', undefined, 'Work'],
-])('the instance "%s" with the manifest name %s has the label %s', async (name, manifestName, accountLabel) => {
-  const provider = { instance_id: 'streamly--1', domain: 'streamly', type: 'music', name };
-  const sendCommand = (command) =>
-    Promise.resolve(command === 'providers' ? [provider] : { name: manifestName });
-  expect(await getProviders({ sendCommand } as Client)).toMatchObject([
-    { serviceName: 'Streamly', accountLabel },
-  ]);
-});
+])(
+  'the instance "%s" with the manifest name %s has the label %s',
+  async (name, manifestName, accountLabel) => {
+    const provider = { instance_id: 'streamly--1', domain: 'streamly', type: 'music', name };
+    const sendCommand = (command) =>
+      Promise.resolve(command === 'providers' ? [provider] : { name: manifestName });
+    expect(await getProviders({ sendCommand } as Client)).toMatchObject([
+      { serviceName: 'Streamly', accountLabel },
+    ]);
+  },
+);

@@ -31,12 +31,15 @@ async function getItems(query, offset = 0) {
   return items.map((item) => item!);
 }
 
-test.each(LIBRARY_TYPES)('every offered order lists as many %ss as the count', async (mediaType) => {
-  const count = (await getLibraryCount(target.client, { mediaType }))!;
-  for (const sortOrder of getSortOrders(mediaType)) {
-    expect(await getItems({ mediaType, sortOrder })).toHaveLength(Math.min(count, 20));
-  }
-});
+test.each(LIBRARY_TYPES)(
+  'every offered order lists as many %ss as the count',
+  async (mediaType) => {
+    const count = (await getLibraryCount(target.client, { mediaType }))!;
+    for (const sortOrder of getSortOrders(mediaType)) {
+      expect(await getItems({ mediaType, sortOrder })).toHaveLength(Math.min(count, 20));
+    }
+  },
+);
 
 test('the provider filter lists only items of that instance', async () => {
   const [album] = await getItems({ mediaType: 'album' });
