@@ -1,7 +1,12 @@
-import { XMLValidator } from 'fast-xml-parser';
+import { SyntaxValidator, type ValidationError } from 'fast-xml-validator';
 import type { SourceFile } from './source-files';
 
 export function findXmlSyntaxProblems({ path, text }: SourceFile): string[] {
-  const result = XMLValidator.validate(text);
-  return result === true ? [] : [`${path}:${result.err.line}: ${result.err.msg}`];
+  try {
+    SyntaxValidator.validate(text);
+    return [];
+  } catch (error) {
+    const { line, message } = error as ValidationError;
+    return [`${path}:${line}: ${message}`];
+  }
 }

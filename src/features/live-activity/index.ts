@@ -1,0 +1,2 @@
+export { startLiveActivityUpdates } from './live-activity-updates';
+export { LiveActivitySection } from './LiveActivitySection';

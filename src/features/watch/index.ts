@@ -1,0 +1,1 @@
+export { createEmptyWatchState, createWatchState, startWatchUpdates } from './watch-state';
