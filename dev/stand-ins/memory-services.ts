@@ -5,6 +5,7 @@ import { createMemoryStore } from '../../src/storage/memory-store';
 import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
 import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryNetwork } from './memory-network';
+import { createMemoryDeepLinks, createMemorySurfaces } from './memory-surfaces';
 
 export function createSecureStore(store: KeyValueStore): SecureStore {
   return {
@@ -19,13 +20,16 @@ export function createSecureStore(store: KeyValueStore): SecureStore {
 export function createMemoryServices() {
   const network = createMemoryNetwork();
   const secrets = createMemoryStore();
+  const appLifecycle = createMemoryLifecycle();
   const services = {
     deviceName: 'Test phone',
     keyValueStore: createMemoryStore(),
     secureStore: createSecureStore(secrets),
     openSocket: network.openSocket,
     sendHttpRequest: network.sendHttpRequest,
-    appLifecycle: createMemoryLifecycle(),
+    appLifecycle,
+    surfaces: createMemorySurfaces(appLifecycle),
+    deepLinks: createMemoryDeepLinks(),
     networkMonitor: createMemoryNetworkMonitor(),
     localNetwork: createMemoryLocalNetwork(),
     clearImageCache: () => Promise.resolve(),

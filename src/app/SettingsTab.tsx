@@ -1,10 +1,14 @@
 import type { ComponentType } from 'react';
+import { LiveActivitySection } from '../features/live-activity';
 import { AppearanceSection, ServerSection, SettingsScreen } from '../features/settings';
+import { WidgetSection } from '../features/widget';
 
 /** The sections of Settings, from top to bottom. */
 const SECTIONS: ComponentType[] = [
   ServerSection,
   AppearanceSection,
+  LiveActivitySection,
+  WidgetSection,
   // The sections of other features follow.
 ];
 

@@ -5,6 +5,8 @@ import { createAppSettings } from '../storage/app-settings';
 import { createToastStore } from '../ui/toast-store';
 import { AppRoot } from './AppRoot';
 import type { AppServices } from './app-services';
+import { openDeepLinks } from './open-deep-links';
+import { startSurfaces } from './start-surfaces';
 
 /** Creates the services outside React, because some of them run while no screen is mounted. */
 export function createApp(platform: PlatformServices) {
@@ -21,10 +23,16 @@ export function createApp(platform: PlatformServices) {
     toasts.hideToast();
   });
 
+  const stopSurfaces = startSurfaces(services);
+  const stopDeepLinks = openDeepLinks(services);
+
   return {
     services,
     Root: () => <AppRoot services={services} />,
     dispose() {
+      // First, because the surfaces keep their content when the app exits.
+      stopSurfaces();
+      stopDeepLinks();
       accounts.dispose();
       toasts.hideToast();
     },

@@ -24,7 +24,8 @@ function showRoomsTab(navigator: Navigator) {
 export function openDeepLinks({ platform, accounts, navigator }: AppServices): () => void {
   async function openRoom(session: Session, linkedId: string) {
     const { playback } = session;
-    const isDecided = () => findRoomId(session, linkedId) !== undefined || playback.getState().isLive;
+    const isDecided = () =>
+      findRoomId(session, linkedId) !== undefined || playback.getState().isLive;
     await waitUntil(playback.subscribe, isDecided, LOAD_TIMEOUT_MS);
     if (accounts.store.getState().session !== session) return;
 

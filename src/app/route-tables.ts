@@ -22,6 +22,7 @@ import {
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
 import { ScenesScreen } from '../features/scenes';
 import { MediaPickerScreen, SearchResultsScreen, SearchScreen } from '../features/search';
+import { WidgetRoomSheet } from '../features/widget';
 import { ConfirmSheet } from '../navigation/ConfirmSheet';
 import type { ModalParams, ScreenParams, SheetParams, Tab } from '../navigation/routes';
 import type { RouteTable } from '../navigation/RouteView';
@@ -63,5 +64,6 @@ export const SHEETS: RouteTable<SheetParams> = {
   libraryFilter: LibraryFilterSheet,
   librarySort: LibrarySortSheet,
   roomPicker: RoomPickerSheet,
+  widgetRoom: WidgetRoomSheet,
   speakerPicker: SpeakerPickerSheet,
 };

@@ -6,7 +6,7 @@ import type { Session } from './session';
 
 const FOREGROUND_PROBE_TIMEOUT_MS = 2000;
 /** A longer time without contact means that probes were missed: the process was suspended. */
-const SUSPENSION_THRESHOLD_MS = 1.5 * PROBE_INTERVAL_MS;
+export const SUSPENSION_THRESHOLD_MS = 1.5 * PROBE_INTERVAL_MS;
 const PREFERRED_ROUTE_INTERVAL_MS = 60_000;
 
 /** Reconnects on a return to the foreground or a network change, and leaves a fallback route. */

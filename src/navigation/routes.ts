@@ -66,6 +66,7 @@ export interface SheetParams {
   };
   libraryFilter: object;
   librarySort: { mediaType: LibraryType };
+  widgetRoom: object;
   roomPicker: { onSelect?: (roomId: string) => void };
 }
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
+import type { DeepLinks } from './deep-links';
 import type { Haptics } from './haptics';
 import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
@@ -7,6 +8,7 @@ import type { LocalNetwork } from './local-network';
 import type { NetworkMonitor } from './network-monitor';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
+import type { Surfaces } from './surfaces';
 
 /** Everything that the app needs from the device. Each entry point passes its own implementation. */
 export interface PlatformServices {
@@ -21,6 +23,8 @@ export interface PlatformServices {
   localNetwork: LocalNetwork;
   /** Empties the disk cache of `CachedImage`. */
   clearImageCache: () => Promise<void>;
+  surfaces: Surfaces;
+  deepLinks: DeepLinks;
   haptics: Haptics;
   CachedImage: ComponentType<CachedImageProps>;
 }

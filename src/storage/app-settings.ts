@@ -16,6 +16,8 @@ export function createAppSettings(keyValueStore: KeyValueStore) {
       schema: v.picklist(['system', 'light', 'dark']),
       defaultValue: 'system',
     }),
+    isLiveActivityEnabled: createFlag('isLiveActivityEnabled', true),
+    areVolumeKeysEnabled: createFlag('areVolumeKeysEnabled', false),
     isCrashReportingEnabled: createFlag('isCrashReportingEnabled', false),
   };
 }

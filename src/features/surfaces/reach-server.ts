@@ -23,8 +23,10 @@ async function replaceSilentConnection(session: Session) {
   if (!connection) return;
   const silenceMs = Date.now() - (session.lastContactAt.getState() ?? 0);
   const isOpen =
-    silenceMs <= SUSPENSION_THRESHOLD_MS && (await probeServer(connection.client, PROBE_TIMEOUT_MS));
-  if (!isOpen && getConnection() === connection) session.connectionActor.send({ type: 'reconnect' });
+    silenceMs <= SUSPENSION_THRESHOLD_MS &&
+    (await probeServer(connection.client, PROBE_TIMEOUT_MS));
+  if (!isOpen && getConnection() === connection)
+    session.connectionActor.send({ type: 'reconnect' });
 }
 
 /** Connects without backoff. Resolves to false when the attempt fails or `deadline` passes. */

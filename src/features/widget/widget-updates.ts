@@ -25,7 +25,11 @@ function needsRenewal(published: PlaybackSnapshot, current: PlaybackSnapshot): b
   );
 }
 
-export function startWidgetUpdates(session: Session, snapshots: SnapshotSource, surfaces: Surfaces) {
+export function startWidgetUpdates(
+  session: Session,
+  snapshots: SnapshotSource,
+  surfaces: Surfaces,
+) {
   let published: PlaybackSnapshot | null | undefined;
 
   function isPublished(snapshot: PlaybackSnapshot | null): boolean {

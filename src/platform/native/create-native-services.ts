@@ -5,11 +5,13 @@ import { adaptWebSocket } from '../adapt-web-socket';
 import type { PlatformServices } from '../platform-services';
 import { sendFetchRequest } from '../send-fetch-request';
 import { appLifecycle } from './app-lifecycle';
+import { deepLinks } from './deep-links';
 import { NativeCachedImage } from './NativeCachedImage';
 import { createKeyValueStore } from './key-value-store';
 import { localNetwork } from './local-network';
 import { createNetworkMonitor } from './network-monitor';
 import { secureStore } from './secure-store';
+import { createSurfaces } from './surfaces';
 
 function getDeviceName(): string {
   if (Platform.OS === 'android') return Platform.constants.Model;
@@ -28,6 +30,8 @@ export function createNativeServices(): PlatformServices {
     networkMonitor: createNetworkMonitor(),
     localNetwork,
     clearImageCache: TurboImage.clearDiskCache,
+    surfaces: createSurfaces(),
+    deepLinks,
     haptics: { playImpact: () => trigger('impactLight') },
     CachedImage: NativeCachedImage,
   };

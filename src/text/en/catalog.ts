@@ -9,6 +9,7 @@ import { reorder } from './reorder';
 import { rooms } from './rooms';
 import { search } from './search';
 import { settings } from './settings';
+import { surfaces } from './surfaces';
 import { volume } from './volume';
 
 export const catalog = {
@@ -23,5 +24,6 @@ export const catalog = {
   rooms,
   search,
   settings,
+  surfaces,
   volume,
 } as const;
