@@ -27,6 +27,7 @@ const NATIVE_SERVICE_LIBRARIES = [
   '@sentry/react-native',
   'react-native-config',
   'react-native-audio-api',
+  'react-native-cloud-storage',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-mmkv',

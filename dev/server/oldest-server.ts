@@ -2,6 +2,7 @@ import type { SimulatedServer } from '../../src/simulated-server/create-server';
 import { downgradePlayer, emulateOldestGrouping } from './oldest-players';
 import { emulateOldestCatalog } from './oldest-catalog';
 import { emulateOldestPlaylists, splitIntoBatches } from './oldest-playlists';
+import { emulateOldestPreferences } from './oldest-preferences';
 
 const NEWER_COMMANDS = [
   'time',
@@ -36,6 +37,7 @@ const NEWER_FIELDS = new Set([
   'playback_speed',
   'proxy_id',
   'sleep_timer_expires_at',
+  'sources',
   'translation_key',
 ]);
 
@@ -52,6 +54,7 @@ export function emulateOldestServer(server: SimulatedServer) {
   emulateOldestGrouping(server);
   emulateOldestCatalog(server);
   emulateOldestPlaylists(server);
+  emulateOldestPreferences(server);
   for (const name of NEWER_COMMANDS) Reflect.deleteProperty(server.commands, name);
   for (const name of UNPAGED_COMMANDS) rewriteArguments(server, name, { limit: 0, offset: 0 });
   for (const [name, argumentNames] of Object.entries(NEWER_ARGUMENTS)) {

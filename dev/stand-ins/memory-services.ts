@@ -2,6 +2,7 @@ import { createElement } from 'react';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
 import { createMemoryStore } from '../../src/storage/memory-store';
+import { createMemoryCloudStore } from './memory-cloud-store';
 import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
 import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryNetwork } from './memory-network';
@@ -25,6 +26,7 @@ export function createMemoryServices() {
     deviceName: 'Test phone',
     keyValueStore: createMemoryStore(),
     secureStore: createSecureStore(secrets),
+    cloudStore: createMemoryCloudStore(),
     openSocket: network.openSocket,
     sendHttpRequest: network.sendHttpRequest,
     appLifecycle,

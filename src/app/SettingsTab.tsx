@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { LiveActivitySection } from '../features/live-activity';
+import { SceneSyncSection } from '../features/scenes';
 import { AppearanceSection, ServerSection, SettingsScreen } from '../features/settings';
 import { WidgetSection } from '../features/widget';
 
@@ -7,6 +8,7 @@ import { WidgetSection } from '../features/widget';
 const SECTIONS: ComponentType[] = [
   ServerSection,
   AppearanceSection,
+  SceneSyncSection,
   LiveActivitySection,
   WidgetSection,
   // The sections of other features follow.

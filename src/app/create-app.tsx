@@ -1,4 +1,5 @@
 import { createAccountManager } from '../features/accounts';
+import { getSceneService } from '../features/scenes';
 import { createNavigator } from '../navigation/navigator';
 import type { PlatformServices } from '../platform/platform-services';
 import { createAppSettings } from '../storage/app-settings';
@@ -25,6 +26,14 @@ export function createApp(platform: PlatformServices) {
 
   const stopSurfaces = startSurfaces(services);
   const stopDeepLinks = openDeepLinks(services);
+
+  /** Scenes synchronize from the start of a session, whether or not their tab is opened. */
+  function startSceneService() {
+    const { session } = accounts.store.getState();
+    if (session) getSceneService(session, platform);
+  }
+  startSceneService();
+  accounts.store.subscribe(startSceneService);
 
   return {
     services,

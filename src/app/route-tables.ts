@@ -20,7 +20,7 @@ import {
   RenamePlaylistScreen,
 } from '../features/playlists';
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
-import { ScenesScreen } from '../features/scenes';
+import { SceneEditorScreen, ScenesScreen } from '../features/scenes';
 import { MediaPickerScreen, SearchResultsScreen, SearchScreen } from '../features/search';
 import { WidgetRoomSheet } from '../features/widget';
 import { ConfirmSheet } from '../navigation/ConfirmSheet';
@@ -50,6 +50,7 @@ export const SCREENS: RouteTable<ScreenParams> = {
 };
 
 export const MODALS: RouteTable<ModalParams> = {
+  sceneEditor: SceneEditorScreen,
   addAccount: AddAccountScreen,
   addToPlaylist: AddToPlaylistScreen,
   createPlaylist: CreatePlaylistScreen,

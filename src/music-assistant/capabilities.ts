@@ -22,6 +22,8 @@ const MINIMUM_SCHEMA_VERSIONS = {
   canSaveQueueAsPlaylist: 29,
   canSetSleepTimer: 63,
   canSleepAtEndOfItem: 133,
+  /** `auth/me` returns the user's current data, not the copy from the socket's `auth`. */
+  canReadFreshUser: 133,
 } as const;
 
 export type Capabilities = Record<keyof typeof MINIMUM_SCHEMA_VERSIONS, boolean>;

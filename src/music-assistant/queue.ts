@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { allowMissing, optionalBoolean, optionalNumber, optionalString } from './decoding';
+import {
+  allowMissing,
+  createListSchema,
+  optionalBoolean,
+  optionalNumber,
+  optionalString,
+} from './decoding';
 import { imageSchema } from './images';
 import { mediaItemSchema } from './media-item';
 import { playbackStateSchema } from './player';
@@ -70,6 +76,7 @@ export const queueSchema = v.pipe(
     autoplay_enabled: optionalBoolean,
     dont_stop_the_music_enabled: optionalBoolean,
     is_dynamic: optionalBoolean,
+    sources: createListSchema(mediaItemSchema),
     elapsed_time: optionalNumber,
     elapsed_time_last_updated: optionalNumber,
     playback_speed: optionalNumber,
@@ -78,6 +85,8 @@ export const queueSchema = v.pipe(
     id: wire.queue_id,
     playbackState: wire.state,
     itemCount: wire.items ?? 0,
+    /** The albums, playlists and the like that the items came from. Empty before schema 63. */
+    sources: wire.sources,
     currentIndex: wire.current_index,
     /** Items up to this index have played or are buffered, and cannot be moved or removed. */
     lastLockedIndex:

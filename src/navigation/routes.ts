@@ -35,6 +35,8 @@ export interface ModalParams {
   createPlaylist: { onCreate?: (playlist: MediaItem) => void };
   mediaPicker: { onSelect: (item: MediaItem) => void };
   renamePlaylist: { playlist: MediaItem };
+  /** Edits `sceneId`, or creates a scene, from what `playingRoomId` plays when that is given. */
+  sceneEditor: { sceneId?: string; playingRoomId?: string };
   editAccount: { accountId: string };
 }
 

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
 import type { DeepLinks } from './deep-links';
+import type { CloudStore } from './cloud-store';
 import type { Haptics } from './haptics';
 import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
@@ -16,6 +17,8 @@ export interface PlatformServices {
   deviceName: string;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
+  /** Null on Android. */
+  cloudStore: CloudStore | null;
   openSocket: SocketFactory;
   sendHttpRequest: HttpClient;
   appLifecycle: AppLifecycle;

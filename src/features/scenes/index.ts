@@ -1,1 +1,4 @@
+export { getSceneService } from './scene-service';
+export { SceneEditorScreen } from './SceneEditorScreen';
 export { ScenesScreen } from './ScenesScreen';
+export { SceneSyncSection } from './SceneSyncSection';

@@ -7,6 +7,7 @@ import { sendFetchRequest } from '../send-fetch-request';
 import { appLifecycle } from './app-lifecycle';
 import { deepLinks } from './deep-links';
 import { NativeCachedImage } from './NativeCachedImage';
+import { createCloudStore } from './cloud-store';
 import { createKeyValueStore } from './key-value-store';
 import { localNetwork } from './local-network';
 import { createNetworkMonitor } from './network-monitor';
@@ -23,6 +24,7 @@ export function createNativeServices(): PlatformServices {
     deviceName: getDeviceName(),
     keyValueStore: createKeyValueStore(),
     secureStore,
+    cloudStore: Platform.OS === 'ios' ? createCloudStore() : null,
     openSocket: (url, listener, headers = {}) =>
       adaptWebSocket(new WebSocket(url, null, { headers }), listener),
     sendHttpRequest: sendFetchRequest,

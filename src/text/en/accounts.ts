@@ -113,7 +113,7 @@ export const accounts = {
     button: 'Delete account',
     title: 'Delete {{label}}?',
     message:
-      'Its sign-in, scenes and saved library are removed from this phone. Your music stays on the server.',
+      'Its sign-in and saved library are removed from this phone. Your music stays on the server, and your scenes come back if you add it again.',
     action: 'Delete',
     notRevoked: 'Deleted, but the server didn’t answer',
     notRevokedDetail: 'Remove this phone’s token in Music Assistant, under Settings › Profile.',

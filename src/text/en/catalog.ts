@@ -7,6 +7,7 @@ import { playlists } from './playlists';
 import { queue } from './queue';
 import { reorder } from './reorder';
 import { rooms } from './rooms';
+import { scenes } from './scenes';
 import { search } from './search';
 import { settings } from './settings';
 import { surfaces } from './surfaces';
@@ -22,6 +23,7 @@ export const catalog = {
   queue,
   reorder,
   rooms,
+  scenes,
   search,
   settings,
   surfaces,

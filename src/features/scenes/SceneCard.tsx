@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { PlaybackData } from '../../connection/playback-state';
+import { ServerArtwork } from '../../connection/ServerArtwork';
+import { useCanSendCommands, usePlayback } from '../../connection/session-context';
+import { useImageTint } from '../../connection/use-image-tint';
+import { useNavigator } from '../../navigation/navigator';
+import { t } from '../../text/translate';
+import { PillButton } from '../../ui/PillButton';
+import { Text } from '../../ui/Text';
+import { createTint } from '../../ui/tint';
+import { TintedCard } from '../../ui/TintedCard';
+import { radii, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useViewport } from '../../ui/viewport';
+import { resolveRooms } from './plan-scene';
+import type { Scene } from './scene';
+import { useSceneService } from './scene-service';
+
+const ARTWORK_SIZE = 84;
+const NARROW_ARTWORK_SIZE = 56;
+const NARROW_WIDTH = 360;
+
+/** "Kitchen 30 · Study 50", or the count of a longer list. */
+function describeRooms(data: PlaybackData, scene: Scene): string {
+  const rooms = resolveRooms(data, scene.rooms);
+  return rooms.length > 2
+    ? t('scenes.roomCount', { roomCount: rooms.length })
+    : rooms.map(({ name, volume }) => `${name}\u00a0${volume}`).join(' · ');
+}
+
+export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene }) {
+  const navigator = useNavigator();
+  const canSendCommands = useCanSendCommands();
+  const { application, startScene } = useSceneService();
+  const applyingId = useStore(application, (state) => state.sceneId);
+  const roomDescription = usePlayback((data) => describeRooms(data, scene));
+  const { name, media } = scene;
+  const tint = useImageTint(media.image) ?? createTint(null);
+  const artworkSize = useViewport().width < NARROW_WIDTH ? NARROW_ARTWORK_SIZE : ARTWORK_SIZE;
+
+  return (
+    <TintedCard tint={tint} style={styles.card}>
+      <Touchable
+        accessibilityHint={t('scenes.editHint')}
+        onPress={() => navigator.openModal({ name: 'sceneEditor', params: { sceneId } })}
+        style={styles.summary}
+      >
+        <ServerArtwork
+          image={media.image}
+          name={media.name}
+          size={artworkSize}
+          radius={radii.cover}
+        />
+        <View style={styles.text}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {scene.shuffle ? t('scenes.shuffled', { name: media.name }) : media.name}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            {roomDescription}
+          </Text>
+        </View>
+      </Touchable>
+      <PillButton
+        label={t('scenes.apply')}
+        aria-label={t('scenes.applyScene', { name })}
+        isInverted
+        isBusy={applyingId === sceneId}
+        disabled={!canSendCommands || (applyingId !== null && applyingId !== sceneId)}
+        onPress={() => void startScene(sceneId, scene)}
+      />
+    </TintedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: 10, marginBottom: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    paddingRight: 2,
+  },
+  text: { flex: 1, gap: 2 },
+});
