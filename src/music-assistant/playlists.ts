@@ -168,12 +168,13 @@ export async function deletePlaylist(client: Client, playlist: MediaReference): 
   });
 }
 
-/** Calls `listener` with the URI of each playlist whose details or tracks change on the server. */
+/** Calls `listener` with the URI of each playlist that is changed or deleted on the server. */
 export function subscribeToPlaylistUpdates(
   client: Client,
   listener: (uri: string) => void,
 ): () => void {
   return client.subscribeToEvents(({ name, objectId }) => {
-    if (name === 'media_item_updated' && objectId?.includes('://playlist/')) listener(objectId);
+    const isChange = name === 'media_item_updated' || name === 'media_item_deleted';
+    if (isChange && objectId?.includes('://playlist/')) listener(objectId);
   });
 }

@@ -1,21 +1,19 @@
 import { LegendList } from '@legendapp/list/react-native';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../connection/QueryFallback';
 import { useCanSendCommands, useSession } from '../../connection/session-context';
 import { useLibraryRights } from '../../connection/use-library-rights';
 import { useProviders } from '../../connection/use-providers';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { BackButton } from '../../navigation/BackButton';
-import { useEntry, useNavigator } from '../../navigation/navigator';
+import { useEntry } from '../../navigation/navigator';
 import type { ModalParams } from '../../navigation/routes';
 import { foldText } from '../../text/fold-text';
 import { t } from '../../text/translate';
 import { useBottomInset } from '../../ui/bottom-inset';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconBadge } from '../../ui/IconBadge';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -23,11 +21,8 @@ import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { ItemArtwork } from '../media-items';
-import {
-  findPlaylistProvider,
-  getPlaylistPermissions,
-  usePlaylistServices,
-} from './playlist-permissions';
+import { NewPlaylistRow } from './NewPlaylistRow';
+import { findPlaylistProvider, getPlaylistPermissions } from './playlist-permissions';
 import { useLibraryPlaylists } from './playlist-queries';
 import { addItem } from './track-edits';
 
@@ -36,12 +31,10 @@ const FILTER_THRESHOLD = 8;
 
 export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
   const session = useSession();
-  const navigator = useNavigator();
   const { close } = useEntry();
   const playlistsQuery = useLibraryPlaylists();
   const providersQuery = useProviders();
   const rights = useLibraryRights();
-  const canCreatePlaylist = usePlaylistServices().length > 0;
   const canSendCommands = useCanSendCommands();
   const paddingBottom = useBottomInset();
   const [filterText, setFilterText] = useState('');
@@ -96,26 +89,15 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
         renderItem={renderPlaylist}
         estimatedItemSize={sizes.rowWithArtwork}
         recycleItems
+        showImmediately
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
-          canCreatePlaylist ? (
-            <Row
-              title={t('playlists.create.title')}
-              titleColor="accent"
-              leading={<IconBadge icon={Plus} diameter={sizes.thumbnail} color="accent" />}
-              disabled={!canSendCommands}
-              onPress={() =>
-                navigator.openModal({
-                  name: 'createPlaylist',
-                  params: { onCreate: choosePlaylist },
-                })
-              }
-              style={styles.row}
-            />
-          ) : null
+          <View style={styles.row}>
+            <NewPlaylistRow onCreate={choosePlaylist} />
+          </View>
         }
         ListEmptyComponent={
           <QueryFallback

@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeError } from '../../connection/describe-error';
 import { useCanSendCommands, useSession } from '../../connection/session-context';
 import { useProviders } from '../../connection/use-providers';
 import type { PlaylistTrack } from '../../music-assistant/playlists';
@@ -9,14 +11,21 @@ import { formatTotalDuration } from '../../text/format-duration';
 import { t } from '../../text/translate';
 import { useBottomInset } from '../../ui/bottom-inset';
 import { IconButton } from '../../ui/IconButton';
+import { InlineError } from '../../ui/InlineError';
 import { ReorderableList } from '../../ui/reorder/ReorderableList';
 import { ThemeContext } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { DetailHeader, DetailTopBar, PlayButtons, useDetailScreen } from '../media-items';
 import { usePendingEdits, type PlaylistEdit } from './edit-queue';
 import { PendingEdits } from './PendingEdits';
 import { applyMove, createMove, toEntries, type PlaylistEntry } from './playlist-entries';
 import { findPlaylistProvider, usePlaylistPermissions } from './playlist-permissions';
-import { usePlaylistDetails, usePlaylistTracks, usePlaylistUpdates } from './playlist-queries';
+import {
+  usePlaylistDetails,
+  usePlaylistRefresh,
+  usePlaylistTracks,
+  usePlaylistUpdates,
+} from './playlist-queries';
 import { PlaylistFooter } from './PlaylistFooter';
 import { PlaylistMenuButton } from './PlaylistMenuButton';
 import { PlaylistTrackRow } from './PlaylistTrackRow';
@@ -46,6 +55,7 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
   const session = useSession();
   const playlist = usePlaylistDetails(params.playlist);
   const tracksQuery = usePlaylistTracks(playlist);
+  const refresh = usePlaylistRefresh(playlist);
   const provider = findPlaylistProvider(playlist, useProviders().data);
   const permissions = usePlaylistPermissions(playlist);
   const pendingEdits = usePendingEdits(playlist.uri);
@@ -69,6 +79,8 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
   return (
     <ThemeContext value={theme}>
       <ReorderableList
+        {...refresh}
+        showImmediately
         data={entries}
         keyExtractor={(entry) => entry.key}
         getMovableName={getMovableName}
@@ -96,6 +108,14 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
           >
             {!(isComplete && tracks.length === 0) && <PlayButtons uri={playlist.uri} />}
             <PendingEdits edits={pendingEdits} />
+            {isComplete && tracks.length > 0 && tracksQuery.error && (
+              <View style={styles.error}>
+                <InlineError
+                  message={t('playlists.refreshFailed')}
+                  hint={describeError(tracksQuery.error)}
+                />
+              </View>
+            )}
           </DetailHeader>
         }
         ListFooterComponent={
@@ -127,3 +147,5 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ error: { alignSelf: 'stretch', marginTop: spacing.md } });

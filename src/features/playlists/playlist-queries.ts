@@ -1,5 +1,6 @@
 import { useSelector } from '@xstate/react';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { runCommand } from '../../connection/run-command';
 import type { Session } from '../../connection/session';
 import { useSession } from '../../connection/session-context';
 import { useCatalogQuery } from '../../connection/use-catalog-query';
@@ -11,6 +12,7 @@ import {
   subscribeToPlaylistUpdates,
   type PlaylistTrack,
 } from '../../music-assistant/playlists';
+import { t } from '../../text/translate';
 import { toEntries, type PlaylistEntry } from './playlist-entries';
 
 interface TrackListing {
@@ -82,6 +84,23 @@ export async function reloadEntries(
   await session.queryClient.cancelQueries({ queryKey });
   session.queryClient.setQueryData<TrackListing>(queryKey, { tracks, isComplete: true });
   return toEntries(tracks);
+}
+
+/** The props of a list whose pull-to-refresh reads the playlist from its service. */
+export function usePlaylistRefresh(playlist: MediaReference) {
+  const session = useSession();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshTracks() {
+    setIsRefreshing(true);
+    await runCommand(session, {
+      failureTitle: t('playlists.refreshFailed'),
+      send: async () => void (await reloadEntries(session, playlist)),
+    });
+    setIsRefreshing(false);
+  }
+
+  return { refreshing: isRefreshing, onRefresh: () => void refreshTracks() };
 }
 
 export function invalidatePlaylist({ queryClient }: Session, uri: string) {

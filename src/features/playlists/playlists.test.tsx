@@ -188,6 +188,34 @@ test('a removal that succeeds without removing is reported as failed', async () 
   expect(screen.getByText('Couldn’t remove “Blue Door”')).toBeOnTheScreen();
 });
 
+test('an addition whose result cannot be loaded is not reported as failed', async () => {
+  const app = await launchSignedInApp();
+  app.server.state.taskDelayMs = 1000;
+  await addToPlaylist(app, MARIGOLD);
+  app.server.refuseCommand('music/playlists/playlist_tracks', 17, 'Busy.');
+  await advanceTime(1000);
+  expect(screen.getByText('Your change to Out of the Blue was sent')).toBeOnTheScreen();
+});
+
+test('a playlist created from the library opens', async () => {
+  await launchSignedInApp();
+  await press('Playlists', 'radio');
+  await press('New playlist');
+  await typeText('Name', 'Indigo');
+  await press('Create');
+  expect(screen.getByRole('heading', { name: 'Indigo' })).toBeOnTheScreen();
+});
+
+test('a blank name is refused before anything is sent', async () => {
+  const app = await launchSignedInApp();
+  await openAddToPlaylist(app, MARIGOLD);
+  await press('New playlist');
+  await typeText('Name', '  ');
+  await press('Create');
+  expect(screen.getByText('Give the playlist a name.')).toBeOnTheScreen();
+  expect(app.server.getReceivedArguments('music/playlists/create_playlist')).toEqual([]);
+});
+
 test('Undo returns a removed track to its position', async () => {
   const app = await openPlaylist();
   await removeTrack('Blue Door');

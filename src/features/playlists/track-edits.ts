@@ -1,4 +1,3 @@
-import { runCommand } from '../../connection/run-command';
 import type { Session } from '../../connection/session';
 import type { MediaReference } from '../../music-assistant/media-item';
 import {
@@ -9,7 +8,6 @@ import {
 import { waitForTask } from '../../music-assistant/tasks';
 import { t } from '../../text/translate';
 import type { Toast } from '../../ui/toast-store';
-import { getEditQueue, type PlaylistEdit } from './edit-queue';
 import {
   countOccurrences,
   findEntry,
@@ -18,31 +16,7 @@ import {
   type EntryMove,
   type PlaylistEntry,
 } from './playlist-entries';
-import { invalidatePlaylist, reloadEntries } from './playlist-queries';
-
-interface TrackEdit {
-  edit: PlaylistEdit;
-  failureTitle: string;
-  /** Receives the playlist as it is just before the edit, and returns the toast for the outcome. */
-  run: (entries: PlaylistEntry[]) => Promise<Toast | null>;
-}
-
-async function runTrackEdit(
-  session: Session,
-  playlist: MediaReference,
-  { edit, failureTitle, run }: TrackEdit,
-) {
-  const hasSucceeded = await runCommand(session, {
-    failureTitle,
-    send: () =>
-      getEditQueue(session).enqueueEdit(playlist.uri, edit, async () => {
-        const toast = await run(await reloadEntries(session, playlist));
-        if (toast) session.toasts.showToast(toast);
-      }),
-  });
-  // The server may have applied an edit whose reply was lost.
-  if (!hasSucceeded) invalidatePlaylist(session, playlist.uri);
-}
+import { reloadAfterEdit, runTrackEdit } from './run-track-edit';
 
 /** Returns the entries that the server really added. */
 async function appendItem(
@@ -53,7 +27,7 @@ async function appendItem(
 ) {
   const task = await addPlaylistTracks(session.getClient(), playlist, [uri]);
   await waitForTask(task, session.waitForClient);
-  const entries = await reloadEntries(session, playlist);
+  const entries = await reloadAfterEdit(session, playlist);
   return { entries, addedEntries: getAddedEntries(entriesBefore, entries) };
 }
 
@@ -89,7 +63,7 @@ export function addItem(session: Session, playlist: MediaReference, item: MediaR
 
 async function sendMove(session: Session, playlist: MediaReference, move: EntryMove) {
   await movePlaylistTrack(session.getClient(), playlist, move.entry.track, getFinalPosition(move));
-  await reloadEntries(session, playlist);
+  await reloadAfterEdit(session, playlist);
 }
 
 export function moveEntry(session: Session, playlist: MediaReference, move: EntryMove) {
@@ -165,7 +139,7 @@ export function removeEntry(
 
       const task = await removePlaylistTrack(session.getClient(), playlist, entry.track);
       await waitForTask(task, session.waitForClient);
-      const remainingCount = countOccurrences(await reloadEntries(session, playlist), uri);
+      const remainingCount = countOccurrences(await reloadAfterEdit(session, playlist), uri);
       return remainingCount < entry.occurrenceCount
         ? {
             title: t('playlists.remove.removed', { name }),

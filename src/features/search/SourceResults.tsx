@@ -60,6 +60,7 @@ export function SourceResults({
       renderItem={({ item }) => renderHit(item)}
       estimatedItemSize={sizes.rowWithArtwork}
       recycleItems
+      showImmediately
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}

@@ -30,6 +30,11 @@ test('the whole name ranks before its start, a later word and a part of a word',
   ]);
 });
 
+test('a leading "The" does not lower the rank', () => {
+  const hits = ['Herons at Dawn', 'The Herons'].map((name) => createHit(name));
+  expect(rankHits(hits, 'herons')[0]?.name).toBe('The Herons');
+});
+
 test('ranking keeps every hit', async () => {
   await fc.assert(
     fc.property(fc.uniqueArray(fc.string()), fc.string(), (names, query) => {

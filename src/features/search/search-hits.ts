@@ -4,8 +4,9 @@ import { foldText } from '../../text/fold-text';
 
 /** 0 for the whole name, 1 for its start, 2 for the start of a word, 3 for any other hit. */
 function getMatchRank(name: string, query: string): number {
-  if (name === query) return 0;
-  if (name.startsWith(query)) return 1;
+  const forms = [name, name.replace(/^the /, '')];
+  if (forms.includes(query)) return 0;
+  if (forms.some((form) => form.startsWith(query))) return 1;
   return name.includes(` ${query}`) ? 2 : 3;
 }
 

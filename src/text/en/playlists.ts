@@ -10,6 +10,11 @@ export const playlists = {
     action: 'Find music',
   },
   changedElsewhere: 'The playlist changed somewhere else. It’s up to date now, so try again.',
+  refreshFailed: 'Couldn’t refresh this playlist',
+  unverified: {
+    title: 'Your change to {{playlist}} was sent',
+    detail: 'The playlist didn’t load afterwards, so check the result.',
+  },
   reorder: 'Reorder',
   done: 'Done',
   moveFailed: 'Couldn’t move “{{name}}”',

@@ -22,6 +22,7 @@ type ForwardedProps<Item> = Pick<
   | 'onScroll'
   | 'onViewableItemsChanged'
   | 'refreshing'
+  | 'showImmediately'
 >;
 
 interface ReorderableListProps<Item> extends ForwardedProps<Item> {
