@@ -2,12 +2,11 @@ import '@fontsource-variable/inter/index.css';
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../src/app/create-app';
 import { createBrowserServices } from './stand-ins/browser-services';
+import { mountSurfacePanel } from './surface-panel/mount-surface-panel';
 
 // `?fullscreen` fills a wide window, for tablet and landscape layouts.
-document.body.classList.toggle(
-  'fullscreen',
-  new URLSearchParams(location.search).has('fullscreen'),
-);
+const isFullscreen = new URLSearchParams(location.search).has('fullscreen');
+document.body.classList.toggle('fullscreen', isFullscreen);
 
 // A browser scrolls a clipped view to reveal a focused element that is still sliding in. A phone does not.
 document.addEventListener(
@@ -23,8 +22,12 @@ document.addEventListener(
   { capture: true },
 );
 
-const app = createApp(createBrowserServices());
+const services = createBrowserServices();
+const app = createApp(services);
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with the id "root".');
 
 createRoot(container).render(<app.Root />);
+if (!isFullscreen) {
+  mountSurfacePanel({ surfaces: services.surfaces, openLink: services.deepLinks.openLink });
+}

@@ -16,7 +16,7 @@ function adaptWebStorage(storage: Storage): KeyValueStore {
 }
 
 /** The preview's services. A browser cannot add request headers to a socket or an image. */
-export function createBrowserServices(): PlatformServices {
+export function createBrowserServices() {
   return {
     ...createMemoryServices(),
     deviceName: 'Preview',
@@ -27,5 +27,5 @@ export function createBrowserServices(): PlatformServices {
     appLifecycle: browserLifecycle,
     networkMonitor: browserNetworkMonitor,
     CachedImage: BrowserCachedImage,
-  };
+  } satisfies PlatformServices;
 }

@@ -3,6 +3,7 @@ import { getRoomSelection } from '../../connection/selected-room';
 import type { Session } from '../../connection/session';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { AppSettings } from '../../storage/app-settings';
+import { getPhoneStatusStore } from '../phone-playback';
 import type { SnapshotSource } from '../surfaces';
 import { getWidgetRoomId, getWidgetRoomSetting } from '../widget';
 import { createActivityPresenter } from './activity-presenter';
@@ -19,6 +20,7 @@ export function startLiveActivityUpdates(
   { snapshots, settings, platform: { surfaces, appLifecycle } }: Dependencies,
 ) {
   const presenter = createActivityPresenter(surfaces.liveActivity);
+  const phoneStatus = getPhoneStatusStore(session);
   let isDisposed = false;
   /** The system or the user can remove an activity unnoticed, so each foreground starts it again. */
   let needsRestart = false;
@@ -38,7 +40,7 @@ export function startLiveActivityUpdates(
 
   function updateActivity(mayStart = appLifecycle.isActive()) {
     if (isDisposed) return;
-    if (!settings.isLiveActivityEnabled.getState()) {
+    if (!settings.isLiveActivityEnabled.getState() || phoneStatus.getState().ownsMediaControls) {
       presenter.end();
       return;
     }
@@ -70,6 +72,7 @@ export function startLiveActivityUpdates(
     settings.isLiveActivityEnabled,
     settings.areVolumeKeysEnabled,
     getWidgetRoomSetting(session),
+    phoneStatus,
   ]) {
     session.onDispose(store.subscribe(handleChange));
   }

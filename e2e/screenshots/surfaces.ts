@@ -1,0 +1,26 @@
+import { startDemoPlayback } from '../../src/simulated-server/demo/demo-server';
+import type { Scenario } from '../support/scenario';
+import { openSurfacePanel } from '../support/surface-panel';
+
+export const scenarios: Scenario[] = [
+  async (app, capture) => {
+    startDemoPlayback(app.server);
+    await app.signIn();
+    await app.press('Settings', 'tab');
+    await app.findControl(/Widget room/).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await capture('surfaces-settings');
+    await app.press(/Widget room/);
+    await capture('surfaces-widget-room');
+  },
+  async (app, capture) => {
+    startDemoPlayback(app.server);
+    const { watch } = await openSurfacePanel(app);
+    await capture('surfaces-empty');
+    await app.signIn();
+    await capture('surfaces-playing');
+    await watch.getByRole('button', { name: 'Kitchen + 1' }).click();
+    await capture('surfaces-watch-rooms');
+    app.server.setReachable(false);
+    await capture('surfaces-outdated');
+  },
+];
