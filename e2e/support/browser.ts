@@ -1,29 +1,8 @@
-import { accessSync, constants } from 'node:fs';
-import { delimiter, join } from 'node:path';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import type { BrowserContextOptions, Page } from 'playwright-core';
 import { preview } from 'vite';
+import { launchChromium } from './chromium';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const PHONE_INSETS = { top: 54, bottom: 28 };
-
-function isExecutable(path: string): boolean {
-  try {
-    accessSync(path, constants.X_OK);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-function findChromium(): string {
-  const directories = process.env.PATH?.split(delimiter) ?? [];
-  const candidates = directories.flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => join(directory, name)),
-  );
-  const path = process.env.CHROMIUM_PATH ?? candidates.find(isExecutable);
-  if (!path) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return path;
-}
 
 /** Starts Chromium and serves `build/preview`, or uses the running preview at `PREVIEW_URL`. */
 export async function launchPreview() {
@@ -31,10 +10,7 @@ export async function launchPreview() {
     ? null
     : await preview({ preview: { port: 0 }, logLevel: 'error' });
   const previewUrl = process.env.PREVIEW_URL ?? staticServer?.resolvedUrls?.local[0] ?? '';
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--disable-component-update', '--disable-sync'],
-  });
+  const browser = await launchChromium();
 
   return {
     /** Opens the app as a fresh install, on a phone-sized screen with safe areas. */

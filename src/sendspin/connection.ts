@@ -1,0 +1,121 @@
+import type { Socket, SocketListener } from '../platform/socket';
+import { createPlainChannel } from './channel';
+import { createConversation, type ConversationOptions, type GoodbyeReason } from './conversation';
+import { ProtocolError } from './errors';
+import { decodeServerMessage } from './messages';
+import { getLocalTimeUs } from './monotonic-clock';
+import { createNoiseChannel } from './noise-channel';
+
+/** From opening the socket to the first state report, pairing included. */
+const SETUP_TIMEOUT_MS = 30_000;
+/** JavaScript cannot see WebSocket pings, so unanswered clock probes reveal a dead socket. */
+const MAXIMUM_SILENT_PROBE_COUNT = 3;
+
+/** Identifies the API connection to Music Assistant's Sendspin proxy. */
+export type ProxyCredential = { token: string } | { ingressClientKey: string };
+
+export interface ConnectionOptions extends ConversationOptions {
+  openSocket: (listener: SocketListener) => Socket;
+  /** Null where the peer expects no `auth` message. */
+  credential: ProxyCredential | null;
+  isEncrypted: boolean;
+  onReady: () => void;
+  /** Called at most once, and not after `close`. A stream ends without `onStreamEnd`. */
+  onFailure: (error: Error) => void;
+}
+
+export interface SendspinConnection {
+  convertToLocalTime: (serverTimeUs: number) => number;
+  /** Sends the current result of `getPlayerState`. */
+  reportState: () => void;
+  close: (reason: GoodbyeReason) => void;
+}
+
+function createAuthMessage(credential: ProxyCredential, clientId: string): object {
+  return 'token' in credential
+    ? { type: 'auth', token: credential.token, client_id: clientId }
+    : { type: 'auth', ingress_client_key: credential.ingressClientKey };
+}
+
+/** One socket as a Sendspin player. It never reconnects. */
+export function openSendspinConnection(options: ConnectionOptions): SendspinConnection {
+  const { credential, identity, cryptography } = options;
+  let isClosed = false;
+  let isAuthenticated = credential === null;
+  let receiveTimeUs = 0;
+  let silentProbeCount = 0;
+
+  const socket = options.openSocket({
+    onOpen() {
+      if (credential) socket.send(JSON.stringify(createAuthMessage(credential, identity.clientId)));
+      else channel.start();
+    },
+    onMessage: handleData,
+    onClose: (reason) => fail(new Error(`The Sendspin socket closed: "${reason}".`)),
+  });
+  const setupTimer = setTimeout(
+    () => fail(new Error(`The player was not activated within ${SETUP_TIMEOUT_MS} ms.`)),
+    SETUP_TIMEOUT_MS,
+  );
+  const conversation = createConversation(options, {
+    send: (message) => channel.send(message),
+    getReceiveTimeUs: () => receiveTimeUs,
+    onReady() {
+      clearTimeout(setupTimer);
+      options.onReady();
+    },
+    onReplyTimeout() {
+      silentProbeCount += 1;
+      if (silentProbeCount < MAXIMUM_SILENT_PROBE_COUNT) return;
+      fail(new Error(`The server sent nothing during ${silentProbeCount} clock probes.`));
+    },
+    leave(reason) {
+      conversation.sendGoodbye(reason);
+      throw new ProtocolError(`The client left with reason "${reason}".`);
+    },
+  });
+  const channel = options.isEncrypted
+    ? createNoiseChannel(socket, conversation.channelListener, identity, cryptography)
+    : createPlainChannel(socket, conversation.channelListener);
+
+  function handleAuthReply(data: string | ArrayBuffer) {
+    isAuthenticated = typeof data === 'string' && decodeServerMessage(data)?.type === 'auth_ok';
+    if (!isAuthenticated) throw new ProtocolError('The reply to "auth" is not "auth_ok".');
+    channel.start();
+  }
+
+  function handleData(data: string | ArrayBuffer) {
+    if (isClosed) return;
+    receiveTimeUs = getLocalTimeUs();
+    silentProbeCount = 0;
+    try {
+      if (isAuthenticated) channel.receive(data);
+      else handleAuthReply(data);
+    } catch (error) {
+      fail(error as Error);
+    }
+  }
+
+  function releaseResources() {
+    isClosed = true;
+    clearTimeout(setupTimer);
+    conversation.stop();
+    socket.close();
+  }
+
+  function fail(error: Error) {
+    if (isClosed) return;
+    releaseResources();
+    options.onFailure(error);
+  }
+
+  return {
+    convertToLocalTime: conversation.convertToLocalTime,
+    reportState: conversation.reportState,
+    close(reason) {
+      if (isClosed) return;
+      conversation.sendGoodbye(reason);
+      releaseResources();
+    },
+  };
+}
