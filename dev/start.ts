@@ -1,8 +1,10 @@
 import { createServer } from 'vite';
 import { addDemoActivity } from '../src/simulated-server/demo/demo-activity';
 import { DEMO_CREDENTIALS, startDemoPlayback } from '../src/simulated-server/demo/demo-server';
+import { addSendspinHost } from '../src/simulated-server/sendspin/sendspin-host';
 import { listenOnLoopback } from './server/listen-on-loopback';
 import { createTestServer } from './server/test-server';
+import { portableCryptography } from './stand-ins/portable-cryptography';
 
 /** Not 8095, where a real server may be running. */
 const PREFERRED_SERVER_PORT = 18095;
@@ -13,6 +15,10 @@ async function startDevelopmentServers() {
   startDemoPlayback(server);
   const listener = await listenOnLoopback(server, PREFERRED_SERVER_PORT).catch(() =>
     listenOnLoopback(server),
+  );
+  listener.socketHosts.set(
+    '/sendspin',
+    addSendspinHost(server, () => Promise.resolve(portableCryptography)),
   );
   const preview = await (await createServer()).listen();
 

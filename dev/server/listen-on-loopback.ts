@@ -4,6 +4,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { WebSocketServer } from 'ws';
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
+import type { SocketHost } from '../stand-ins/memory-network';
 import { answerHttpRequest } from './http-api';
 
 const COVER_DIRECTORY = 'src/ui/covers';
@@ -44,15 +45,23 @@ export function serveRequest(
 /** Serves `server` over HTTP and WebSocket on 127.0.0.1. Port 0 selects a free port. */
 export async function listenOnLoopback(server: SimulatedServer, port = 0) {
   const httpServer = createServer((request, response) => serveRequest(server, request, response));
-  const socketServer = new WebSocketServer({ noServer: true, path: '/ws' });
+  const socketServer = new WebSocketServer({ noServer: true });
+  const socketHosts = new Map<string, SocketHost>([['/ws', server]]);
 
   httpServer.on('upgrade', (request, stream, head) => {
+    const host = socketHosts.get(new URL(request.url ?? '/', 'http://127.0.0.1').pathname);
+    if (!host) {
+      stream.destroy();
+      return;
+    }
     socketServer.handleUpgrade(request, stream, head, (webSocket) => {
-      const socket = server.openSocket({
+      const socket = host.openSocket({
         onMessage: (data) => webSocket.send(data),
         onClose: () => webSocket.close(1000),
       });
-      webSocket.on('message', (data: Buffer) => socket.send(data.toString()));
+      webSocket.on('message', (data: Buffer, isBinary) =>
+        socket.send(isBinary ? new Uint8Array(data).buffer : data.toString()),
+      );
       webSocket.on('close', socket.close);
     });
   });
@@ -63,6 +72,8 @@ export async function listenOnLoopback(server: SimulatedServer, port = 0) {
 
   return {
     url,
+    /** By path. */
+    socketHosts,
     async close() {
       server.dispose();
       for (const webSocket of socketServer.clients) webSocket.terminate();

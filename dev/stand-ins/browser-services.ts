@@ -26,6 +26,8 @@ export function createBrowserServices() {
     sendHttpRequest: sendFetchRequest,
     appLifecycle: browserLifecycle,
     networkMonitor: browserNetworkMonitor,
+    loadAudio: async () => (await import('./browser-audio')).browserAudio,
+    routePicker: { openDialog: () => alert('On a phone, the system’s output picker opens here.') },
     CachedImage: BrowserCachedImage,
   } satisfies PlatformServices;
 }

@@ -3,6 +3,7 @@ import type { PlatformServices } from '../../src/platform/platform-services';
 import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
 import { createMemoryStore } from '../../src/storage/memory-store';
 import { createMemoryCloudStore } from './memory-cloud-store';
+import { createMemoryAudio } from './memory-audio';
 import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
 import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryNetwork } from './memory-network';
@@ -20,6 +21,7 @@ export function createSecureStore(store: KeyValueStore): SecureStore {
 /** A stand-in for every platform service, with no I/O. Tests use the extra members to inspect them. */
 export function createMemoryServices() {
   const network = createMemoryNetwork();
+  const audio = createMemoryAudio();
   const secrets = createMemoryStore();
   const appLifecycle = createMemoryLifecycle();
   const services = {
@@ -35,9 +37,12 @@ export function createMemoryServices() {
     networkMonitor: createMemoryNetworkMonitor(),
     localNetwork: createMemoryLocalNetwork(),
     clearImageCache: () => Promise.resolve(),
+    loadAudio: () => Promise.resolve(audio.services),
+    loadCryptography: async () => (await import('./portable-cryptography')).portableCryptography,
+    routePicker: { openDialog: () => undefined },
     haptics: { playImpact: () => undefined },
     CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),
   } satisfies PlatformServices;
 
-  return { ...services, network, secrets };
+  return { ...services, audio, network, secrets };
 }

@@ -1,12 +1,14 @@
 import type { ComponentType } from 'react';
 import { LiveActivitySection } from '../features/live-activity';
 import { SceneSyncSection } from '../features/scenes';
+import { PhoneSection } from '../features/phone-playback';
 import { AppearanceSection, ServerSection, SettingsScreen } from '../features/settings';
 import { WidgetSection } from '../features/widget';
 
 /** The sections of Settings, from top to bottom. */
 const SECTIONS: ComponentType[] = [
   ServerSection,
+  PhoneSection,
   AppearanceSection,
   SceneSyncSection,
   LiveActivitySection,

@@ -1,5 +1,6 @@
 import { createAccountManager } from '../features/accounts';
 import { getSceneService } from '../features/scenes';
+import { startPhonePlayback } from '../features/phone-playback';
 import { createNavigator } from '../navigation/navigator';
 import type { PlatformServices } from '../platform/platform-services';
 import { createAppSettings } from '../storage/app-settings';
@@ -27,13 +28,17 @@ export function createApp(platform: PlatformServices) {
   const stopSurfaces = startSurfaces(services);
   const stopDeepLinks = openDeepLinks(services);
 
-  /** Scenes synchronize from the start of a session, whether or not their tab is opened. */
-  function startSceneService() {
+  /** These run from the start of a session, whether or not a screen shows them. */
+  function startSessionServices() {
     const { session } = accounts.store.getState();
-    if (session) getSceneService(session, platform);
+    if (!session) return;
+    getSceneService(session, platform);
+    startPhonePlayback({ session, platform, settings });
   }
-  startSceneService();
-  accounts.store.subscribe(startSceneService);
+  startSessionServices();
+  accounts.store.subscribe((state, previousState) => {
+    if (state.session !== previousState.session) startSessionServices();
+  });
 
   return {
     services,

@@ -13,6 +13,7 @@ import {
   PodcastScreen,
 } from '../features/library';
 import { ItemMenuSheet } from '../features/media-items';
+import { PhoneNameScreen } from '../features/phone-playback';
 import {
   AddToPlaylistScreen,
   CreatePlaylistScreen,
@@ -52,6 +53,7 @@ export const SCREENS: RouteTable<ScreenParams> = {
 export const MODALS: RouteTable<ModalParams> = {
   sceneEditor: SceneEditorScreen,
   addAccount: AddAccountScreen,
+  phoneName: PhoneNameScreen,
   addToPlaylist: AddToPlaylistScreen,
   createPlaylist: CreatePlaylistScreen,
   mediaPicker: MediaPickerScreen,

@@ -30,6 +30,10 @@ export type ConnectionStatus =
 const INITIAL_RETRY_DELAYS_MS = [1000, 2000, 4000, 8000];
 const STEADY_RETRY_DELAY_MS = 30_000;
 
+export function getRetryDelayMs(failureCount: number): number {
+  return INITIAL_RETRY_DELAYS_MS[failureCount - 1] ?? STEADY_RETRY_DELAY_MS;
+}
+
 interface ConnectionContext {
   connect: Connector;
   connection: Connection | null;
@@ -71,8 +75,7 @@ export const connectionMachine = setup({
     restartBackoff: assign({ failureCount: ({ context }) => (context.failureCount > 1 ? 1 : 0) }),
   },
   delays: {
-    retryDelay: ({ context }) =>
-      INITIAL_RETRY_DELAYS_MS[context.failureCount - 1] ?? STEADY_RETRY_DELAY_MS,
+    retryDelay: ({ context }) => getRetryDelayMs(context.failureCount),
   },
 }).createMachine({
   id: 'connection',

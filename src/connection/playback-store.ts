@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
-import { EMPTY_PLAYBACK_DATA, type PlaybackData } from './playback-state';
+import type { Player } from '../music-assistant/player';
+import { EMPTY_PLAYBACK_DATA, updatePlayer, type PlaybackData } from './playback-state';
 
 const FRAME_DURATION_MS = 16;
 /** How long an accepted change stays visible without the event that confirms it. */
@@ -23,6 +24,7 @@ interface PendingChange extends OptimisticChange {
 export function createPlaybackStore() {
   const store = createStore<PlaybackData>(() => EMPTY_PLAYBACK_DATA);
   const pendingChanges = new Map<string, PendingChange>();
+  const playerOverrides = new Map<string, Partial<Player>>();
   let serverData = EMPTY_PLAYBACK_DATA;
   let publishTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,6 +37,7 @@ export function createPlaybackStore() {
     clearTimeout(publishTimer);
     publishTimer = undefined;
     let data = serverData;
+    for (const [playerId, changes] of playerOverrides) data = updatePlayer(data, playerId, changes);
     for (const change of pendingChanges.values()) {
       if (change.isAccepted && change.isConfirmed(serverData)) removeChange(change);
       else data = change.apply(data);
@@ -78,6 +81,12 @@ export function createPlaybackStore() {
     }
   }
 
+  /** Publishes the player with `changes` from now on, whatever the server reports. */
+  function overridePlayer(playerId: string, changes: Partial<Player>) {
+    playerOverrides.set(playerId, changes);
+    publishData();
+  }
+
   /** Drops unconfirmed changes and disables the controls. The last known data stays visible. */
   function markOffline() {
     pendingChanges.forEach(removeChange);
@@ -91,6 +100,7 @@ export function createPlaybackStore() {
     updateServerData,
     updateServerDataInBatch,
     applyOptimistically,
+    overridePlayer,
     markOffline,
   };
 }

@@ -29,10 +29,18 @@ const loginResultSchema = v.variant('success', [
   v.object({ success: v.literal(false), error: optionalString, translation_key: optionalString }),
 ]);
 
+const tokensByClient = new WeakMap<Client, string>();
+
+/** The token that authenticated `client`. A second socket of the same user needs it. */
+export function getAuthenticationToken(client: Client): string | undefined {
+  return tokensByClient.get(client);
+}
+
 /** Authenticates the socket. A rejected token throws `HandshakeError('invalidToken')`. */
 export async function authenticate(client: Client, token: string): Promise<User> {
   try {
     const result = await client.sendCommand('auth', { token });
+    tokensByClient.set(client, token);
     return decodeValue(v.object({ user: userSchema }), result).user;
   } catch (error) {
     const isTokenRejected =

@@ -24,6 +24,11 @@ const MINIMUM_SCHEMA_VERSIONS = {
   canSleepAtEndOfItem: 133,
   /** `auth/me` returns the user's current data, not the copy from the socket's `auth`. */
   canReadFreshUser: 133,
+  canPlayOnPhone: 29,
+  /** Sendspin runs over Noise and needs pairing. */
+  canEncryptPhonePlayback: 45,
+  /** Behind ingress, `/sendspin` takes an `auth` message with the API socket's key. */
+  canBindIngressPlayer: 133,
 } as const;
 
 export type Capabilities = Record<keyof typeof MINIMUM_SCHEMA_VERSIONS, boolean>;

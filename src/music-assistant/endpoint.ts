@@ -9,6 +9,8 @@ export interface Endpoint {
   getImageSource: (path: string) => ImageSource | null;
   /** Present behind Home Assistant's ingress, where it takes the place of a token on `/sendspin`. */
   ingressClientKey?: string;
+  /** True where `/sendspin` bypasses the server's proxy and so takes no `auth`, as over WebRTC. */
+  hasDirectSendspin?: boolean;
   /** Absent on a route that carries no HTTP requests. */
   sendRequest?: (
     path: string,

@@ -29,6 +29,7 @@ export interface ScreenParams {
 /** Screens that cover the tabs or Welcome, such as forms. There may be no session. */
 export interface ModalParams {
   addAccount: object;
+  phoneName: object;
   /** `item` is a track, or an album or playlist whose tracks are added. */
   addToPlaylist: { item: MediaReference };
   /** Opens the new playlist, unless `onCreate` takes it. */

@@ -2,11 +2,14 @@ import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
 import type { DeepLinks } from './deep-links';
 import type { CloudStore } from './cloud-store';
+import type { AudioServices } from './audio';
+import type { Cryptography } from './cryptography';
 import type { Haptics } from './haptics';
 import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
 import type { LocalNetwork } from './local-network';
 import type { NetworkMonitor } from './network-monitor';
+import type { RoutePicker } from './route-picker';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
 import type { Surfaces } from './surfaces';
@@ -28,6 +31,10 @@ export interface PlatformServices {
   clearImageCache: () => Promise<void>;
   surfaces: Surfaces;
   deepLinks: DeepLinks;
+  /** The modules behind these two are evaluated on the first call. */
+  loadAudio: () => Promise<AudioServices>;
+  loadCryptography: () => Promise<Cryptography>;
+  routePicker: RoutePicker;
   haptics: Haptics;
   CachedImage: ComponentType<CachedImageProps>;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { KeyValueStore } from '../platform/storage';
+import { MAXIMUM_DELAY_MS } from '../sendspin/player-state';
 import { createRequiredContext } from '../ui/create-required-context';
 import { createPrefixedStore } from './prefixed-store';
 import { createStoredSetting } from './stored-setting';
@@ -18,6 +19,18 @@ export function createAppSettings(keyValueStore: KeyValueStore) {
     }),
     isLiveActivityEnabled: createFlag('isLiveActivityEnabled', true),
     areVolumeKeysEnabled: createFlag('areVolumeKeysEnabled', false),
+    isPhonePlayerEnabled: createFlag('isPhonePlayerEnabled', true),
+    /** Null until the user replaces the device's name. */
+    phoneName: createStoredSetting(storage, 'phoneName', {
+      version: 1,
+      schema: v.nullable(v.string()),
+      defaultValue: null,
+    }),
+    phoneSyncDelayMs: createStoredSetting(storage, 'phoneSyncDelayMs', {
+      version: 1,
+      schema: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAXIMUM_DELAY_MS)),
+      defaultValue: 0,
+    }),
     isCrashReportingEnabled: createFlag('isCrashReportingEnabled', false),
   };
 }

@@ -125,7 +125,7 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
   async function startDemo() {
     // Loaded on demand, so that a normal launch does not evaluate the simulated server.
     const { createDemoSession } = await import('./demo-session');
-    replaceSession(() => createDemoSession(toasts));
+    replaceSession(() => createDemoSession(platform, toasts));
   }
 
   restoreActiveAccount();

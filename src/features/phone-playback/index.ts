@@ -1,1 +1,4 @@
 export { getPhoneStatusStore } from './phone-status';
+export { PhoneNameScreen } from './PhoneNameScreen';
+export { PhoneSection } from './PhoneSection';
+export { startPhonePlayback } from './start-phone-playback';

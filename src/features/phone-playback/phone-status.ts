@@ -1,7 +1,8 @@
 import { createStore } from 'zustand';
 import { defineSessionService } from '../../connection/session-service';
 
-export type PhoneAvailability = 'off' | 'connecting' | 'ready' | 'failed' | 'unsupported';
+export type PhoneAvailability =
+  'off' | 'connecting' | 'ready' | 'failed' | 'unsupported' | 'incompatible';
 
 export interface PhoneStatus {
   availability: PhoneAvailability;

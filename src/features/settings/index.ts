@@ -1,4 +1,5 @@
 export { AppearanceSection } from './AppearanceSection';
+export { LinkRow } from './LinkRow';
 export { ServerSection } from './ServerSection';
 export { SettingsScreen } from './SettingsScreen';
 export { useSaveSetting } from './use-save-setting';

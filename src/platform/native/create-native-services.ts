@@ -11,6 +11,7 @@ import { createCloudStore } from './cloud-store';
 import { createKeyValueStore } from './key-value-store';
 import { localNetwork } from './local-network';
 import { createNetworkMonitor } from './network-monitor';
+import { routePicker } from './route-picker';
 import { secureStore } from './secure-store';
 import { createSurfaces } from './surfaces';
 
@@ -34,6 +35,9 @@ export function createNativeServices(): PlatformServices {
     clearImageCache: TurboImage.clearDiskCache,
     surfaces: createSurfaces(),
     deepLinks,
+    loadAudio: async () => (await import('./audio-services')).audioServices,
+    loadCryptography: async () => (await import('./cryptography')).cryptography,
+    routePicker,
     haptics: { playImpact: () => trigger('impactLight') },
     CachedImage: NativeCachedImage,
   };

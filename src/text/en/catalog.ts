@@ -3,6 +3,7 @@ import { common } from './common';
 import { library } from './library';
 import { mediaItems } from './media-items';
 import { nowPlaying } from './now-playing';
+import { phone } from './phone';
 import { playlists } from './playlists';
 import { queue } from './queue';
 import { reorder } from './reorder';
@@ -20,6 +21,7 @@ export const catalog = {
   mediaItems,
   nowPlaying,
   playlists,
+  phone,
   queue,
   reorder,
   rooms,

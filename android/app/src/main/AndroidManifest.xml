@@ -49,5 +49,10 @@
           android:name="android.appwidget.provider"
           android:resource="@xml/room_widget_info" />
       </receiver>
+      <service
+        android:name="com.swmansion.audioapi.system.CentralizedForegroundService"
+        android:foregroundServiceType="mediaPlayback"
+        android:stopWithTask="true"
+        android:exported="false" />
     </application>
 </manifest>

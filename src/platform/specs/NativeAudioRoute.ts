@@ -1,0 +1,14 @@
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
+
+/** What react-native-audio-api lacks. A method that names one platform does nothing on the other. */
+export interface Spec extends TurboModule {
+  /** iOS. Android returns 0. */
+  getOutputLatencySeconds(): number;
+  /** Android. */
+  showOutputSwitcher(): void;
+  /** Android: runs the headless task `PhonePlayback` and emits `onBecomingNoisy` while active. */
+  setPlaybackActive(isActive: boolean): void;
+  readonly onBecomingNoisy: CodegenTypes.EventEmitter<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('AudioRoute');
