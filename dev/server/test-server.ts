@@ -28,12 +28,14 @@ export function createTestServer({
 
   const receivedCommands: ReceivedCommand[] = [];
   let isReachable = true;
+  let socketGeneration = 0;
 
   function openSocket(listener: SocketListener): Socket {
+    const generation = socketGeneration;
     const socket = server.openSocket({
       ...listener,
       onMessage(data) {
-        if (!isReachable) return;
+        if (!isReachable || generation !== socketGeneration) return;
         const frames =
           version === '2.7' && typeof data === 'string' ? downgradeFrame(data) : [data];
         frames.forEach(listener.onMessage);
@@ -75,6 +77,9 @@ export function createTestServer({
       isReachable = value;
       if (!isReachable) closeConnections();
     },
+
+    /** The open sockets stay open but receive nothing more, as after a change of network. */
+    silenceConnections: () => void (socketGeneration += 1),
 
     /** Makes the command fail. Returns a function that restores it. */
     refuseCommand(name: string, code: number, details: string) {

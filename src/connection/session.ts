@@ -9,6 +9,7 @@ import type { ToastStore } from '../ui/toast-store';
 import { connectionMachine, type Connection, type Connector } from './connection-machine';
 import { createPlaybackStore, type PlaybackStore } from './playback-store';
 import { probeConnection } from './probe-connection';
+import { stopPlaybackClock } from './stop-playback-clock';
 import { synchronizePlayback } from './synchronize-playback';
 
 const CATALOG_STALE_TIME_MS = 5 * 60_000;
@@ -80,6 +81,11 @@ export function createSession({ connect, initialEndpoint, ...options }: SessionO
     for (const listener of connectionListeners) listener(connection);
   }
 
+  function handleConnectionClosed() {
+    playback.markOffline();
+    playback.updateServerData(stopPlaybackClock);
+  }
+
   function getClient(): Client {
     if (!currentConnection) throw new ConnectionClosedError();
     return currentConnection.client;
@@ -89,7 +95,7 @@ export function createSession({ connect, initialEndpoint, ...options }: SessionO
     if (connection === currentConnection) return;
     currentConnection = connection;
     if (connection) handleConnectionOpened(connection);
-    else playback.markOffline();
+    else handleConnectionClosed();
   });
   connectionActor.start();
   connectionActor.send({ type: 'connect' });

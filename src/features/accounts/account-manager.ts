@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand';
 import type { Session } from '../../connection/session';
+import { clearSessionCache } from '../../connection/session-cache';
 import type { PlatformServices } from '../../platform/platform-services';
 import { t } from '../../text/translate';
 import type { ToastStore } from '../../ui/toast-store';
@@ -122,6 +123,14 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     });
   }
 
+  /** Recovers from cached data that a screen cannot draw. The demo ends. */
+  function restartWithoutCache() {
+    const { session } = store.getState();
+    replaceSession(() => null);
+    if (session) clearSessionCache(session.storage);
+    restoreActiveAccount();
+  }
+
   async function startDemo() {
     // Loaded on demand, so that a normal launch does not evaluate the simulated server.
     const { createDemoSession } = await import('./demo-session');
@@ -144,6 +153,7 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
       if (store.getState().session?.id !== id) activateAccount(repository.readAccount(id));
     },
     deleteAccount,
+    restartWithoutCache,
     startDemo,
     exitDemo: restoreActiveAccount,
     dispose: () => replaceSession(() => null),

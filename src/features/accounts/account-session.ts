@@ -1,6 +1,9 @@
+import { getConnectionLog } from '../../connection/connection-log';
 import { getConnectionStatus } from '../../connection/connection-machine';
 import { createSession, type Session } from '../../connection/session';
+import { attachSessionCache } from '../../connection/session-cache';
 import { superviseConnection } from '../../connection/supervise-connection';
+import { APP_VERSION } from '../../platform/app-version';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { ToastStore } from '../../ui/toast-store';
 import type { Account } from './account';
@@ -55,6 +58,10 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
     toasts,
   });
 
+  // The cache holds decoded objects, whose shape belongs to one version of the app.
+  const cacheStamp = [APP_VERSION, account.serverId, account.username];
+  attachSessionCache(session, platform.appLifecycle, cacheStamp);
+  getConnectionLog(session);
   superviseConnection(session, platform);
   checkPermissionOnFailure(session, dependencies);
 

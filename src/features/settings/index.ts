@@ -1,5 +1,10 @@
+export { AboutScreen } from './AboutScreen';
 export { AppearanceSection } from './AppearanceSection';
 export { LinkRow } from './LinkRow';
+export { DiagnosticsScreen } from './DiagnosticsScreen';
+export { LicensesScreen } from './LicensesScreen';
+export { RecoveryBoundary } from './RecoveryBoundary';
 export { ServerSection } from './ServerSection';
 export { SettingsScreen } from './SettingsScreen';
+export { SupportSection } from './SupportSection';
 export { useSaveSetting } from './use-save-setting';

@@ -1,0 +1,3 @@
+import packageDescription from '../../package.json';
+
+export const APP_VERSION = packageDescription.version;
