@@ -28,6 +28,7 @@ export function createBrowserServices() {
     networkMonitor: browserNetworkMonitor,
     loadAudio: async () => (await import('./browser-audio')).browserAudio,
     routePicker: { openDialog: () => alert('On a phone, the system’s output picker opens here.') },
+    shareText: (text) => navigator.clipboard.writeText(text),
     CachedImage: BrowserCachedImage,
   } satisfies PlatformServices;
 }

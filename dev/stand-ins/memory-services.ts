@@ -4,6 +4,7 @@ import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
 import { createMemoryStore } from '../../src/storage/memory-store';
 import { createMemoryCloudStore } from './memory-cloud-store';
 import { createMemoryAudio } from './memory-audio';
+import { createMemoryCrashReporter } from './memory-crash-reporter';
 import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
 import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryNetwork } from './memory-network';
@@ -22,6 +23,7 @@ export function createSecureStore(store: KeyValueStore): SecureStore {
 export function createMemoryServices() {
   const network = createMemoryNetwork();
   const audio = createMemoryAudio();
+  const sharedTexts: string[] = [];
   const secrets = createMemoryStore();
   const appLifecycle = createMemoryLifecycle();
   const services = {
@@ -40,9 +42,11 @@ export function createMemoryServices() {
     loadAudio: () => Promise.resolve(audio.services),
     loadCryptography: async () => (await import('./portable-cryptography')).portableCryptography,
     routePicker: { openDialog: () => undefined },
+    crashReporter: createMemoryCrashReporter(),
+    shareText: (text) => Promise.resolve(void sharedTexts.push(text)),
     haptics: { playImpact: () => undefined },
     CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),
   } satisfies PlatformServices;
 
-  return { ...services, audio, network, secrets };
+  return { ...services, audio, network, secrets, sharedTexts };
 }

@@ -22,6 +22,7 @@ const requireInApplication = (element: ManifestElement): ManifestElement => ({
 /** The manifest must contain each of these fragments. */
 const REQUIREMENTS: Record<string, ManifestElement> = {
   'the permission INTERNET': requirePermission('INTERNET'),
+  'the permission ACCESS_LOCAL_NETWORK': requirePermission('ACCESS_LOCAL_NETWORK'),
   'the permission FOREGROUND_SERVICE': requirePermission('FOREGROUND_SERVICE'),
   'the permission FOREGROUND_SERVICE_MEDIA_PLAYBACK': requirePermission(
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',

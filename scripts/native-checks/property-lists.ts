@@ -29,6 +29,7 @@ const REQUIREMENTS_BY_PATH: Record<string, Requirements> = {
     AppGroupIdentifier: APP_GROUP,
     'CFBundleURLTypes/CFBundleURLSchemes': 'musicremote',
     'NSAppTransportSecurity/NSAllowsArbitraryLoads': true,
+    NSBonjourServices: '_mass._tcp',
     NSLocalNetworkUsageDescription: ANY_VALUE,
     NSSupportsLiveActivities: true,
     UIApplicationSceneManifest: ANY_VALUE,

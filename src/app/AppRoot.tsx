@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AccountsContext } from '../features/accounts';
+import { RecoveryBoundary } from '../features/settings';
 import { NavigatorContext } from '../navigation/navigator';
 import { useBackButton } from '../navigation/use-back-button';
 import { AppSettingsContext } from '../storage/app-settings';
@@ -32,7 +33,9 @@ export function AppRoot({ services }: { services: AppServices }) {
                 <NavigatorContext value={services.navigator}>
                   <AccountsContext value={services.accounts}>
                     <AppSettingsContext value={services.settings}>
-                      <RootNavigation toasts={services.toasts} />
+                      <RecoveryBoundary>
+                        <RootNavigation toasts={services.toasts} />
+                      </RecoveryBoundary>
                     </AppSettingsContext>
                   </AccountsContext>
                 </NavigatorContext>

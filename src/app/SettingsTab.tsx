@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { LiveActivitySection } from '../features/live-activity';
 import { SceneSyncSection } from '../features/scenes';
 import { PhoneSection } from '../features/phone-playback';
-import { AppearanceSection, ServerSection, SettingsScreen } from '../features/settings';
+import { AppearanceSection, ServerSection, SettingsScreen, SupportSection } from '../features/settings';
 import { WidgetSection } from '../features/widget';
 
 /** The sections of Settings, from top to bottom. */
@@ -13,7 +13,7 @@ const SECTIONS: ComponentType[] = [
   SceneSyncSection,
   LiveActivitySection,
   WidgetSection,
-  // The sections of other features follow.
+  SupportSection,
 ];
 
 export function SettingsTab() {

@@ -13,6 +13,8 @@ import { startSurfaces } from './start-surfaces';
 /** Creates the services outside React, because some of them run while no screen is mounted. */
 export function createApp(platform: PlatformServices) {
   const settings = createAppSettings(platform.keyValueStore);
+  platform.crashReporter.setEnabled(settings.isCrashReportingEnabled.getState());
+  settings.isCrashReportingEnabled.subscribe(platform.crashReporter.setEnabled);
   const toasts = createToastStore();
   const navigator = createNavigator();
   const accounts = createAccountManager(platform, toasts);

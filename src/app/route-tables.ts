@@ -24,6 +24,7 @@ import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/ro
 import { SceneEditorScreen, ScenesScreen } from '../features/scenes';
 import { MediaPickerScreen, SearchResultsScreen, SearchScreen } from '../features/search';
 import { WidgetRoomSheet } from '../features/widget';
+import { AboutScreen, DiagnosticsScreen, LicensesScreen } from '../features/settings';
 import { ConfirmSheet } from '../navigation/ConfirmSheet';
 import type { ModalParams, ScreenParams, SheetParams, Tab } from '../navigation/routes';
 import type { RouteTable } from '../navigation/RouteView';
@@ -38,7 +39,10 @@ export const ROOT_SCREENS: Record<Tab, ComponentType> = {
 };
 
 export const SCREENS: RouteTable<ScreenParams> = {
+  about: AboutScreen,
   accounts: AccountsScreen,
+  diagnostics: DiagnosticsScreen,
+  licenses: LicensesScreen,
   album: AlbumScreen,
   artist: ArtistScreen,
   artistTracks: ArtistTracksScreen,

@@ -9,7 +9,10 @@ export type Tab = (typeof TABS)[number];
 
 /** Screens pushed on a tab's stack, under the mini player, with their props. */
 export interface ScreenParams {
+  about: object;
   accounts: object;
+  diagnostics: object;
+  licenses: object;
   album: { album: MediaItem };
   artist: { artist: MediaItem };
   artistTracks: { artist: MediaItem };

@@ -4,6 +4,7 @@ import type { DeepLinks } from './deep-links';
 import type { CloudStore } from './cloud-store';
 import type { AudioServices } from './audio';
 import type { Cryptography } from './cryptography';
+import type { CrashReporter } from './crash-reporter';
 import type { Haptics } from './haptics';
 import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
@@ -35,6 +36,9 @@ export interface PlatformServices {
   loadAudio: () => Promise<AudioServices>;
   loadCryptography: () => Promise<Cryptography>;
   routePicker: RoutePicker;
+  crashReporter: CrashReporter;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>;
   haptics: Haptics;
   CachedImage: ComponentType<CachedImageProps>;
 }

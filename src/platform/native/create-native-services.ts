@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import TurboImage from 'react-native-turbo-image';
 import { adaptWebSocket } from '../adapt-web-socket';
@@ -6,6 +6,7 @@ import type { PlatformServices } from '../platform-services';
 import { sendFetchRequest } from '../send-fetch-request';
 import { appLifecycle } from './app-lifecycle';
 import { deepLinks } from './deep-links';
+import { createCrashReporter } from './crash-reporter';
 import { NativeCachedImage } from './NativeCachedImage';
 import { createCloudStore } from './cloud-store';
 import { createKeyValueStore } from './key-value-store';
@@ -38,6 +39,8 @@ export function createNativeServices(): PlatformServices {
     loadAudio: async () => (await import('./audio-services')).audioServices,
     loadCryptography: async () => (await import('./cryptography')).cryptography,
     routePicker,
+    crashReporter: createCrashReporter(),
+    shareText: async (message) => void (await Share.share({ message })),
     haptics: { playImpact: () => trigger('impactLight') },
     CachedImage: NativeCachedImage,
   };
