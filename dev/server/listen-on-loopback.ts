@@ -6,6 +6,7 @@ import { WebSocketServer } from 'ws';
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
 import type { SocketHost } from '../stand-ins/memory-network';
 import { answerHttpRequest } from './http-api';
+import type { TestServer } from './test-server';
 
 const COVER_DIRECTORY = 'src/ui/covers';
 const PROXY_SIZES = ['0', '80', '160', '256', '512', '1024'];
@@ -43,8 +44,11 @@ export function serveRequest(
 }
 
 /** Serves `server` over HTTP and WebSocket on 127.0.0.1. Port 0 selects a free port. */
-export async function listenOnLoopback(server: SimulatedServer, port = 0) {
-  const httpServer = createServer((request, response) => serveRequest(server, request, response));
+export async function listenOnLoopback(server: TestServer, port = 0) {
+  const httpServer = createServer((request, response) => {
+    if (server.isReachable()) serveRequest(server, request, response);
+    else response.destroy();
+  });
   const socketServer = new WebSocketServer({ noServer: true });
   const socketHosts = new Map<string, SocketHost>([['/ws', server]]);
 

@@ -72,6 +72,8 @@ export function createTestServer({
     getReceivedArguments: (name: string) =>
       receivedCommands.filter(({ command }) => command === name).map(({ args }) => args),
 
+    isReachable: () => isReachable,
+
     /** While unreachable, the server closes every socket before its first frame. */
     setReachable(value: boolean) {
       isReachable = value;

@@ -1,9 +1,11 @@
+import { SERVICE_TYPE } from '../../src/music-assistant/discovery';
 import { adaptWebSocket } from '../../src/platform/adapt-web-socket';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { sendFetchRequest } from '../../src/platform/send-fetch-request';
 import type { KeyValueStore } from '../../src/platform/storage';
 import { browserLifecycle, browserNetworkMonitor } from './browser-device';
 import { BrowserCachedImage } from './BrowserCachedImage';
+import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryServices, createSecureStore } from './memory-services';
 
 function adaptWebStorage(storage: Storage): KeyValueStore {
@@ -13,6 +15,16 @@ function adaptWebStorage(storage: Storage): KeyValueStore {
     remove: (key) => storage.removeItem(key),
     getKeys: () => Object.keys(storage),
   };
+}
+
+/** A browser has no multicast DNS. With `?advertise=<port>`, it finds a server on that local port. */
+function createBrowserLocalNetwork() {
+  const localNetwork = createMemoryLocalNetwork();
+  const port = Number(new URLSearchParams(location.search).get('advertise'));
+  const attributes = { server_version: '2.11.3' };
+  const service = { name: 'simulated', addresses: ['127.0.0.1'], port, attributes };
+  if (port) localNetwork.advertiseServices(SERVICE_TYPE, [service]);
+  return localNetwork;
 }
 
 /** The preview's services. A browser cannot add request headers to a socket or an image. */
@@ -28,6 +40,7 @@ export function createBrowserServices() {
     networkMonitor: browserNetworkMonitor,
     loadAudio: async () => (await import('./browser-audio')).browserAudio,
     routePicker: { openDialog: () => alert('On a phone, the system’s output picker opens here.') },
+    localNetwork: createBrowserLocalNetwork(),
     shareText: (text) => navigator.clipboard.writeText(text),
     CachedImage: BrowserCachedImage,
   } satisfies PlatformServices;

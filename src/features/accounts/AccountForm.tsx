@@ -60,6 +60,8 @@ interface AccountFormProps {
 export function AccountForm({ saved, header, children }: AccountFormProps) {
   const form = useForm<AccountFormValues>({
     resolver: valibotResolver(createAccountFormSchema(saved?.account)),
+    // Otherwise validation stops at the first failed check of the whole form.
+    criteriaMode: 'all',
     defaultValues: getInitialFormValues(saved),
   });
   const { control } = form;

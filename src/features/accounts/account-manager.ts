@@ -24,6 +24,11 @@ type Identity = Pick<Account, 'serverId' | 'username'>;
 const isSameUser = (first: Identity, second: Identity) =>
   first.serverId === second.serverId && first.username === second.username;
 
+function omitUndefined<Fields extends object>(fields: Fields): Fields {
+  const entries = Object.entries(fields).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(entries) as Fields;
+}
+
 /** Owns the saved accounts and the one active session. */
 export function createAccountManager(platform: PlatformServices, toasts: ToastStore) {
   const repository = createAccountRepository(platform);
@@ -97,10 +102,18 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     return account;
   }
 
-  /** Saves and activates the account. Signing in again as the same user keeps that account's data. */
+  /**
+   * Saves and activates the account. Signing in again as the same user keeps that account's data
+   * and the optional fields that the form left empty.
+   */
   async function addAccount(result: SignInResult) {
     const existing = store.getState().accounts.find((account) => isSameUser(account, result));
-    const account = await storeSignIn(existing?.id ?? uuid.v4(), result);
+    const addedFields = { ...omitUndefined(result), secrets: omitUndefined(result.secrets) };
+    const { tokenCreatedAt } = result;
+    const account = await storeSignIn(existing?.id ?? uuid.v4(), {
+      ...addedFields,
+      tokenCreatedAt,
+    });
     if (store.getState().session?.id !== account.id) activateAccount(account);
   }
 

@@ -8,6 +8,10 @@ test.each([
   ['https://music.example.test:8443/ma/', 'https://music.example.test:8443/ma'],
   ['  HTTP://Music.local:8095/#/home ', 'http://music.local:8095'],
   ['ws://192.168.1.20:8095/ws', 'http://192.168.1.20:8095'],
+  ['192.168.1. 20 :8095', 'http://192.168.1.20:8095'],
+  ['\u200b“http://music.local:8095/login?next=1”', 'http://music.local:8095'],
+  ['https://music.lan', 'https://music.lan'],
+  ['100.101.102.103', 'http://100.101.102.103:8095'],
   ['fd00::20', 'http://[fd00::20]:8095'],
   ['[fd00::20]:9000', 'http://[fd00::20]:9000'],
 ])('%j means %s', (input, expectedUrl) => {
@@ -16,6 +20,24 @@ test.each([
 
 test.each(['', 'ftp://music.local', 'not an address'])('%j is no address', (input) => {
   expect(getCandidateUrls(input)).toEqual([]);
+});
+
+test('a candidate is its own first reading', async () => {
+  await fc.assert(
+    fc.property(fc.domain(), fc.integer({ min: 1, max: 65_535 }), (domain, port) => {
+      for (const url of getCandidateUrls(`${domain}:${port}`)) {
+        expect(getCandidateUrls(url)).toEqual([url]);
+      }
+    }),
+  );
+});
+
+test('no input throws', async () => {
+  await fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (input) => {
+      expect(getCandidateUrls(input)).toBeInstanceOf(Array);
+    }),
+  );
 });
 
 test('a public host without a scheme never gets http', async () => {

@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 3000;
 /** OkHttp describes the certificate in words; SocketRocket reports a Secure Transport status. */
 const CERTIFICATE_REASON_PATTERN =
   /certifica|trust anchor|not verified|server cert|-98(0[78]|1[2-5]|43)/i;
-const ACCESS_DENIED_REASON_PATTERN = /\b40[137]\b/;
+const ACCESS_DENIED_STATUSES = [401, 403, 407];
 
 const hubManifestSchema = v.object({ name: v.literal('Home Assistant') });
 
@@ -39,9 +39,7 @@ export async function diagnoseAddress(
 
   if (info && isServerInfo(parseFrame(info.body))) return 'socketBlocked';
   if (manifest && v.is(hubManifestSchema, parseFrame(manifest.body))) return 'homeAssistant';
-  if (ACCESS_DENIED_REASON_PATTERN.test(`${error.reason} ${info?.status ?? ''}`)) {
-    return 'accessDenied';
-  }
+  if (info && ACCESS_DENIED_STATUSES.includes(info.status)) return 'accessDenied';
   // A proxy answers with a 5xx status while the server behind it is down.
   return info && info.status < 500 ? 'notMusicAssistant' : unreachable;
 }

@@ -1,0 +1,35 @@
+import { ConnectionClosedError } from '../../music-assistant/errors';
+import { diagnoseAddress } from './diagnose-address';
+
+const SERVER_INFO = '{"server_id":"a","server_version":"2.11.3","schema_version":133}';
+
+function diagnose(reason, status?, body = '') {
+  const sendHttpRequest = () =>
+    status ? Promise.resolve({ status, headers: {}, body }) : Promise.reject(new TypeError());
+  return diagnoseAddress('https://music.example.test', new ConnectionClosedError(reason), {
+    sendHttpRequest,
+    signal: new AbortController().signal,
+  });
+}
+
+test.each([
+  'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.',
+  'Hostname music.example.test not verified',
+  'The operation couldn’t be completed. (OSStatus error -9807.)',
+])('%j is an untrusted certificate', async (reason) => {
+  expect(await diagnose(reason)).toBe('untrustedCertificate');
+});
+
+test.each([
+  [200, SERVER_INFO, 'socketBlocked'],
+  [200, '<html></html>', 'notMusicAssistant'],
+  [404, '', 'notMusicAssistant'],
+  [403, '', 'accessDenied'],
+  [502, '', 'unreachable'],
+])('status %i with the body %j is %s', async (status, body, expectedFailure) => {
+  expect(await diagnose('', status, body)).toBe(expectedFailure);
+});
+
+test('a host that answers nothing is unreachable', async () => {
+  expect(await diagnose('Connection refused')).toBe('unreachable');
+});
