@@ -1,8 +1,7 @@
 import Music from 'lucide-react-native/icons/music';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NowPlaying } from '../../connection/now-playing';
@@ -10,7 +9,7 @@ import { getRoomLabel } from '../../connection/rooms';
 import { useSelectedRoomId } from '../../connection/selected-room';
 import { ServerArtwork } from '../../connection/ServerArtwork';
 import { useCanSendCommands, usePlayback, useSession } from '../../connection/session-context';
-import { setPlaying, skipToNext } from '../../connection/transport';
+import { skipToNext } from '../../connection/transport';
 import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { IconBadge } from '../../ui/IconBadge';
@@ -20,10 +19,11 @@ import { ThemeContext, useColors, useTheme } from '../../ui/theme';
 import { createTint } from '../../ui/tint';
 import { shadows, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { PlayPauseButton } from './PlayPauseButton';
+import { MINI_PLAYER_HEIGHT, useExpandGesture } from './use-expand-gesture';
 import { useNowPlaying } from './use-now-playing';
 import { useProgress } from './use-progress';
 
-export const MINI_PLAYER_HEIGHT = 62;
 const ARTWORK_SIZE = 46;
 /** The height is fixed, so the two lines can grow only this much. */
 const MAXIMUM_FONT_SCALE = 1.35;
@@ -38,17 +38,9 @@ function ProgressLine({ nowPlaying }: { nowPlaying: NowPlaying }) {
 function TransportButtons({ roomId, nowPlaying }: { roomId: string; nowPlaying: NowPlaying }) {
   const session = useSession();
   const canSendCommands = useCanSendCommands();
-  const isPlaying = nowPlaying.playbackState === 'playing';
   return (
     <>
-      <IconButton
-        icon={isPlaying ? Pause : Play}
-        label={isPlaying ? t('nowPlaying.pause') : t('nowPlaying.play')}
-        iconSize={24}
-        isFilled
-        disabled={!canSendCommands || !nowPlaying.canPlayPause}
-        onPress={() => void setPlaying(session, roomId, !isPlaying)}
-      />
+      <PlayPauseButton roomId={roomId} iconSize={24} />
       <IconButton
         icon={SkipForward}
         label={t('nowPlaying.next')}
@@ -69,14 +61,18 @@ export function MiniPlayer() {
   const roomLabel = usePlayback((data) => getRoomLabel(data, roomId));
   const nowPlaying = useNowPlaying(roomId);
   const tint = nowPlaying && createTint(nowPlaying.palette);
+  const expandGesture = useExpandGesture(nowPlaying !== null);
 
   return (
     <ThemeContext value={tint?.theme ?? pageTheme}>
       <View style={[styles.margins, { paddingHorizontal: insets.left + 10 }]}>
-        <View style={[styles.card, { backgroundColor: tint?.surface ?? pageTheme.colors.surface }]}>
+<GestureDetector gesture={expandGesture}>
+        <View collapsable={false} style={[styles.card, { backgroundColor: tint?.surface ?? pageTheme.colors.surface }]}>
           <Touchable
             style={styles.summary}
-            onPress={() => navigator.openSheet({ name: 'roomPicker', params: {} })}
+            aria-label={nowPlaying ? t('nowPlaying.openPlayer') : undefined}
+ aria-valuetext={nowPlaying ? [nowPlaying.title, roomLabel].join(', ') : undefined}
+            onPress={() => navigator.openSheet({ name: nowPlaying ? 'player' : 'roomPicker', params: {} })}
           >
             {nowPlaying ? (
               <ServerArtwork image={nowPlaying.image} name={nowPlaying.title} size={ARTWORK_SIZE} />
@@ -101,7 +97,7 @@ export function MiniPlayer() {
             <TransportButtons roomId={roomId} nowPlaying={nowPlaying} />
           )}
           {nowPlaying && <ProgressLine nowPlaying={nowPlaying} />}
-        </View>
+        </View></GestureDetector>
       </View>
     </ThemeContext>
   );

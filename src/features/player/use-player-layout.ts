@@ -1,0 +1,30 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../ui/tokens';
+import { useViewport } from '../../ui/viewport';
+
+export const HEADER_HEIGHT = 60;
+/** From the title to the action row, at a font scale of 1. Larger text scrolls. */
+const CONTROLS_HEIGHT = 336;
+const MINIMUM_ARTWORK_SIZE = 140;
+
+/** The artwork takes the space that the controls leave: above them, or beside them in landscape. */
+export function usePlayerLayout() {
+  const viewport = useViewport();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, spacing.sm);
+  const height = viewport.height - insets.top - paddingBottom - HEADER_HEIGHT;
+  const availableWidth = viewport.width - insets.left - insets.right - 2 * spacing.xl;
+  const isSideBySide = viewport.width > viewport.height;
+  const width = Math.min(availableWidth, sizes.maximumContentWidth * (isSideBySide ? 1.5 : 1));
+  const artworkSize = isSideBySide
+    ? Math.min(width * 0.42, height - spacing.lg)
+    : Math.min(width, height - CONTROLS_HEIGHT - spacing.lg);
+
+  return {
+    isSideBySide,
+    width,
+    height,
+    paddingBottom,
+    artworkSize: Math.floor(Math.max(MINIMUM_ARTWORK_SIZE, artworkSize)),
+  };
+}

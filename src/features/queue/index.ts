@@ -1,0 +1,3 @@
+export { QueuePanel } from './QueuePanel';
+export { SaveQueueSheet } from './SaveQueueSheet';
+export { TransferSheet } from './TransferSheet';
