@@ -1,6 +1,7 @@
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodeList } from './decoding';
 import { queueSchema, type Queue, type RepeatMode } from './queue';
+import { decodeTask, type ServerTask } from './tasks';
 
 export interface PlayRequest {
   uris: string[];
@@ -85,6 +86,12 @@ export async function transferQueue(
     { source_queue_id: sourceQueueId, target_queue_id: targetQueueId },
     SLOW_COMMAND_TIMEOUT_MS,
   );
+}
+
+/** Creates the playlist and returns the task that adds the items to it. */
+export async function saveQueueAsPlaylist(client: Client, queueId: string, name: string): Promise<ServerTask | null> {
+  const args = { queue_id: queueId, name };
+  return decodeTask(await client.sendCommand('player_queues/save_as_playlist', args));
 }
 
 /** Seeks in the player's queue or external source. A paused queue resumes. */

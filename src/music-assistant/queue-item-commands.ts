@@ -1,14 +1,19 @@
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
-import { decodeList } from './decoding';
+import { decodePage, type Page, type PageRange } from './paging';
 import { queueItemSchema, type QueueItem } from './queue';
 
+export async function getQueuePage(client: Client, queueId: string, range: PageRange): Promise<Page<QueueItem>> {
+  const result = await client.sendCommand('player_queues/items', { queue_id: queueId, ...range });
+  return decodePage(queueItemSchema, result, range);
+}
+
+/** Omits malformed items. */
 export async function getQueueItems(
   client: Client,
   queueId: string,
-  range: { offset: number; limit: number },
+  range: PageRange,
 ): Promise<QueueItem[]> {
-  const result = await client.sendCommand('player_queues/items', { queue_id: queueId, ...range });
-  return decodeList(queueItemSchema, result);
+  return (await getQueuePage(client, queueId, range)).items.filter((item) => item !== null);
 }
 
 /** `item` is a queue item id or an index. An index that is out of range stops playback. */

@@ -72,7 +72,7 @@ export function QueueSummary({ queueId, itemCount, remainingCount, remainingSeco
         <TextButton
           text={t('queue.save')}
           label={t('queue.saveAsPlaylist')}
-          onPress={() => navigator.openSheet({ name: 'saveQueue', params: { queueId } })}
+          onPress={() => navigator.openModal({ name: 'saveQueue', params: { queueId } })}
         />
       )}
       <TextButton text={t('queue.clear')} label={t('queue.clearQueue')} onPress={requestClear} />

@@ -1,3 +1,3 @@
 export { QueuePanel } from './QueuePanel';
-export { SaveQueueSheet } from './SaveQueueSheet';
+export { SaveQueueScreen } from './SaveQueueScreen';
 export { TransferSheet } from './TransferSheet';

@@ -13,8 +13,6 @@ export const player = {
   bitDepth: '{{bitDepth}}-bit',
   sampleRate: '{{kilohertz}} kHz',
   bitRate: '{{kbps}} kbps',
-  goToAlbum: 'Go to album',
-  goToArtist: 'Go to artist',
   switchRoom: 'Switch room',
   idleMessage: 'Pick something from your library and it will play here.',
   lyrics: {
