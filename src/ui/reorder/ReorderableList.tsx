@@ -18,6 +18,7 @@ type ForwardedProps<Item> = Pick<
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
   | 'ListHeaderComponent'
+  | 'onFirstVisibleItemChanged'
   | 'onRefresh'
   | 'onScroll'
   | 'onViewableItemsChanged'

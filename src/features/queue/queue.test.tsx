@@ -1,0 +1,238 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startQueue } from '../../../dev/server/playback-scenarios';
+import { drag, launchPlayer } from '../../../tests/support/player';
+import { advanceTime, launchSignedInApp, press, typeText } from '../../../tests/support/render-app';
+import { publishQueueItems } from '../../simulated-server/playback';
+import { createQueueItem } from '../../simulated-server/queue-state';
+
+const ROW_HEIGHT = 62;
+
+const queryButton = (name) => screen.queryByRole('button', { name });
+const getServerNames = (queue) => queue.items.map((item) => item.media_item.name);
+const getMovableNames = () =>
+  screen.queryAllByRole('button', { name: /^Reorder/ }).map((handle) => handle.props['aria-label'].replace('Reorder ', ''));
+const getUris = (queue) => queue.items.map((item) => item.media_item.uri);
+
+function createOptions(options = {}) {
+  const defaults = { itemCount: 5, currentIndex: 1, elapsedSeconds: 40, getName: (index) => `T${index}` };
+  return { prepareServer: (server) => startQueue(server, { ...defaults, ...options }) };
+}
+
+async function launchQueue(options = {}) {
+  const app = await launchPlayer(createOptions(options));
+  await press('Queue');
+  await advanceTime(500);
+  return app;
+}
+
+async function launchAlbum(options = {}) {
+  const app = await launchSignedInApp(createOptions(options));
+  await press(/Cold Current/);
+  return { ...app, queue: app.server.state.queues.get('kitchen')! };
+}
+
+describe('enqueuing', () => {
+  async function chooseForTrack(action) {
+    await fireEvent(screen.getByRole('button', { name: /^\d*\s*North Sound/ }), 'longPress');
+    await advanceTime();
+    await press(action);
+  }
+
+  test('acceptance 5: Play next puts the track after the current one', async () => {
+    const { queue } = await launchAlbum();
+    await chooseForTrack('Play next');
+    expect(getServerNames(queue)).toEqual(['T0', 'T1', 'North Sound', 'T2', 'T3', 'T4']);
+  });
+
+  test('Add to queue is confirmed', async () => {
+    await launchAlbum();
+    await chooseForTrack('Add to queue');
+    expect(screen.getByText('Added to queue')).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  test('a tap plays the row', async () => {
+    const { queue } = await launchQueue();
+    await press(/^T3/);
+    expect(queue.currentIndex).toBe(3);
+  });
+
+  test('a drag moves the row', async () => {
+    const { queue } = await launchQueue();
+    await drag('reorder-T2', { translationY: 2 * ROW_HEIGHT });
+    expect(getServerNames(queue)).toEqual(['T0', 'T1', 'T3', 'T4', 'T2']);
+  });
+
+  test('a move is shown before the server answers', async () => {
+    const { server } = await launchQueue();
+    server.suspendCommand('player_queues/move_item');
+    await drag('reorder-T2', { translationY: ROW_HEIGHT });
+    expect(getMovableNames()).toEqual(['T3', 'T2', 'T4']);
+  });
+
+  test("a refused move shows the server's message and order", async () => {
+    const { server } = await launchQueue();
+    server.refuseCommand('player_queues/move_item', 12, 'That item is locked.');
+    await drag('reorder-T2', { translationY: ROW_HEIGHT });
+    expect(screen.getByText('That item is locked.')).toBeOnTheScreen();
+    expect(getMovableNames()).toEqual(['T2', 'T3', 'T4']);
+  });
+
+  test('a drag stops below the locked rows', async () => {
+    const { queue } = await launchQueue();
+    await drag('reorder-T4', { translationY: -4 * ROW_HEIGHT });
+    expect(getServerNames(queue)).toEqual(['T0', 'T1', 'T4', 'T2', 'T3']);
+  });
+
+  test('a row that is dropped at its own index sends nothing', async () => {
+    const { server } = await launchQueue();
+    await drag('reorder-T3', { translationY: 10 });
+    expect(server.getReceivedArguments('player_queues/move_item')).toEqual([]);
+  });
+
+  test('the accessibility action moves a row up', async () => {
+    const { queue } = await launchQueue();
+    await fireEvent(queryButton('Reorder T4'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+    await advanceTime();
+    expect(getServerNames(queue)).toEqual(['T0', 'T1', 'T2', 'T4', 'T3']);
+  });
+
+  test('a buffered row cannot be moved', async () => {
+    const { server, queue } = await launchQueue();
+    queue.bufferedItemCount = 1;
+    await act(() => publishQueueItems(server, queue));
+    await advanceTime();
+    expect(getMovableNames()).toEqual(['T3', 'T4']);
+  });
+
+  test('a swipe removes the row', async () => {
+    await launchQueue();
+    await drag('remove-T3', { translationX: -200 });
+    expect(getMovableNames()).toEqual(['T2', 'T4']);
+  });
+
+  test("another client's edit is shown", async () => {
+    const { server, queue } = await launchQueue();
+    queue.items.splice(2, 1);
+    await act(() => publishQueueItems(server, queue));
+    await advanceTime();
+    expect(getMovableNames()).toEqual(['T3', 'T4']);
+  });
+
+  test('Autoplay turns on', async () => {
+    const { queue } = await launchQueue();
+    await press('Autoplay');
+    expect(queue.isAutoplayEnabled).toBe(true);
+  });
+
+  test('Save as playlist stores the items', async () => {
+    const { server, queue } = await launchQueue();
+    await press('Save as playlist');
+    await typeText('Name', 'Sunday');
+    await press('Save');
+    await advanceTime(500);
+    expect([...server.state.playlistEntries.values()].at(-1)).toEqual(getUris(queue));
+  });
+
+  test('a failed load offers Retry', async () => {
+    const { server } = await launchPlayer(createOptions());
+    const restoreCommand = server.refuseCommand('player_queues/items', 999, 'Database is locked');
+    await press('Queue');
+    restoreCommand();
+    await press('Retry');
+    await advanceTime(500);
+    expect(getMovableNames()).toEqual(['T2', 'T3', 'T4']);
+  });
+});
+
+describe('a queue of 17,000 items at index 12,000', () => {
+  const options = { itemCount: 17_000, currentIndex: 12_000 };
+
+  test('opens at the current item and loads only the nearby pages', async () => {
+    const { server } = await launchQueue(options);
+    expect(queryButton(/^T12000/)).toBeSelected();
+    expect(server.getReceivedArguments('player_queues/items').map((args) => args!.offset)).toEqual([11_950, 12_000]);
+  });
+
+  test('shows no remaining time', async () => {
+    await launchQueue(options);
+    expect(screen.getByText('4,999 tracks')).toBeOnTheScreen();
+  });
+});
+
+describe('Undo', () => {
+  test('restores a replaced queue with its index and position', async () => {
+    const { queue } = await launchAlbum();
+    const expectedUris = getUris(queue);
+    await press('Play in Kitchen');
+    await press('Undo');
+    expect(getUris(queue)).toEqual(expectedUris);
+    expect(queue).toMatchObject({ currentIndex: 1, elapsedSeconds: 40, playbackState: 'playing' });
+  });
+
+  test('restores a cleared queue of 200 items', async () => {
+    const { queue } = await launchQueue({ itemCount: 200 });
+    await press('Clear queue');
+    await press('Undo');
+    expect(queue.items).toHaveLength(200);
+  });
+
+  test('clearing 201 items asks first', async () => {
+    const { queue } = await launchQueue({ itemCount: 201 });
+    await press('Clear queue');
+    expect(queue.items).toHaveLength(201);
+    await press('Clear');
+    expect(queue.items).toHaveLength(0);
+  });
+
+  test('puts a removed row back', async () => {
+    const { queue } = await launchQueue();
+    const expectedUris = getUris(queue);
+    await drag('remove-T3', { translationX: -200 });
+    await press('Undo');
+    expect(getUris(queue)).toEqual(expectedUris);
+  });
+
+  test.each([
+    ['is withdrawn when another client adds an item', false],
+    ['stays when autoplay adds an item', true],
+  ])('%s', async (_title, isAddedByAutoplay) => {
+    const { server, queue } = await launchAlbum();
+    await press('Play in Kitchen');
+    const item = createQueueItem(queue.id, 'appended', queue.items[0].media_item);
+    queue.items.push({ ...item, added_by_autoplay: isAddedByAutoplay });
+    await act(() => publishQueueItems(server, queue));
+    await advanceTime();
+    expect(queryButton('Undo') !== null).toBe(isAddedByAutoplay);
+  });
+});
+
+describe('Transfer', () => {
+  async function launchTransfer() {
+    const app = await launchPlayer(createOptions());
+    await press('Transfer');
+    return app;
+  }
+
+  test('the player follows the music to the other room', async () => {
+    await launchTransfer();
+    await press(/Living room/);
+    expect(queryButton('Speakers')).toHaveAccessibilityValue({ text: 'Living room' });
+  });
+
+  test('Undo brings the music back', async () => {
+    const { queue } = await launchTransfer();
+    await press(/Living room/);
+    await press('Undo');
+    expect(queue).toMatchObject({ currentIndex: 1, playbackState: 'playing' });
+  });
+
+  test("a refusal shows the server's message and keeps the list open", async () => {
+    const { server } = await launchTransfer();
+    server.refuseCommand('player_queues/transfer', 10, 'The speaker is off.');
+    await press(/Living room/);
+    expect(screen.getByText('The speaker is off.')).toBeOnTheScreen();
+    expect(queryButton(/Living room/)).toBeEnabled();
+  });
+});
