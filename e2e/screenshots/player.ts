@@ -46,7 +46,9 @@ export const scenarios: Scenario[] = [
     await capture('queue-dragging');
     await app.page.mouse.up();
     await app.page.waitForTimeout(500);
-    await startDrag(app.page.getByTestId('reorderable-row').filter({ has: handle }).first(), { x: -140 });
+    await startDrag(app.page.getByTestId('reorderable-row').filter({ has: handle }).first(), {
+      x: -140,
+    });
     await capture('queue-swiping');
     await app.page.mouse.up();
     await capture('queue-removed');

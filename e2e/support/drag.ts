@@ -12,7 +12,10 @@ export async function startDrag(locator: Locator, { x = 0, y = 0 }) {
   await page.mouse.down();
   for (let step = 1; step <= STEP_COUNT; step += 1) {
     const fraction = step / STEP_COUNT;
-    await page.mouse.move(box.x + box.width / 2 + x * fraction, box.y + box.height / 2 + y * fraction);
+    await page.mouse.move(
+      box.x + box.width / 2 + x * fraction,
+      box.y + box.height / 2 + y * fraction,
+    );
     await page.waitForTimeout(FRAME_DURATION_MS);
   }
 }

@@ -20,6 +20,8 @@ import {
   PlaylistScreen,
   RenamePlaylistScreen,
 } from '../features/playlists';
+import { LyricsPanel, PlayerMenuSheet, PlayerSheet, SleepTimerSheet } from '../features/player';
+import { QueuePanel, SaveQueueScreen, TransferSheet } from '../features/queue';
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
 import { SceneEditorScreen, ScenesScreen } from '../features/scenes';
 import { MediaPickerScreen, SearchResultsScreen, SearchScreen } from '../features/search';
@@ -56,6 +58,7 @@ export const SCREENS: RouteTable<ScreenParams> = {
 
 export const MODALS: RouteTable<ModalParams> = {
   sceneEditor: SceneEditorScreen,
+  saveQueue: SaveQueueScreen,
   addAccount: AddAccountScreen,
   phoneName: PhoneNameScreen,
   addToPlaylist: AddToPlaylistScreen,
@@ -66,6 +69,12 @@ export const MODALS: RouteTable<ModalParams> = {
 };
 
 export const SHEETS: RouteTable<SheetParams> = {
+  player: PlayerSheet,
+  playerMenu: PlayerMenuSheet,
+  lyrics: LyricsPanel,
+  queue: QueuePanel,
+  sleepTimer: SleepTimerSheet,
+  transfer: TransferSheet,
   confirm: ConfirmSheet,
   itemMenu: ItemMenuSheet,
   libraryFilter: LibraryFilterSheet,

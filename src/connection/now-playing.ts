@@ -52,20 +52,25 @@ function getPlaybackKind({ mediaItem, durationSeconds }: QueueItem): PlaybackKin
   return mediaType === 'radio' && !durationSeconds ? 'live' : 'music';
 }
 
+/** The artists, the podcast of an episode, the authors of a book, or the artist that a station names. */
+function describeCreator({ mediaItem, streamArtist }: QueueItem, kind: PlaybackKind): string {
+  if (kind === 'live') return streamArtist ?? '';
+  if (!mediaItem) return '';
+  if (kind === 'spoken') return mediaItem.album?.name ?? mediaItem.authors.join(', ');
+  return joinArtistNames(mediaItem);
+}
+
 function describeQueue(data: PlaybackData, leader: Player, queue: Queue): NowPlaying | null {
   const item = queue.currentItem;
   if (!item) return null;
   const kind = getPlaybackKind(item);
   const songTitle = kind === 'live' ? item.streamTitle : null;
-  const itemArtist = item.mediaItem ? joinArtistNames(item.mediaItem) : '';
   const canSeek = leader.isAvailable && Boolean(item.durationSeconds);
   return {
     ...getQueueAnchor(data, queue),
     kind,
     title: songTitle ?? item.name,
-    // The server supplies the podcast's name or the book's author as the player's artist.
-    artist:
-      (kind === 'music' ? itemArtist : (item.streamArtist ?? leader.currentMedia?.artist)) ?? '',
+    artist: describeCreator(item, kind),
     sourceName: songTitle === null ? null : item.name,
     audioFormat: item.audioFormat,
     image: item.image,

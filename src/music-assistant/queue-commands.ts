@@ -89,7 +89,11 @@ export async function transferQueue(
 }
 
 /** Creates the playlist and returns the task that adds the items to it. */
-export async function saveQueueAsPlaylist(client: Client, queueId: string, name: string): Promise<ServerTask | null> {
+export async function saveQueueAsPlaylist(
+  client: Client,
+  queueId: string,
+  name: string,
+): Promise<ServerTask | null> {
   const args = { queue_id: queueId, name };
   return decodeTask(await client.sendCommand('player_queues/save_as_playlist', args));
 }

@@ -2,7 +2,11 @@ import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodePage, type Page, type PageRange } from './paging';
 import { queueItemSchema, type QueueItem } from './queue';
 
-export async function getQueuePage(client: Client, queueId: string, range: PageRange): Promise<Page<QueueItem>> {
+export async function getQueuePage(
+  client: Client,
+  queueId: string,
+  range: PageRange,
+): Promise<Page<QueueItem>> {
   const result = await client.sendCommand('player_queues/items', { queue_id: queueId, ...range });
   return decodePage(queueItemSchema, result, range);
 }

@@ -1,4 +1,5 @@
 import type { LibraryType } from '../music-assistant/library';
+import type { SharedValue } from 'react-native-reanimated';
 import type { MediaItem, MediaReference } from '../music-assistant/media-item';
 import type { SearchableType } from '../music-assistant/search';
 import type { IconShape } from '../ui/Icon';
@@ -31,6 +32,7 @@ export interface ScreenParams {
 
 /** Screens that cover the tabs or Welcome, such as forms. There may be no session. */
 export interface ModalParams {
+  saveQueue: { queueId: string };
   addAccount: object;
   phoneName: object;
   /** `item` is a track, or an album or playlist whose tracks are added. */
@@ -54,6 +56,13 @@ export interface MenuAction {
 
 /** Bottom sheets, above every screen. */
 export interface SheetParams {
+  /** The selected room's player. `dragExpansion`, from 0 to 1, follows the drag that opens it. */
+  player: { dragExpansion?: SharedValue<number> };
+  playerMenu: object;
+  lyrics: object;
+  queue: object;
+  sleepTimer: { roomId: string };
+  transfer: { roomId: string };
   confirm: {
     title: string;
     message: string;

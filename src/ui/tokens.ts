@@ -71,6 +71,7 @@ export const typography = {
   body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
   secondary: { fontSize: 13.5, lineHeight: 18, fontWeight: '400' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   tab: { fontSize: 10.5, lineHeight: 13, fontWeight: '600' },
 } as const;
 

@@ -3,9 +3,15 @@ import { playInRoom } from '../../src/connection/play-in-room';
 import { cycleRepeatMode, toggleAutoplay } from '../../src/connection/queue-settings';
 import { createSession } from '../../src/connection/session';
 import { seekTo, setPlaying, skipToPrevious } from '../../src/connection/transport';
-import { clearItems, moveItem, playItem, removeItem, transferPlayback } from '../../src/features/queue/queue-actions';
+import {
+  clearItems,
+  moveItem,
+  playItem,
+  removeItem,
+  transferPlayback,
+} from '../../src/features/queue/queue-actions';
 import { authenticate } from '../../src/music-assistant/authentication';
-import { getAlbumTracks, getLibraryAlbums } from '../../src/music-assistant/library';
+import { getLibraryPage } from '../../src/music-assistant/library';
 import { clearQueue, setAutoplay, setRepeatMode } from '../../src/music-assistant/queue-commands';
 import { getQueueItems } from '../../src/music-assistant/queue-item-commands';
 import { sendSleepTimer } from '../../src/music-assistant/sleep-timer';
@@ -20,7 +26,8 @@ describeWithPlayers('the queue', () => {
 
   const getQueue = (queueId = roomId) => session.playback.getState().queues[queueId];
   const getToast = () => session.toasts.store.getState().toast;
-  const getItems = (queueId = roomId) => getQueueItems(target.client, queueId, { offset: 0, limit: 50 });
+  const getItems = (queueId = roomId) =>
+    getQueueItems(target.client, queueId, { offset: 0, limit: 50 });
   const getNames = async (queueId = roomId) => (await getItems(queueId)).map(({ name }) => name);
   const getTrackNames = (...indexes) => indexes.map((index) => tracks[index].name);
   const getPosition = (playerId = roomId) =>
@@ -28,7 +35,9 @@ describeWithPlayers('the queue', () => {
 
   function waitForTrack(index, queueId = roomId, playbackState = 'playing') {
     return waitUntil(
-      () => getQueue(queueId).currentItem?.name === tracks[index].name && getQueue(queueId).playbackState === playbackState,
+      () =>
+        getQueue(queueId).currentItem?.name === tracks[index].name &&
+        getQueue(queueId).playbackState === playbackState,
     );
   }
 
@@ -43,15 +52,10 @@ describeWithPlayers('the queue', () => {
     await seekTo(session, roomId, positionSeconds);
   }
 
-  async function loadTracks() {
-    const { items: albums } = await getLibraryAlbums(target.client, { offset: 0, limit: 3 });
-    const albumTracks = await Promise.all(albums.map((album) => getAlbumTracks(target.client, album!)));
-    return albumTracks.flat();
-  }
-
   beforeEach(async () => {
     [roomId, otherRoomId] = target.playerIds;
-    tracks = await loadTracks();
+    const range = { offset: 0, limit: 6 };
+    tracks = (await getLibraryPage(target.client, { mediaType: 'track' }, range)).items;
     session = createSession({
       id: 'contract',
       isDemo: false,
@@ -114,7 +118,9 @@ describeWithPlayers('the queue', () => {
 
   test('the sleep timer is announced on the player', async () => {
     await sendSleepTimer(target.client, roomId, 900);
-    const expiresAt = await waitUntil(() => session.playback.getState().players[roomId].sleepTimerExpiresAt);
+    const expiresAt = await waitUntil(
+      () => session.playback.getState().players[roomId].sleepTimerExpiresAt,
+    );
     await sendSleepTimer(target.client, roomId, null);
     expect((expiresAt - Date.now()) / 1000).toBeCloseTo(900, -2);
   });

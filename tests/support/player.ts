@@ -12,7 +12,10 @@ export async function launchPlayer(options: Parameters<typeof launchSignedInApp>
 }
 
 /** Drags the pan gesture with this test id, releases it, and lets its animation end. */
-export async function drag(testId: string, translation: { translationX?: number; translationY?: number }) {
+export async function drag(
+  testId: string,
+  translation: { translationX?: number; translationY?: number },
+) {
   await act(() => {
     fireGestureHandler(getByGestureTestId(testId), [
       { state: State.BEGAN, translationX: 0, translationY: 0 },

@@ -96,7 +96,7 @@ function getLinkAppearance({ mediaType }: MediaReference) {
   return { label: t('mediaItems.goToAlbum'), icon: Disc3 };
 }
 
-function LinkRow({ target }: { target: MediaReference }) {
+export function LinkRow({ target }: { target: MediaReference }) {
   const openItem = useOpenItem();
   const { label, icon } = getLinkAppearance(target);
   return (

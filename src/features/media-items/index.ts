@@ -3,7 +3,7 @@ export { DetailHeader } from './DetailHeader';
 export { DetailList } from './DetailList';
 export { DetailTopBar } from './DetailTopBar';
 export { ItemMenuButton } from './ItemMenuButton';
-export { ItemMenuSheet } from './ItemMenuSheet';
+export { ItemMenuSheet, LinkRow } from './ItemMenuSheet';
 export { ItemArtwork } from './ItemArtwork';
 export { MediaRow } from './MediaRow';
 export { getTileCaptionHeight, MediaTile, MediaTileSkeleton } from './MediaTile';

@@ -66,38 +66,48 @@ export function MiniPlayer() {
   return (
     <ThemeContext value={tint?.theme ?? pageTheme}>
       <View style={[styles.margins, { paddingHorizontal: insets.left + 10 }]}>
-<GestureDetector gesture={expandGesture}>
-        <View collapsable={false} style={[styles.card, { backgroundColor: tint?.surface ?? pageTheme.colors.surface }]}>
-          <Touchable
-            style={styles.summary}
-            aria-label={nowPlaying ? t('nowPlaying.openPlayer') : undefined}
- aria-valuetext={nowPlaying ? [nowPlaying.title, roomLabel].join(', ') : undefined}
-            onPress={() => navigator.openSheet({ name: nowPlaying ? 'player' : 'roomPicker', params: {} })}
+        <GestureDetector gesture={expandGesture}>
+          <View
+            collapsable={false}
+            style={[styles.card, { backgroundColor: tint?.surface ?? pageTheme.colors.surface }]}
           >
-            {nowPlaying ? (
-              <ServerArtwork image={nowPlaying.image} name={nowPlaying.title} size={ARTWORK_SIZE} />
-            ) : (
-              <IconBadge icon={Music} diameter={ARTWORK_SIZE} color="textSecondary" />
+            <Touchable
+              style={styles.summary}
+              aria-label={nowPlaying ? t('nowPlaying.openPlayer') : undefined}
+              aria-valuetext={nowPlaying ? [nowPlaying.title, roomLabel].join(', ') : undefined}
+              onPress={() =>
+                navigator.openSheet({ name: nowPlaying ? 'player' : 'roomPicker', params: {} })
+              }
+            >
+              {nowPlaying ? (
+                <ServerArtwork
+                  image={nowPlaying.image}
+                  name={nowPlaying.title}
+                  size={ARTWORK_SIZE}
+                />
+              ) : (
+                <IconBadge icon={Music} diameter={ARTWORK_SIZE} color="textSecondary" />
+              )}
+              <View style={styles.text}>
+                <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+                  {nowPlaying?.title ?? t('nowPlaying.nothingPlaying')}
+                </Text>
+                <Text
+                  variant="secondary"
+                  color="accent"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+                >
+                  {roomLabel ?? t('nowPlaying.chooseRoom')}
+                </Text>
+              </View>
+            </Touchable>
+            {roomId !== null && nowPlaying && (
+              <TransportButtons roomId={roomId} nowPlaying={nowPlaying} />
             )}
-            <View style={styles.text}>
-              <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
-                {nowPlaying?.title ?? t('nowPlaying.nothingPlaying')}
-              </Text>
-              <Text
-                variant="secondary"
-                color="accent"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-              >
-                {roomLabel ?? t('nowPlaying.chooseRoom')}
-              </Text>
-            </View>
-          </Touchable>
-          {roomId !== null && nowPlaying && (
-            <TransportButtons roomId={roomId} nowPlaying={nowPlaying} />
-          )}
-          {nowPlaying && <ProgressLine nowPlaying={nowPlaying} />}
-        </View></GestureDetector>
+            {nowPlaying && <ProgressLine nowPlaying={nowPlaying} />}
+          </View>
+        </GestureDetector>
       </View>
     </ThemeContext>
   );

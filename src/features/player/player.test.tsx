@@ -27,14 +27,20 @@ describe('opening', () => {
     await launchSignedInApp({ prepareServer: startDemoPlayback });
     const pushStackEntry = jest.spyOn(StatusBar, 'pushStackEntry');
     await press('Open player');
-    expect(pushStackEntry).toHaveBeenLastCalledWith(expect.objectContaining({ barStyle: 'light-content' }));
+    expect(pushStackEntry).toHaveBeenLastCalledWith(
+      expect.objectContaining({ barStyle: 'light-content' }),
+    );
   });
 });
 
 describe('music', () => {
   test('acceptance 6: Repeat cycles through all, one and off', async () => {
     const { queue } = await launchPlayer();
-    for (const [label, repeatMode] of [['All', 'all'], ['One', 'one'], ['Off', 'off']]) {
+    for (const [label, repeatMode] of [
+      ['All', 'all'],
+      ['One', 'one'],
+      ['Off', 'off'],
+    ]) {
       await press('Repeat');
       expect(queryButton('Repeat')).toHaveAccessibilityValue({ text: label });
       expect(queue.repeatMode).toBe(repeatMode);
@@ -58,20 +64,30 @@ describe('music', () => {
 
   test('a drag on the seek bar seeks once, relative to its start', async () => {
     const { server } = await launchWithQueue({ elapsedSeconds: 10 });
-    await fireEvent(screen.getByTestId('seek-bar'), 'layout', { nativeEvent: { layout: { width: 222 } } });
+    await fireEvent(screen.getByTestId('seek-bar'), 'layout', {
+      nativeEvent: { layout: { width: 222 } },
+    });
     await drag('seek-drag', { translationX: 50 });
-    expect(server.getReceivedArguments('players/cmd/seek')).toEqual([{ player_id: 'kitchen', position: 60 }]);
+    expect(server.getReceivedArguments('players/cmd/seek')).toEqual([
+      { player_id: 'kitchen', position: 60 },
+    ]);
   });
 
   test.each([
     ['2.11', 4, 1],
     ['2.7', 4, 1],
     ['2.11', 2, 0],
-  ])('on %s, Previous after %i s plays index %i from its start', async (version, elapsedSeconds, expectedIndex) => {
-    const { queue } = await launchWithQueue({ itemCount: 3, currentIndex: 1, elapsedSeconds }, version);
-    await press('Previous');
-    expect(queue).toMatchObject({ currentIndex: expectedIndex, elapsedSeconds: 0 });
-  });
+  ])(
+    'on %s, Previous after %i s plays index %i from its start',
+    async (version, elapsedSeconds, expectedIndex) => {
+      const { queue } = await launchWithQueue(
+        { itemCount: 3, currentIndex: 1, elapsedSeconds },
+        version,
+      );
+      await press('Previous');
+      expect(queue).toMatchObject({ currentIndex: expectedIndex, elapsedSeconds: 0 });
+    },
+  );
 
   test('the audio format is shown', async () => {
     await launchPlayer();
@@ -89,7 +105,8 @@ describe('music', () => {
     const { server } = await launchPlayer();
     server.setReachable(false);
     await advanceTime();
-    for (const name of ['Pause', 'Previous', 'Next', 'Repeat', 'Transfer']) expect(queryButton(name)).toBeDisabled();
+    for (const name of ['Pause', 'Previous', 'Next', 'Repeat', 'Transfer'])
+      expect(queryButton(name)).toBeDisabled();
   });
 });
 
@@ -131,7 +148,9 @@ describe('other media', () => {
 
     test('offers only the controls that the source supports', async () => {
       await launchPlayer({ prepareServer });
-      expect(['Pause', 'Next', 'Previous', 'Shuffle', 'Queue', 'Transfer'].filter(queryButton)).toEqual(['Pause']);
+      expect(
+        ['Pause', 'Next', 'Previous', 'Shuffle', 'Queue', 'Transfer'].filter(queryButton),
+      ).toEqual(['Pause']);
       expect(screen.getByRole('slider', { name: 'Position' })).toBeDisabled();
     });
   });
@@ -142,7 +161,9 @@ describe('lyrics', () => {
     await launchPlayer({ version });
     await press('Lyrics');
     await advanceTime(7000);
-    expect(screen.getByRole('button', { name: 'The green ones are for coming home', selected: true })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'The green ones are for coming home', selected: true }),
+    ).toBeOnTheScreen();
   });
 
   test('a tap on a line seeks to it', async () => {

@@ -1,5 +1,7 @@
 export { AddToPlaylistScreen } from './AddToPlaylistScreen';
 export { CreatePlaylistScreen } from './CreatePlaylistScreen';
 export { usePlaylistServices } from './playlist-permissions';
+export { invalidatePlaylistLists } from './playlist-queries';
+export { PlaylistNameForm } from './PlaylistNameForm';
 export { PlaylistScreen } from './PlaylistScreen';
 export { RenamePlaylistScreen } from './RenamePlaylistScreen';

@@ -24,10 +24,23 @@ function describeRemaining(count: number, seconds: number | null): string {
   return [t('queue.remainingCount', { count }), time].filter(Boolean).join(' · ');
 }
 
-function TextButton({ text, label, onPress }: { text: string; label: string; onPress: () => void }) {
+function TextButton({
+  text,
+  label,
+  onPress,
+}: {
+  text: string;
+  label: string;
+  onPress: () => void;
+}) {
   const canSendCommands = useCanSendCommands();
   return (
-    <Touchable aria-label={label} disabled={!canSendCommands} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={!canSendCommands}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Text variant="button" color="accent" maxFontSizeMultiplier={1.4}>
         {text}
       </Text>
@@ -35,7 +48,12 @@ function TextButton({ text, label, onPress }: { text: string; label: string; onP
   );
 }
 
-export function QueueSummary({ queueId, itemCount, remainingCount, remainingSeconds }: QueueSummaryProps) {
+export function QueueSummary({
+  queueId,
+  itemCount,
+  remainingCount,
+  remainingSeconds,
+}: QueueSummaryProps) {
   const session = useSession();
   const navigator = useNavigator();
   const canSave = useClient()?.capabilities.canSaveQueueAsPlaylist;

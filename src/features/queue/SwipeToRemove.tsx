@@ -23,7 +23,13 @@ interface SwipeToRemoveProps {
   children: ReactNode;
 }
 
-export function SwipeToRemove({ testID, itemId, isEnabled, onRemove, children }: SwipeToRemoveProps) {
+export function SwipeToRemove({
+  testID,
+  itemId,
+  isEnabled,
+  onRemove,
+  children,
+}: SwipeToRemoveProps) {
   const { haptics } = usePlatform();
   const backgroundColor = useColors().danger;
   const translationX = useSharedValue(0);

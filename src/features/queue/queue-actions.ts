@@ -111,7 +111,7 @@ export function transferPlayback(
       await transferQueue(client, sourceQueueId, targetQueueId);
       selectRoom(targetRoomId);
       offerUndo(session, client, {
-        title: t('queue.transferred', { room: getRoomLabel(data, targetRoomId) }),
+        title: t('queue.transferred', { room: getRoomLabel(data, targetRoomId) ?? '' }),
         queueIds: [sourceQueueId, targetQueueId],
         async undo(undoClient) {
           await transferQueue(undoClient, targetQueueId, sourceQueueId);

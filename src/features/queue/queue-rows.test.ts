@@ -4,7 +4,8 @@ import { moveRow, removeRow } from './queue-rows';
 const ITEMS = [...'abcdefgh'];
 const rows = { rowCount: ITEMS.length, getItem: (index) => ITEMS[index] };
 const rowIndex = fc.nat(ITEMS.length - 1);
-const readItems = ({ rowCount, getItem }) => Array.from({ length: rowCount }, (_, index) => getItem(index));
+const readItems = ({ rowCount, getItem }) =>
+  Array.from({ length: rowCount }, (_, index) => getItem(index));
 
 test('moveRow agrees with moving an element of an array', async () => {
   await fc.assert(
@@ -20,7 +21,9 @@ test('moveRow agrees with moving an element of an array', async () => {
 test('removeRow agrees with removing an element of an array', async () => {
   await fc.assert(
     fc.property(rowIndex, (removedIndex) => {
-      expect(readItems(removeRow(rows, removedIndex))).toEqual(ITEMS.filter((_, index) => index !== removedIndex));
+      expect(readItems(removeRow(rows, removedIndex))).toEqual(
+        ITEMS.filter((_, index) => index !== removedIndex),
+      );
     }),
     { seed: 1 },
   );

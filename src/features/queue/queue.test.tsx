@@ -10,11 +10,18 @@ const ROW_HEIGHT = 62;
 const queryButton = (name) => screen.queryByRole('button', { name });
 const getServerNames = (queue) => queue.items.map((item) => item.media_item.name);
 const getMovableNames = () =>
-  screen.queryAllByRole('button', { name: /^Reorder/ }).map((handle) => handle.props['aria-label'].replace('Reorder ', ''));
+  screen
+    .queryAllByRole('button', { name: /^Reorder/ })
+    .map((handle) => handle.props['aria-label'].replace('Reorder ', ''));
 const getUris = (queue) => queue.items.map((item) => item.media_item.uri);
 
 function createOptions(options = {}) {
-  const defaults = { itemCount: 5, currentIndex: 1, elapsedSeconds: 40, getName: (index) => `T${index}` };
+  const defaults = {
+    itemCount: 5,
+    currentIndex: 1,
+    elapsedSeconds: 40,
+    getName: (index) => `T${index}`,
+  };
   return { prepareServer: (server) => startQueue(server, { ...defaults, ...options }) };
 }
 
@@ -93,7 +100,9 @@ describe('editing', () => {
 
   test('the accessibility action moves a row up', async () => {
     const { queue } = await launchQueue();
-    await fireEvent(queryButton('Reorder T4'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+    await fireEvent(queryButton('Reorder T4'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveUp' },
+    });
     await advanceTime();
     expect(getServerNames(queue)).toEqual(['T0', 'T1', 'T2', 'T4', 'T3']);
   });
@@ -152,7 +161,9 @@ describe('a queue of 17,000 items at index 12,000', () => {
   test('opens at the current item and loads only the nearby pages', async () => {
     const { server } = await launchQueue(options);
     expect(queryButton(/^T12000/)).toBeSelected();
-    expect(server.getReceivedArguments('player_queues/items').map((args) => args!.offset)).toEqual([11_950, 12_000]);
+    expect(server.getReceivedArguments('player_queues/items').map((args) => args!.offset)).toEqual([
+      11_950, 12_000,
+    ]);
   });
 
   test('shows no remaining time', async () => {

@@ -5,6 +5,7 @@ import { mediaItems } from './media-items';
 import { nowPlaying } from './now-playing';
 import { phone } from './phone';
 import { playlists } from './playlists';
+import { player } from './player';
 import { queue } from './queue';
 import { reorder } from './reorder';
 import { rooms } from './rooms';
@@ -22,6 +23,7 @@ export const catalog = {
   nowPlaying,
   playlists,
   phone,
+  player,
   queue,
   reorder,
   rooms,

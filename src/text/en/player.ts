@@ -21,7 +21,8 @@ export const player = {
     instrumental: 'Instrumental break',
     none: {
       title: 'No lyrics',
-      message: 'Your server has none for this track. You can add a lyrics provider in its settings.',
+      message:
+        'Your server has none for this track. You can add a lyrics provider in its settings.',
     },
   },
   sleepTimer: {

@@ -7,12 +7,6 @@ export interface Move {
   toIndex: number;
 }
 
-export function moveElement<Item>(items: readonly Item[], { fromIndex, toIndex }: Move): Item[] {
-  const movedItems = [...items];
-  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
-  return movedItems;
-}
-
 /** The number of rows (-1, 0 or 1) by which `move` displaces another row at `index`. */
 export function getRowShift(index: number, { fromIndex, toIndex }: Move): number {
   if (index > fromIndex && index <= toIndex) return -1;
