@@ -56,8 +56,7 @@ function getPlaybackKind({ mediaItem, durationSeconds }: QueueItem): PlaybackKin
 function describeCreator({ mediaItem, streamArtist }: QueueItem, kind: PlaybackKind): string {
   if (kind === 'live') return streamArtist ?? '';
   if (!mediaItem) return '';
-  if (kind === 'spoken') return mediaItem.album?.name ?? mediaItem.authors.join(', ');
-  return joinArtistNames(mediaItem);
+  return kind === 'spoken' && mediaItem.album ? mediaItem.album.name : joinArtistNames(mediaItem);
 }
 
 function describeQueue(data: PlaybackData, leader: Player, queue: Queue): NowPlaying | null {
