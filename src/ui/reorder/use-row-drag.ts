@@ -31,8 +31,11 @@ export function useRowDrag({ listRef, rowHeight, onDrop, ...layout }: RowDragOpt
   const getStartTop = ({ fromIndex, startScrollOffset }: Drag) =>
     layout.headerHeight + fromIndex * rowHeight - startScrollOffset;
 
-  function getDestinationIndex({ fromIndex, startScrollOffset }: Drag): number {
-    const distance = translationY.get() + getScrollOffset() - startScrollOffset;
+  function getDestinationIndex(
+    { fromIndex, startScrollOffset }: Drag,
+    draggedOffset: number,
+  ): number {
+    const distance = draggedOffset - startScrollOffset;
     return clamp(fromIndex + Math.round(distance / rowHeight), layout.firstIndex, layout.lastIndex);
   }
 
@@ -43,11 +46,12 @@ export function useRowDrag({ listRef, rowHeight, onDrop, ...layout }: RowDragOpt
   }
 
   function releaseDrag(isCanceled: boolean) {
+    const draggedOffset = getScrollOffset() + translationY.get();
     setDrag(
       (current) =>
         current && {
           ...current,
-          toIndex: isCanceled ? current.fromIndex : getDestinationIndex(current),
+          toIndex: isCanceled ? current.fromIndex : getDestinationIndex(current, draggedOffset),
           isReleased: true,
         },
     );
@@ -63,7 +67,7 @@ export function useRowDrag({ listRef, rowHeight, onDrop, ...layout }: RowDragOpt
     if (step * translation > 0 && offset !== scroll) {
       void listRef.current.scrollToOffset({ offset, animated: false });
     }
-    const toIndex = getDestinationIndex(drag);
+    const toIndex = getDestinationIndex(drag, scroll + translation);
     if (toIndex !== drag.toIndex) setDrag((current) => current && { ...current, toIndex });
   });
 
