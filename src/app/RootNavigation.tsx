@@ -11,8 +11,19 @@ import { TAB_BAR_HEIGHT } from '../navigation/TabBar';
 import type { ToastStore } from '../ui/toast-store';
 import { ToastHost } from '../ui/ToastHost';
 import { spacing } from '../ui/tokens';
+import { useViewport } from '../ui/viewport';
 import { Home } from './Home';
 import { MODALS, SHEETS } from './route-tables';
+
+/** In the player, a toast is over the artwork, at this fraction of the height, and covers no control. */
+const PLAYER_TOAST_OFFSET = 0.47;
+
+function useToastOffset(): number {
+  const topSheetName = useNavigationState((state) => state.sheets.at(-1)?.name);
+  const { height } = useViewport();
+  if (topSheetName === undefined) return TAB_BAR_HEIGHT + MINI_PLAYER_HEIGHT;
+  return topSheetName === 'player' ? height * PLAYER_TOAST_OFFSET : 0;
+}
 
 /** From back to front: Welcome or Home, modals, sheets, the toast. */
 export function RootNavigation({ toasts }: { toasts: ToastStore }) {
@@ -21,7 +32,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
   const modals = useNavigationState((state) => state.modals);
   const hasSheet = useNavigationState((state) => state.sheets.length > 0);
   const safeAreaBottom = useSafeAreaInsets().bottom;
-  const toastOffset = hasSheet ? 0 : TAB_BAR_HEIGHT + MINI_PLAYER_HEIGHT;
+  const toastOffset = useToastOffset();
 
   const layers = (
     <>
