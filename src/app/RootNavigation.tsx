@@ -12,19 +12,8 @@ import type { ToastStore } from '../ui/toast-store';
 import { ToastHost } from '../ui/ToastHost';
 import { spacing } from '../ui/tokens';
 import { useViewport } from '../ui/viewport';
-import { useViewport } from '../ui/viewport';
 import { Home } from './Home';
 import { MODALS, SHEETS } from './route-tables';
-
-/** In the player, a toast is over the artwork, at this fraction of the height, and covers no control. */
-const PLAYER_TOAST_OFFSET = 0.47;
-
-function useToastOffset(): number {
-  const topSheetName = useNavigationState((state) => state.sheets.at(-1)?.name);
-  const { height } = useViewport();
-  if (topSheetName === undefined) return TAB_BAR_HEIGHT + MINI_PLAYER_HEIGHT;
-  return topSheetName === 'player' ? height * PLAYER_TOAST_OFFSET : 0;
-}
 
 /** In the player, a toast is over the artwork, at this fraction of the height, and covers no control. */
 const PLAYER_TOAST_OFFSET = 0.47;
