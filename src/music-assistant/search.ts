@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
-import { createListSchema, decodeValue } from './decoding';
+import { createListSchema, decodeList, decodeValue } from './decoding';
 import { TimeoutError } from './errors';
 import { mediaItemSchema, type MediaItem } from './media-item';
 
@@ -55,13 +55,30 @@ async function sendSearch(client: Client, request: SearchRequest, sourceArgument
   return decodeValue(resultSchema, result ?? {});
 }
 
-/** A query of the server's database, which waits for no service. */
-export function searchLibrary(client: Client, request: SearchRequest): Promise<MediaItem[]> {
-  return sendSearch(
-    client,
-    request,
-    client.capabilities.canSearchOneProvider ? { providers: ['library'] } : { library_only: true },
-  );
+async function searchLibraryPlaylists(client: Client, { query, limit }: SearchRequest) {
+  const result = await client.sendCommand('music/playlists/library_items', {
+    search: query,
+    limit,
+  });
+  return decodeList(mediaItemSchema, result);
+}
+
+/**
+ * A query of the server's database, which waits for no service. Playlists have their own request:
+ * the server caches `music/search` for 10 minutes, and would list deleted and renamed ones.
+ */
+export async function searchLibrary(client: Client, request: SearchRequest): Promise<MediaItem[]> {
+  const otherTypes = request.mediaTypes.filter((mediaType) => mediaType !== 'playlist');
+  const sourceArguments = client.capabilities.canSearchOneProvider
+    ? { providers: ['library'] }
+    : { library_only: true };
+  const [otherHits, playlists] = await Promise.all([
+    otherTypes.length > 0
+      ? sendSearch(client, { ...request, mediaTypes: otherTypes }, sourceArguments)
+      : [],
+    request.mediaTypes.includes('playlist') ? searchLibraryPlaylists(client, request) : [],
+  ]);
+  return [...otherHits, ...playlists];
 }
 
 /** One merged list from the library and every service, for a server without `canSearchOneProvider`. */

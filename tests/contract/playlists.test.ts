@@ -12,6 +12,7 @@ import {
   removePlaylistTrack,
   renamePlaylist,
 } from '../../src/music-assistant/playlists';
+import { searchLibrary } from '../../src/music-assistant/search';
 import { waitForTask } from '../../src/music-assistant/tasks';
 import { setUpContractTarget } from './contract-target';
 
@@ -110,4 +111,11 @@ describe('an existing playlist', () => {
 test('a deleted playlist is not found', async () => {
   await deletePlaylist(target.client, playlist);
   await expect(getPlaylist(target.client, playlist)).rejects.toMatchObject({ code: 2 });
+});
+
+test('a repeated search no longer lists a deleted playlist', async () => {
+  const request = { query: playlist.name, mediaTypes: ['playlist', 'album'] as const, limit: 5 };
+  const hitsBefore = await searchLibrary(target.client, request);
+  await deletePlaylist(target.client, playlist);
+  expect([hitsBefore.length, (await searchLibrary(target.client, request)).length]).toEqual([1, 0]);
 });

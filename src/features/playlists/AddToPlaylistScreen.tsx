@@ -21,6 +21,7 @@ import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { ItemArtwork } from '../media-items';
+import { describeProvider } from './describe-provider';
 import { NewPlaylistRow } from './NewPlaylistRow';
 import { findPlaylistProvider, getPlaylistPermissions } from './playlist-permissions';
 import { useLibraryPlaylists } from './playlist-queries';
@@ -60,7 +61,7 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
     return (
       <Row
         title={playlist.name}
-        subtitle={[provider?.serviceName, provider?.accountLabel].filter(Boolean).join(' · ')}
+        subtitle={provider && describeProvider(provider)}
         leading={<ItemArtwork item={playlist} size={sizes.thumbnail} />}
         disabled={!canSendCommands}
         onPress={() => choosePlaylist(playlist)}
@@ -82,6 +83,9 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
           onChangeText={setFilterText}
         />
       )}
+      <View style={styles.row}>
+        <NewPlaylistRow onCreate={choosePlaylist} />
+      </View>
       <LegendList
         data={playlists}
         extraData={renderPlaylist}
@@ -94,11 +98,6 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={{ paddingBottom }}
-        ListHeaderComponent={
-          <View style={styles.row}>
-            <NewPlaylistRow onCreate={choosePlaylist} />
-          </View>
-        }
         ListEmptyComponent={
           <QueryFallback
             query={providersQuery.data ? playlistsQuery : providersQuery}

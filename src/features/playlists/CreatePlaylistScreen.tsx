@@ -11,13 +11,15 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { describeProvider } from './describe-provider';
 import { usePlaylistServices } from './playlist-permissions';
 import { invalidatePlaylistLists } from './playlist-queries';
 import { PlaylistNameForm } from './PlaylistNameForm';
 
-function describeService({ instanceId, accountLabel }: Provider): string {
-  if (instanceId === BUILTIN_PROVIDER_ID) return t('playlists.create.anyService');
-  return [accountLabel, t('playlists.create.thisServiceOnly')].filter(Boolean).join(' · ');
+function describeScope({ instanceId }: Provider): string {
+  return instanceId === BUILTIN_PROVIDER_ID
+    ? t('playlists.create.anyService')
+    : t('playlists.create.thisServiceOnly');
 }
 
 export function CreatePlaylistScreen({ onCreate }: ModalParams['createPlaylist']) {
@@ -53,8 +55,8 @@ export function CreatePlaylistScreen({ onCreate }: ModalParams['createPlaylist']
                 key={service.instanceId}
                 role="radio"
                 aria-checked={service.instanceId === instanceId}
-                title={service.serviceName}
-                subtitle={describeService(service)}
+                title={describeProvider(service)}
+                subtitle={describeScope(service)}
                 subtitleLineCount={2}
                 trailing={service.instanceId === instanceId && <Icon icon={Check} color="accent" />}
                 onPress={() => setChosenInstanceId(service.instanceId)}

@@ -16,6 +16,7 @@ import { ReorderableList } from '../../ui/reorder/ReorderableList';
 import { ThemeContext } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { DetailHeader, DetailTopBar, PlayButtons, useDetailScreen } from '../media-items';
+import { describeProvider } from './describe-provider';
 import { usePendingEdits, type PlaylistEdit } from './edit-queue';
 import { PendingEdits } from './PendingEdits';
 import { applyMove, createMove, toEntries, type PlaylistEntry } from './playlist-entries';
@@ -37,8 +38,7 @@ function describePlaylist(tracks: PlaylistTrack[], provider: Provider | undefine
   return [
     tracks.length > 0 && t('playlists.trackCount', { count: tracks.length }),
     totalSeconds > 0 && formatTotalDuration(totalSeconds),
-    provider?.serviceName,
-    provider?.accountLabel,
+    provider && describeProvider(provider),
   ]
     .filter(Boolean)
     .join(' · ');

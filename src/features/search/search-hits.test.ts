@@ -62,6 +62,11 @@ test('an item that the library and the account both return is listed once', asyn
   );
 });
 
+test("a library playlist that only the account's cached reply has is dropped", () => {
+  const deletedPlaylist = { ...createMappedHit('1'), mediaType: 'playlist' as const };
+  expect(mergeAccountHits(account, [deletedPlaylist], [])).toEqual([]);
+});
+
 test('normalizing a query twice changes nothing', async () => {
   await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) => {

@@ -46,8 +46,12 @@ export function mergeAccountHits(
   libraryHits: MediaItem[],
 ): MediaItem[] {
   const mappedHits = libraryHits.filter((hit) => isHitOfAccount(hit, account));
+  // The server caches an account's hits, so only `libraryHits` has the current library playlists.
+  const ownHits = accountHits.filter(
+    (hit) => hit.provider !== 'library' || hit.mediaType !== 'playlist',
+  );
   const seenKeys = new Set<string>();
-  return [...accountHits, ...mappedHits].filter((hit) => {
+  return [...ownHits, ...mappedHits].filter((hit) => {
     const keys = [hit.uri, getAccountKey(hit, account)];
     if (keys.some((key) => seenKeys.has(key))) return false;
     keys.forEach((key) => seenKeys.add(key));
