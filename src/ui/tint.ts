@@ -15,6 +15,8 @@ const LIGHTEST_SURFACE = '#464646';
 const MINIMUM_CHROMA = 18;
 /** Orange and yellow, which turn brown and olive at the lightness of a surface. */
 const BROWN_HUES = { minimum: 10, maximum: 75 };
+/** For artwork with no usable color. The app's own accent is orange, so it would turn brown too. */
+const NEUTRAL_SURFACES = ['#2c2b36', '#3b2f36'] as const;
 const MINIMUM_ACCENT_SATURATION = 70;
 
 /** Colors derived from artwork. */
@@ -66,27 +68,34 @@ function selectAccentColor(primary?: Colord, highlight?: Colord): Colord | undef
   return colord({ ...hsl, s: Math.max(hsl.s, MINIMUM_ACCENT_SATURATION) });
 }
 
+/** The far end of the gradient. A blend keeps two opposite hues from clashing. */
+function blendColors(base: Colord, primary: Colord): Colord {
+  return base.mix(primary, isBrownWhenDark(primary) ? 0.4 : 0.6);
+}
+
 function createSurface(color: Colord): string {
   const { h, s, l } = color.toHsl();
   const visibleColor = colord({ h, s: Math.min(s, 58), l: Math.max(l, 26) });
   return ensureContrast(visibleColor, '#ffffff', SURFACE_CONTRAST_WITH_WHITE);
 }
 
-/** With no palette, or a grey one, the tint comes from the app's accent. */
+/** With no palette, or a grey one, the tint is the app's accent on a neutral surface. */
 export function createTint(palette: Palette | null): Tint {
   const appAccent = colord(darkTheme.colors.accent);
   const primary = parseChromaticColor(palette?.primary);
   const highlight = parseChromaticColor(palette?.accent);
   const background = parseChromaticColor(palette?.background);
-  const base = selectSurfaceColor([background, primary, highlight]) ?? appAccent;
-  const secondary = primary && isBrownWhenDark(primary) ? base.mix(primary, 0.4) : primary;
+  const coverColor = selectSurfaceColor([background, primary, highlight]);
+  const base = coverColor ?? appAccent;
   const accentBase = selectAccentColor(primary, highlight) ?? base;
-  const surface = createSurface(base);
+  const [surface, secondarySurface] = coverColor
+    ? [createSurface(coverColor), createSurface(blendColors(coverColor, primary ?? coverColor))]
+    : NEUTRAL_SURFACES;
   const lightSurface = colord({ h: base.hue(), s: 55, l: 91 }).toHex();
 
   return {
     surface,
-    secondarySurface: createSurface(secondary ?? base),
+    secondarySurface,
     theme: {
       isDark: true,
       colors: {

@@ -24,6 +24,7 @@ export function OfflineNotice() {
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'center',
+    minHeight: 28,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -43,7 +43,9 @@ export function PlayerContent() {
   return (
     <View style={{ paddingBottom }}>
       <PlayerHeader roomId={roomId} />
-      <OfflineNotice />
+      <View style={styles.notice}>
+<OfflineNotice />
+</View>
       <View style={[styles.body, isSideBySide && styles.sideBySide, { width, minHeight: height }]}>
         {roomId !== null && nowPlaying ? (
           <>
@@ -74,6 +76,8 @@ export function PlayerContent() {
 }
 
 const styles = StyleSheet.create({
+  // With no height of its own, the notice lies over the artwork and moves no control.
+  notice: { height: 0, top: spacing.md, zIndex: 1 },
   body: { alignSelf: 'center', justifyContent: 'center' },
   sideBySide: { flexDirection: 'row', gap: spacing.xxl },
   grow: { flexGrow: 1 },

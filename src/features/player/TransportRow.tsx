@@ -7,9 +7,9 @@ import type { NowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands, useSession } from '../../connection/session-context';
 import { seekBy, skipToNext, skipToPrevious } from '../../connection/transport';
 import { t } from '../../text/translate';
-import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { useColors } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { PlayPauseButton, useQueueSettings, type SettingControl } from '../now-playing';
@@ -41,6 +41,8 @@ function SeekButton({ roomId, offsetSeconds, disabled }: SeekButtonProps) {
   const session = useSession();
   const seconds = Math.abs(offsetSeconds);
   const isBack = offsetSeconds < 0;
+  const Arrow = isBack ? RotateCcw : RotateCw;
+  const { textPrimary } = useColors();
   return (
     <Touchable
       aria-label={t(isBack ? 'player.skipBack' : 'player.skipForward', { seconds })}
@@ -48,7 +50,7 @@ function SeekButton({ roomId, offsetSeconds, disabled }: SeekButtonProps) {
       style={styles.seekButton}
       onPress={() => void seekBy(session, roomId, offsetSeconds)}
     >
-      <Icon icon={isBack ? RotateCcw : RotateCw} size={34} />
+      <Arrow aria-hidden size={36} strokeWidth={1.3} color={textPrimary} />
       <Text variant="tab" allowFontScaling={false} style={styles.seekSeconds}>
         {seconds}
       </Text>

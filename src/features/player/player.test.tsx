@@ -197,6 +197,15 @@ describe('sleep timer', () => {
     expect(server.state.players.get('kitchen')?.sleep_timer_expires_at).toBeNull();
   });
 
+  test('a timer for the end of a paused track is shown', async () => {
+    const prepareServer = (server) => {
+      startDemoPlayback(server);
+      server.state.players.get('kitchen').sleep_timer_mode = 'end_of_item';
+    };
+    await launchPlayer({ prepareServer });
+    expect(queryButton('Sleep timer')).toHaveAccessibilityValue({ text: '1 track' });
+  });
+
   test('2.7 does not offer it', async () => {
     await launchPlayer({ version: '2.7' });
     expect(queryButton('Sleep timer')).toBeNull();

@@ -24,6 +24,7 @@ export function useSleepTimerRemaining(roomId: string): string | null {
     const serverTime = getLeader(data, roomId)?.sleepTimerExpiresAt ?? null;
     return serverTime === null ? null : serverTime - data.clockOffsetMs;
   });
+  const stopsAtEndOfItem = usePlayback((data) => getLeader(data, roomId)?.stopsAtEndOfItem);
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
@@ -37,5 +38,7 @@ export function useSleepTimerRemaining(roomId: string): string | null {
     };
   }, [expiresAt]);
 
-  return expiresAt === null ? null : formatTotalDuration((expiresAt - now) / 1000);
+  if (expiresAt !== null) return formatTotalDuration((expiresAt - now) / 1000);
+  // While the item is paused, its end has no time.
+  return stopsAtEndOfItem ? t('player.sleepTimer.oneItem') : null;
 }

@@ -40,7 +40,7 @@ export function QueueRow({ item, status, handle, disabled, onPlay, onRemove }: Q
       isEnabled={canRemove}
       onRemove={onRemove}
     >
-      <Row
+      {(isSwiping) => (<Row
         title={item.name}
         titleColor={TITLE_COLORS[status]}
         subtitle={item.mediaItem ? joinArtistNames(item.mediaItem) : undefined}
@@ -49,7 +49,9 @@ export function QueueRow({ item, status, handle, disabled, onPlay, onRemove }: Q
         accessibilityActions={canRemove ? [{ name: 'remove', label: t('queue.remove') }] : []}
         onAccessibilityAction={onRemove}
         disabled={disabled}
-        onPress={onPlay}
+        onPress={() => {
+ if (!isSwiping) onPlay();
+}}
         style={styles.row}
         leading={
           <View style={status === 'played' && styles.playedArtwork}>
@@ -63,7 +65,7 @@ export function QueueRow({ item, status, handle, disabled, onPlay, onRemove }: Q
             {handle}
           </View>
         }
-      />
+      />)}
     </SwipeToRemove>
   );
 }

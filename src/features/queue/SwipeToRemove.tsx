@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,7 +20,8 @@ interface SwipeToRemoveProps {
   itemId: string;
   isEnabled: boolean;
   onRemove: () => void;
-  children: ReactNode;
+  /** The release of a swipe is not a press, so the row ignores presses while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToRemove({
@@ -33,10 +34,13 @@ export function SwipeToRemove({
   const { haptics } = usePlatform();
   const backgroundColor = useColors().danger;
   const translationX = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   useLayoutEffect(() => translationX.set(0), [itemId, translationX]);
 
-  function removeRow() {
+  function finishSwipe(shouldRemove: boolean) {
+    setTimeout(() => setIsSwiping(false), TIMING.duration);
+    if (!shouldRemove) return;
     haptics.playImpact();
     onRemove();
   }
@@ -46,12 +50,15 @@ export function SwipeToRemove({
     enabled: isEnabled,
     activeOffsetX: -12,
     failOffsetY: [-10, 10],
+    onActivate: () => {
+      scheduleOnRN(setIsSwiping, true);
+    },
     onUpdate: (event) => {
       translationX.set(Math.min(0, event.translationX));
     },
     onDeactivate: (event) => {
       const projectedX = event.translationX + event.velocityX * PROJECTION_SECONDS;
-      if (!event.canceled && projectedX < -REMOVE_DISTANCE) scheduleOnRN(removeRow);
+      scheduleOnRN(finishSwipe, !event.canceled && projectedX < -REMOVE_DISTANCE);
       translationX.set(withTiming(0, TIMING));
     },
   });
@@ -67,7 +74,7 @@ export function SwipeToRemove({
         <Animated.View style={[styles.action, { backgroundColor }, actionStyle]}>
           <Icon icon={Trash} color="onAccent" />
         </Animated.View>
-        <Animated.View style={rowStyle}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );

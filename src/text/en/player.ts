@@ -30,6 +30,7 @@ export const player = {
     short: 'Sleep',
     minutes: '{{minutes}} minutes',
     endOfItem: 'When this one ends',
+    oneItem: '1 track',
     turnOff: 'Turn off timer',
     stopsIn: 'Stops in {{duration}}',
     failed: 'Couldn’t change the sleep timer',
