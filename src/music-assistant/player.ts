@@ -100,6 +100,7 @@ export const playerSchema = v.pipe(
     source_list: createListSchema(sourceSchema),
     current_media: allowMissing(currentMediaSchema),
     sleep_timer_expires_at: optionalNumber,
+    sleep_timer_mode: optionalString,
   }),
   v.transform((wire) => ({
     id: wire.player_id,
@@ -137,6 +138,7 @@ export const playerSchema = v.pipe(
     activeSourceId: wire.active_source,
     sources: wire.source_list,
     currentMedia: wire.current_media,
+    stopsAtEndOfItem: wire.sleep_timer_mode === 'end_of_item',
     /** Milliseconds on the server's clock. */
     sleepTimerExpiresAt:
       wire.sleep_timer_expires_at === null ? null : wire.sleep_timer_expires_at * 1000,

@@ -44,8 +44,8 @@ export function PlayerContent() {
     <View style={{ paddingBottom }}>
       <PlayerHeader roomId={roomId} />
       <View style={styles.notice}>
-<OfflineNotice />
-</View>
+        <OfflineNotice />
+      </View>
       <View style={[styles.body, isSideBySide && styles.sideBySide, { width, minHeight: height }]}>
         {roomId !== null && nowPlaying ? (
           <>

@@ -40,32 +40,34 @@ export function QueueRow({ item, status, handle, disabled, onPlay, onRemove }: Q
       isEnabled={canRemove}
       onRemove={onRemove}
     >
-      {(isSwiping) => (<Row
-        title={item.name}
-        titleColor={TITLE_COLORS[status]}
-        subtitle={item.mediaItem ? joinArtistNames(item.mediaItem) : undefined}
-        aria-selected={status === 'current'}
-        accessibilityHint={status === 'buffered' ? t('queue.locked') : undefined}
-        accessibilityActions={canRemove ? [{ name: 'remove', label: t('queue.remove') }] : []}
-        onAccessibilityAction={onRemove}
-        disabled={disabled}
-        onPress={() => {
- if (!isSwiping) onPlay();
-}}
-        style={styles.row}
-        leading={
-          <View style={status === 'played' && styles.playedArtwork}>
-            <ServerArtwork image={item.image} name={item.name} size={sizes.thumbnail} />
-          </View>
-        }
-        accessory={
-          <View style={styles.accessory}>
-            {status === 'current' && <Icon icon={AudioLines} size={20} color="accent" />}
-            {status === 'buffered' && <Icon icon={Lock} size={16} color="textSecondary" />}
-            {handle}
-          </View>
-        }
-      />)}
+      {(isSwiping) => (
+        <Row
+          title={item.name}
+          titleColor={TITLE_COLORS[status]}
+          subtitle={item.mediaItem ? joinArtistNames(item.mediaItem) : undefined}
+          aria-selected={status === 'current'}
+          accessibilityHint={status === 'buffered' ? t('queue.locked') : undefined}
+          accessibilityActions={canRemove ? [{ name: 'remove', label: t('queue.remove') }] : []}
+          onAccessibilityAction={onRemove}
+          disabled={disabled}
+          onPress={() => {
+            if (!isSwiping) onPlay();
+          }}
+          style={styles.row}
+          leading={
+            <View style={status === 'played' && styles.playedArtwork}>
+              <ServerArtwork image={item.image} name={item.name} size={sizes.thumbnail} />
+            </View>
+          }
+          accessory={
+            <View style={styles.accessory}>
+              {status === 'current' && <Icon icon={AudioLines} size={20} color="accent" />}
+              {status === 'buffered' && <Icon icon={Lock} size={16} color="textSecondary" />}
+              {handle}
+            </View>
+          }
+        />
+      )}
     </SwipeToRemove>
   );
 }
