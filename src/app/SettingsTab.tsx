@@ -8,12 +8,6 @@ import {
   SettingsScreen,
   SupportSection,
 } from '../features/settings';
-import {
-  AppearanceSection,
-  ServerSection,
-  SettingsScreen,
-  SupportSection,
-} from '../features/settings';
 import { WidgetSection } from '../features/widget';
 
 /** The sections of Settings, from top to bottom. */
