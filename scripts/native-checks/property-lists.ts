@@ -33,9 +33,13 @@ const REQUIREMENTS_BY_PATH: Record<string, Requirements> = {
     NSLocalNetworkUsageDescription: ANY_VALUE,
     NSSupportsLiveActivities: true,
     UIApplicationSceneManifest: ANY_VALUE,
+    UIBackgroundModes: 'audio',
     UILaunchScreen: ANY_VALUE,
   },
-  'ios/MusicServerRemote/MusicServerRemote.entitlements': APP_GROUP_ENTITLEMENT,
+  'ios/MusicServerRemote/MusicServerRemote.entitlements': {
+    ...APP_GROUP_ENTITLEMENT,
+    'com.apple.developer.ubiquity-kvstore-identifier': ANY_VALUE,
+  },
   'ios/MusicServerRemote/PrivacyInfo.xcprivacy': PRIVACY_KEYS,
   'ios/Widgets/Info.plist': {
     ...BUNDLE_KEYS,

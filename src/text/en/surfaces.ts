@@ -2,8 +2,7 @@ export const surfaces = {
   lockScreen: 'Lock screen',
   liveActivity: {
     label: 'Live activity',
-    description:
-      'Shows what’s playing, with controls. While the app is closed, it’s marked as outdated after a minute.',
+    description: 'Shows what’s playing. It can fall behind while the app is closed.',
   },
   mediaNotification: {
     label: 'Playback notification',
