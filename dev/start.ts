@@ -1,13 +1,17 @@
 import { createServer } from 'vite';
 import { addDemoActivity } from '../src/simulated-server/demo/demo-activity';
 import { DEMO_CREDENTIALS, startDemoPlayback } from '../src/simulated-server/demo/demo-server';
+import { addDemoAlarms } from '../src/simulated-server/hub/demo-hub';
 import { addSendspinHost } from '../src/simulated-server/sendspin/sendspin-host';
+import { listenAsHub } from './hub/listen-as-hub';
+import { createTestHub } from './hub/test-hub';
 import { listenOnLoopback } from './server/listen-on-loopback';
 import { createTestServer } from './server/test-server';
 import { portableCryptography } from './stand-ins/portable-cryptography';
 
 /** Not 8095, where a real server may be running. */
 const PREFERRED_SERVER_PORT = 18095;
+const PREFERRED_HUB_PORT = 18123;
 
 async function startDevelopmentServers() {
   const server = createTestServer();
@@ -20,6 +24,9 @@ async function startDevelopmentServers() {
     '/sendspin',
     addSendspinHost(server, () => Promise.resolve(portableCryptography)),
   );
+  const hub = createTestHub(server);
+  addDemoAlarms(hub.state);
+  const hubListener = await listenAsHub(hub, PREFERRED_HUB_PORT).catch(() => listenAsHub(hub));
   const preview = await (await createServer()).listen();
 
   console.log(`
@@ -27,6 +34,7 @@ async function startDevelopmentServers() {
   Simulated server  ${listener.url}
   Sign in           ${DEMO_CREDENTIALS.username} / ${DEMO_CREDENTIALS.password}
   or with a token   ${server.token}
+  Simulated hub     ${hubListener.url} (sign in with Home Assistant)
 `);
 }
 

@@ -3,8 +3,11 @@ import { adaptWebSocket } from '../../src/platform/adapt-web-socket';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { sendFetchRequest } from '../../src/platform/send-fetch-request';
 import type { KeyValueStore } from '../../src/platform/storage';
+import { storeCookieHeader } from './browser-cookie';
 import { browserLifecycle, browserNetworkMonitor } from './browser-device';
+import { BrowserAuthorizationFrame } from './BrowserAuthorizationFrame';
 import { BrowserCachedImage } from './BrowserCachedImage';
+import { BrowserTimePicker } from './BrowserTimePicker';
 import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryServices, createSecureStore } from './memory-services';
 
@@ -34,7 +37,10 @@ export function createBrowserServices() {
     deviceName: 'Preview',
     keyValueStore: adaptWebStorage(localStorage),
     secureStore: createSecureStore(adaptWebStorage(sessionStorage)),
-    openSocket: (url, listener) => adaptWebSocket(new WebSocket(url), listener),
+    openSocket(url, listener, headers) {
+      storeCookieHeader(headers);
+      return adaptWebSocket(new WebSocket(url), listener);
+    },
     sendHttpRequest: sendFetchRequest,
     appLifecycle: browserLifecycle,
     networkMonitor: browserNetworkMonitor,
@@ -42,6 +48,8 @@ export function createBrowserServices() {
     routePicker: { openDialog: () => alert('On a phone, the system’s output picker opens here.') },
     localNetwork: createBrowserLocalNetwork(),
     shareText: (text) => navigator.clipboard.writeText(text),
+    AuthorizationBrowser: BrowserAuthorizationFrame,
+    TimePicker: BrowserTimePicker,
     CachedImage: BrowserCachedImage,
   } satisfies PlatformServices;
 }

@@ -45,6 +45,8 @@ export function createMemoryServices() {
     crashReporter: createMemoryCrashReporter(),
     shareText: (text) => Promise.resolve(void sharedTexts.push(text)),
     haptics: { playImpact: () => undefined },
+    AuthorizationBrowser: (props) => createElement('Browser', { testID: 'browser', ...props }),
+    TimePicker: (props) => createElement('TimePicker', { testID: 'time-picker', ...props }),
     CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),
   } satisfies PlatformServices;
 

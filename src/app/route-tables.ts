@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
-import { AccountsScreen, AddAccountScreen, EditAccountScreen } from '../features/accounts';
+import {
+  AccountsScreen,
+  AddAccountScreen,
+  EditAccountScreen,
+  LinkHubScreen,
+} from '../features/accounts';
+import { AlarmEditorScreen } from '../features/alarms';
+import { AuthorizationScreen } from '../features/hub';
 import {
   AlbumScreen,
   ArtistScreen,
@@ -23,20 +30,21 @@ import {
 import { LyricsPanel, PlayerMenuSheet, PlayerSheet, SleepTimerSheet } from '../features/player';
 import { QueuePanel, SaveQueueScreen, TransferSheet } from '../features/queue';
 import { RoomPickerSheet, RoomsScreen, SpeakerPickerSheet } from '../features/rooms';
-import { SceneEditorScreen, ScenesScreen } from '../features/scenes';
+import { SceneEditorScreen } from '../features/scenes';
 import { MediaPickerScreen, SearchResultsScreen, SearchScreen } from '../features/search';
 import { WidgetRoomSheet } from '../features/widget';
 import { AboutScreen, DiagnosticsScreen, LicensesScreen } from '../features/settings';
 import { ConfirmSheet } from '../navigation/ConfirmSheet';
 import type { ModalParams, ScreenParams, SheetParams, Tab } from '../navigation/routes';
 import type { RouteTable } from '../navigation/RouteView';
+import { ScenesTab } from './ScenesTab';
 import { SettingsTab } from './SettingsTab';
 
 export const ROOT_SCREENS: Record<Tab, ComponentType> = {
   library: LibraryScreen,
   search: SearchScreen,
   rooms: RoomsScreen,
-  scenes: ScenesScreen,
+  scenes: ScenesTab,
   settings: SettingsTab,
 };
 
@@ -60,6 +68,9 @@ export const MODALS: RouteTable<ModalParams> = {
   sceneEditor: SceneEditorScreen,
   saveQueue: SaveQueueScreen,
   addAccount: AddAccountScreen,
+  alarmEditor: AlarmEditorScreen,
+  authorization: AuthorizationScreen,
+  linkHub: LinkHubScreen,
   phoneName: PhoneNameScreen,
   addToPlaylist: AddToPlaylistScreen,
   createPlaylist: CreatePlaylistScreen,

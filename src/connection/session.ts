@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createActor, waitFor, type ActorRefFrom } from 'xstate';
 import { createStore, type StoreApi } from 'zustand';
+import type { Hub } from '../home-assistant/hub';
 import type { Client } from '../music-assistant/client';
 import type { Endpoint } from '../music-assistant/endpoint';
 import { ConnectionClosedError } from '../music-assistant/errors';
@@ -20,6 +21,8 @@ export interface SessionOptions {
   isDemo: boolean;
   serverId: string;
   connect: Connector;
+  /** Fails with `notLinked` while the account has no Home Assistant. */
+  hub: Hub;
   /** Serves cached artwork until the first connection opens. */
   initialEndpoint: Endpoint;
   /** Private to the account. The demo's is in memory. */

@@ -1,21 +1,26 @@
 export type HubFailure =
+  | 'notLinked'
   | 'notHub'
-  /** The local address is in use by a host that is not the linked hub. */
-  | 'differentHub'
+  | 'cloudUnreachable'
   | 'authorizationCanceled'
   | 'authorizationFailed'
   | 'credentialRejected'
+  /** A long-lived token that the user has just pasted was rejected. */
+  | 'tokenRejected'
   /** The user is inactive or restricted to the local network, or the hub has banned this address. */
   | 'accessDenied'
   | 'notAdministrator'
   | 'noAddOn'
+  | 'noAddOnForCloud'
+  | 'noHubLogin'
+  | 'headersUnsupported'
   | 'addOnStopped'
   | 'remoteAccessOff'
   | 'automationNotLoaded'
   | 'automationNotFound'
   | 'foreignAutomation'
   | 'templateInUri'
-  | 'noExposedRoom';
+  | 'unexposedRoom';
 
 export class HubError extends Error {
   override readonly name = 'HubError';

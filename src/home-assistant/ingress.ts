@@ -1,10 +1,9 @@
 import uuid from 'react-native-uuid';
 import * as v from 'valibot';
-import { getCurrentUser } from '../music-assistant/authentication';
-import { openClient } from '../music-assistant/client';
 import { decodeValue } from '../music-assistant/decoding';
 import { createHttpEndpoint, type Endpoint } from '../music-assistant/endpoint';
 import { CommandError } from '../music-assistant/errors';
+import type { Socket, SocketListener } from '../platform/socket';
 import { HubError } from './errors';
 import type { HubClient } from './hub-client';
 import type { HubNetwork } from './network';
@@ -58,7 +57,32 @@ async function openIngressSession(hub: HubClient): Promise<string> {
   return session;
 }
 
-async function openIngressEndpoint(network: HubNetwork, hub: HubClient): Promise<Endpoint> {
+/** The socket also closes when `hub` does, since nothing renews its session after that. */
+function openDependentSocket(
+  hub: HubClient,
+  openSocket: (listener: SocketListener) => Socket,
+  listener: SocketListener,
+): Socket {
+  let isOpen = true;
+  function handleClose(reason: string) {
+    if (!isOpen) return;
+    close();
+    listener.onClose(reason);
+  }
+  function close() {
+    isOpen = false;
+    socket.close();
+  }
+  const socket = openSocket({ ...listener, onClose: handleClose });
+  void hub.closed.then(() => handleClose(''));
+  return { send: socket.send, close };
+}
+
+/**
+ * Returns the route to the Music Assistant add-on through `hub`, valid until `hub` closes. The
+ * Supervisor identifies the user, so a client on this route sends no token.
+ */
+export async function openIngressEndpoint(network: HubNetwork, hub: HubClient): Promise<Endpoint> {
   const ingressUrl = await findIngressUrl(hub);
   const cookie = `ingress_session=${await openIngressSession(hub)}`;
   const ingressClientKey = uuid.v4();
@@ -70,30 +94,14 @@ async function openIngressEndpoint(network: HubNetwork, hub: HubClient): Promise
 
   return {
     ingressClientKey,
-    openSocket: (path, listener) =>
-      route.openSocket(
-        path === '/ws' ? `/ws?ingress_client_key=${ingressClientKey}` : path,
-        listener,
-      ),
+    openSocket(path, listener) {
+      const query = path === '/ws' ? `?ingress_client_key=${ingressClientKey}` : '';
+      return openDependentSocket(hub, (events) => route.openSocket(path + query, events), listener);
+    },
     getImageSource(path) {
       // A new URL makes the views request the images that failed under the previous session.
       const source = route.getImageSource(`${path}&connection=${openedAt}`);
       return source && { ...source, cacheKey: path };
     },
   };
-}
-
-/**
- * Connects to the Music Assistant add-on through `hub`. The Supervisor identifies the user, so the
- * server gets no token. When either of the two sockets closes, so does the other.
- */
-export async function connectThroughIngress(
-  network: HubNetwork,
-  hub: HubClient,
-  signal: AbortSignal,
-) {
-  const client = await openClient(await openIngressEndpoint(network, hub), signal);
-  void hub.closed.then(client.close);
-  void client.closed.then(hub.close);
-  return { client, user: await getCurrentUser(client) };
 }

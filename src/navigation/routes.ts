@@ -1,3 +1,4 @@
+import type { Alarm } from '../home-assistant/alarm';
 import type { LibraryType } from '../music-assistant/library';
 import type { SharedValue } from 'react-native-reanimated';
 import type { MediaItem, MediaReference } from '../music-assistant/media-item';
@@ -34,6 +35,16 @@ export interface ScreenParams {
 export interface ModalParams {
   saveQueue: { queueId: string };
   addAccount: object;
+  /** Creates an alarm when `alarm` is absent. */
+  alarmEditor: { alarm?: Alarm };
+  /** `onClose` follows `onRedirect`, or comes alone when the user leaves the page. */
+  authorization: {
+    url: string;
+    redirectUrl: string;
+    onRedirect: (url: string) => void;
+    onClose: () => void;
+  };
+  linkHub: { accountId: string; address: string };
   phoneName: object;
   /** `item` is a track, or an album or playlist whose tracks are added. */
   addToPlaylist: { item: MediaReference };

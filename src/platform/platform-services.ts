@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
+import type { AuthorizationBrowserProps } from './authorization-browser';
 import type { DeepLinks } from './deep-links';
 import type { CloudStore } from './cloud-store';
 import type { AudioServices } from './audio';
@@ -14,6 +15,7 @@ import type { RoutePicker } from './route-picker';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
 import type { Surfaces } from './surfaces';
+import type { TimePickerProps } from './time-picker';
 
 /** Everything that the app needs from the device. Each entry point passes its own implementation. */
 export interface PlatformServices {
@@ -40,5 +42,7 @@ export interface PlatformServices {
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>;
   haptics: Haptics;
+  AuthorizationBrowser: ComponentType<AuthorizationBrowserProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   CachedImage: ComponentType<CachedImageProps>;
 }

@@ -61,6 +61,7 @@ export const sizes = {
 } as const;
 
 export const typography = {
+  clock: { fontSize: 52, lineHeight: 60, fontWeight: '600', letterSpacing: -1.5 },
   display: { fontSize: 36, lineHeight: 41, fontWeight: '700', letterSpacing: -0.9 },
   largeTitle: { fontSize: 32, lineHeight: 38, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 24, lineHeight: 29, fontWeight: '700', letterSpacing: -0.5 },

@@ -4,11 +4,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useConnectionStatus, useSession } from '../../connection/session-context';
+import { HubError } from '../../home-assistant/errors';
 import { HandshakeError } from '../../music-assistant/errors';
 import { useNavigator, type Navigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { Banner } from '../../ui/Banner';
 import { usePlatform } from '../../ui/platform-context';
+import { describeHubError } from '../hub';
 import { useAccounts } from './accounts-context';
 
 function openEditScreen(navigator: Navigator, accountId: string) {
@@ -31,14 +33,17 @@ function SignInBanner() {
   );
 }
 
+function describeOutage(error: unknown): string {
+  if (error instanceof HandshakeError) return t(`accounts.errors.${error.failure}`);
+  if (error instanceof HubError) return describeHubError(error);
+  return t('accounts.banner.unreachableDetail');
+}
+
 function UnreachableBanner() {
   const { connectionActor } = useSession();
   const { localNetwork } = usePlatform();
   const isAccessDenied = useStore(useAccounts().localNetworkPermission.store) === 'denied';
-  const refusal = useSelector(connectionActor, ({ context: { lastError } }) =>
-    lastError instanceof HandshakeError ? lastError.failure : null,
-  );
-  const detail = refusal ? t(`accounts.errors.${refusal}`) : t('accounts.banner.unreachableDetail');
+  const detail = useSelector(connectionActor, ({ context }) => describeOutage(context.lastError));
   const retry = () => connectionActor.send({ type: 'connect' });
 
   return (

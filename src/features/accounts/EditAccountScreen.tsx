@@ -14,6 +14,7 @@ import { spacing } from '../../ui/tokens';
 import type { AccountSecrets } from './account';
 import { AccountForm } from './AccountForm';
 import { useAccounts, useAccountState } from './accounts-context';
+import { HubLinkSection } from './hub/HubLinkSection';
 import { useDeleteConfirmation } from './use-delete-confirmation';
 
 /** Returns undefined while the secure store is being read. */
@@ -59,6 +60,7 @@ export function EditAccountScreen({ accountId }: ModalParams['editAccount']) {
             )
           }
         >
+          <HubLinkSection account={account} />
           <Button
             variant="destructive"
             icon={Trash}

@@ -2,10 +2,7 @@ import type { Connection } from '../../connection/connection-machine';
 import { openClient } from '../../music-assistant/client';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
 import { getAccountRoutes, type AccountRoute, type RouteContext } from './account-routes';
-import { raceAttempts } from './race-attempts';
-
-/** How long a silent route delays the next one. */
-const ROUTE_DELAY_MS = 500;
+import { raceAttempts, ROUTE_DELAY_MS } from './race-attempts';
 
 async function openRoute(route: AccountRoute, serverId: string, signal: AbortSignal) {
   if (signal.aborted) throw new ConnectionClosedError();

@@ -64,6 +64,7 @@ const fieldsSchema = v.object({
   username: v.pipe(v.string(), v.trim()),
   password: v.string(),
   token: v.pipe(v.string(), v.transform(normalizeToken)),
+  hubToken: v.pipe(v.string(), v.transform(normalizeToken)),
   label: v.pipe(
     v.string(),
     v.trim(),
@@ -122,6 +123,7 @@ export function getInitialFormValues(saved?: AccountWithSecrets): AccountFormVal
     username: account?.username ?? '',
     password: '',
     token: '',
+    hubToken: '',
     label: account?.label ?? '',
     headers: Object.entries(headers).map(([name, value]) => ({ name, value })),
   };

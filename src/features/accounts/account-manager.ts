@@ -9,6 +9,7 @@ import type { Account, SignInResult } from './account';
 import { createAccountRepository } from './account-repository';
 import { openAccountSession } from './account-session';
 import { revokeCreatedToken } from './account-tokens';
+import { createHubLinks } from './hub/hub-links';
 import { createLocalNetworkPermission } from './local-network-permission';
 
 export interface AccountState {
@@ -39,6 +40,7 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     sessionKey: 0,
   }));
   const dependencies = { platform, repository, toasts, localNetworkPermission, updateAccount };
+  const hubLinks = createHubLinks(dependencies, () => store.getState().session);
   const publishAccounts = () => store.setState({ accounts: repository.readAccounts() });
 
   /** The old session ends first, so that what it stores on disposal is there for the new one. */
@@ -99,6 +101,10 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     if (previousAccount && previousSecrets.token !== nextSecrets.token) {
       void revokeCreatedToken({ platform, account: previousAccount, secrets: previousSecrets });
     }
+    if (previousAccount && previousSecrets.hub?.token !== nextSecrets.hub?.token) {
+      hubLinks.resetAlarms(id);
+      void hubLinks.revokeToken({ account: previousAccount, secrets: previousSecrets });
+    }
     return account;
   }
 
@@ -129,6 +135,7 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
 
     // Secrets that the secure store fails to remove are orphans, which the next launch removes.
     await Promise.allSettled([repository.removeAccount(id), platform.clearImageCache()]);
+    void hubLinks.revokeToken({ account, secrets });
     if (await revokeCreatedToken({ platform, account, secrets })) return;
     toasts.showToast({
       title: t('accounts.delete.notRevoked'),
@@ -158,6 +165,7 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     toasts,
     localNetworkPermission,
     readSecrets: repository.readSecrets,
+    hubLinks,
     addAccount,
     /** Stores a tested edit. The active account reconnects; another one stays inactive. */
     editAccount: storeSignIn,

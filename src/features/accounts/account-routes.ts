@@ -8,6 +8,7 @@ import type { RequestHeaders } from '../../platform/socket';
 import { t } from '../../text/translate';
 import type { AccountWithSecrets } from './account';
 import { formatAddress } from './address';
+import { getIngressRoutes, isIngressAccount } from './hub/hub-connection';
 
 /** One way to reach an account's server. */
 export interface AccountRoute extends RouteDescription {
@@ -50,6 +51,7 @@ function createUrlRoutes(
 
 /** Returns the account's routes, most preferred first. */
 export function getAccountRoutes(context: RouteContext): AccountRoute[] {
+  if (isIngressAccount(context.account)) return getIngressRoutes(context);
   return [
     ...createUrlRoutes(context, context.account.serverUrl, t('accounts.routes.direct')),
     ...createUrlRoutes(context, context.account.remoteUrl, t('accounts.routes.remote')),

@@ -11,6 +11,7 @@ import { connectAccount } from './account-connector';
 import type { AccountRepository } from './account-repository';
 import { createUrlEndpoint } from './account-routes';
 import { renewTokenIfDue } from './account-tokens';
+import { createAccountHub, trackCloudUrl } from './hub/hub-connection';
 import type { LocalNetworkPermission } from './local-network-permission';
 
 interface SessionDependencies {
@@ -53,6 +54,7 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
       const currentAccount = repository.readAccount(id) ?? account;
       return connectAccount({ platform, account: currentAccount, secrets }, signal);
     },
+    hub: createAccountHub(id, dependencies),
     initialEndpoint: createUrlEndpoint(platform, account.serverUrl),
     storage: repository.openAccountStorage(id),
     toasts,
@@ -64,6 +66,7 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
   getConnectionLog(session);
   superviseConnection(session, platform);
   checkPermissionOnFailure(session, dependencies);
+  trackCloudUrl(session, dependencies);
 
   session.onConnection(({ client }) => {
     updateAccount(id, {

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { hubCredentialSchema } from '../../home-assistant/access-tokens';
+import { hubLinkSchema } from '../../home-assistant/hub-link';
 
 /** A new optional field needs no new record version. */
 export const accountSchema = v.object({
@@ -9,8 +11,11 @@ export const accountSchema = v.object({
   serverUrl: v.string(),
   /** Tried when `serverUrl` fails. */
   remoteUrl: v.optional(v.string()),
-  authMethod: v.picklist(['server', 'token']),
+  authMethod: v.picklist(['server', 'token', 'hub', 'relay']),
   username: v.string(),
+  /** With the method `hub` or `relay`: the server is an add-on, and `serverUrl` is the hub's. */
+  usesIngress: v.optional(v.boolean()),
+  hub: v.optional(hubLinkSchema),
   /** Present when the app created the token. Only such a token is renewed or revoked. */
   tokenCreatedAt: v.optional(v.number()),
   needsSignIn: v.optional(v.boolean()),
@@ -24,6 +29,7 @@ export type Account = v.InferOutput<typeof accountSchema>;
 /** Everything of an account that belongs in the secure store. Every field is optional. */
 export const secretsSchema = v.object({
   token: v.optional(v.string()),
+  hub: v.optional(hubCredentialSchema),
   /** The request headers of an access proxy, by the base URL that receives them. */
   headersByUrl: v.optional(v.record(v.string(), v.record(v.string(), v.string()))),
 });

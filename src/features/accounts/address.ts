@@ -31,7 +31,7 @@ function isPrivateHost(hostname: string): boolean {
  * Returns the base URLs that `input` can mean, most likely first, or none when it is no address.
  * Without a scheme, `http` is a candidate only for a private host.
  */
-export function getCandidateUrls(input: string): string[] {
+export function getCandidateUrls(input: string, defaultPort = DEFAULT_PORT): string[] {
   const text = cleanAddress(input);
   const scheme = SCHEME_PATTERN.exec(text)?.[1]?.toLowerCase().replace(/^ws/, 'http');
   if (scheme !== undefined && scheme !== 'http' && scheme !== 'https') return [];
@@ -49,7 +49,7 @@ export function getCandidateUrls(input: string): string[] {
   const getPorts = (candidateScheme: string) => {
     if (typedPort) return [typedPort];
     const isDirect = isPrivate && path === '' && candidateScheme === 'http';
-    return isDirect ? [`:${DEFAULT_PORT}`, ''] : ['', `:${DEFAULT_PORT}`];
+    return isDirect ? [`:${defaultPort}`, ''] : ['', `:${defaultPort}`];
   };
   return schemes.flatMap((candidate) =>
     getPorts(candidate).map((port) => `${candidate}://${url.hostname}${port}${path}`),

@@ -1,3 +1,4 @@
+import type { OpenAuthorizationPage } from '../../home-assistant/oauth';
 import { openClient, type Client } from '../../music-assistant/client';
 import { HandshakeError } from '../../music-assistant/errors';
 import type { PlatformServices } from '../../platform/platform-services';
@@ -12,11 +13,12 @@ import { raceAttempts } from './race-attempts';
 import { AddressError, type AddressField } from './sign-in-error';
 
 /** The head start of a likelier reading of an address, such as `https` over its port 8095. */
-const CANDIDATE_DELAY_MS = 150;
+export const CANDIDATE_DELAY_MS = 150;
 
 export interface SignInContext {
   platform: PlatformServices;
   localNetworkPermission: LocalNetworkPermission;
+  openAuthorizationPage: OpenAuthorizationPage;
   /** The account that is being edited. */
   saved?: AccountWithSecrets;
   /** Aborts when the Test has ended or the user has left the form, and closes every socket. */

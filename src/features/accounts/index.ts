@@ -4,4 +4,5 @@ export { AccountsScreen } from './AccountsScreen';
 export { AddAccountScreen } from './AddAccountScreen';
 export { ConnectionBannerLayout } from './ConnectionBannerLayout';
 export { EditAccountScreen } from './EditAccountScreen';
+export { LinkHubScreen } from './hub/LinkHubScreen';
 export { WelcomeScreen } from './WelcomeScreen';

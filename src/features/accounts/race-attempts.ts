@@ -1,4 +1,8 @@
+import { HubError } from '../../home-assistant/errors';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
+
+/** How long a silent route delays the next one. */
+export const ROUTE_DELAY_MS = 500;
 
 /** Returns a controller that also aborts when `signal` does. */
 export function createChildController(signal: AbortSignal): AbortController {
@@ -44,6 +48,7 @@ export async function raceAttempts<Result>(
     const errors = (error as AggregateError).errors as Error[];
     throw (
       errors.find((cause) => cause instanceof HandshakeError) ??
+      errors.find((cause) => cause instanceof HubError) ??
       errors[0] ??
       new ConnectionClosedError()
     );

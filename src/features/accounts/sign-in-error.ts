@@ -1,4 +1,5 @@
 import { describeError } from '../../connection/describe-error';
+import { HubError } from '../../home-assistant/errors';
 import {
   ConnectionClosedError,
   HandshakeError,
@@ -6,6 +7,7 @@ import {
   type HandshakeFailure,
 } from '../../music-assistant/errors';
 import { t } from '../../text/translate';
+import { describeHubError } from '../hub';
 
 export type SignInFailure =
   | HandshakeFailure
@@ -32,7 +34,7 @@ export class AddressError extends Error {
 }
 
 interface FieldFailure {
-  field: AddressField | 'password' | 'token';
+  field: AddressField | 'password' | 'token' | 'hubToken';
   type: string;
   message: string;
 }
@@ -67,6 +69,10 @@ function describeFailure(field: FieldFailure['field'], failure: SignInFailure): 
 /** Returns the message for a failed sign-in and the field that it belongs beside. */
 export function describeSignInFailure(error: unknown): FieldFailure {
   if (error instanceof AddressError) return describeFailure(error.field, error.failure);
+  if (error instanceof HubError) {
+    const field = error.failure === 'tokenRejected' ? 'hubToken' : 'address';
+    return { field, type: 'hub', message: describeHubError(error) };
+  }
   if (error instanceof HandshakeError) {
     return describeFailure(CREDENTIAL_FIELDS[error.failure] ?? 'address', error.failure);
   }

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { t } from '../../text/translate';
 import type { Account } from './account';
 import { PasswordFields, TokenFields, type MethodFieldsProps } from './CredentialFields';
+import { signInWithHub, signInWithRelay } from './hub/hub-sign-in';
+import { HubFields } from './hub/HubFields';
 import { signInWithPassword, signInWithToken, type SignIn } from './sign-in';
 import type { SignInFailure } from './sign-in-error';
 
@@ -30,6 +32,13 @@ export const SIGN_IN_METHODS: Record<Account['authMethod'], SignInMethod> = {
     firstField: 'token',
     signIn: signInWithToken,
   },
+  hub: {
+    label: t('hub.name'),
+    Fields: HubFields,
+    signIn: signInWithHub,
+    suggestedAfter: 'homeAssistant',
+  },
+  relay: { label: t('hub.cloud'), Fields: HubFields, signIn: signInWithRelay },
 };
 
 export const METHOD_OPTIONS = Object.entries(SIGN_IN_METHODS).map(([value, method]) => ({

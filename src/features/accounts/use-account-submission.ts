@@ -1,13 +1,15 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
+import { isHubFailure } from '../../home-assistant/errors';
 import { useEntry, useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { usePlatform } from '../../ui/platform-context';
+import { createPageOpener } from '../hub';
 import type { AccountWithSecrets } from './account';
 import type { AccountFormValues } from './account-form';
 import { useAccounts } from './accounts-context';
-import { getHostname, isPublicCleartextAddress } from './address';
+import { isPublicCleartextAddress } from './address';
+import { confirmCleartext } from './confirm-cleartext';
 import type { TestResult } from './sign-in';
 import { describeSignInFailure } from './sign-in-error';
 import { SIGN_IN_METHODS } from './sign-in-methods';
@@ -46,32 +48,17 @@ export function useAccountSubmission(
     runningTest.current = controller;
     const { signal } = controller;
     const { localNetworkPermission } = accounts;
+    const openAuthorizationPage = createPageOpener(navigator, signal);
     const result = await SIGN_IN_METHODS[values.method]
-      .signIn({ platform, localNetworkPermission, saved, signal }, values)
+      .signIn({ platform, localNetworkPermission, openAuthorizationPage, saved, signal }, values)
       .catch((error: unknown) => {
         const { field, ...failure } = describeSignInFailure(error);
-        if (!signal.aborted) form.setError(field, failure);
+        if (!signal.aborted && !isHubFailure(error, 'authorizationCanceled'))
+          form.setError(field, failure);
       });
     const isCanceled = signal.aborted;
     controller.abort();
     if (result && !isCanceled) await saveAccount(result).catch(showSaveFailure);
-  }
-
-  function confirmCleartext(address: string) {
-    Keyboard.dismiss();
-    navigator.openSheet({
-      name: 'confirm',
-      params: {
-        title: t('accounts.cleartext.title'),
-        message: t('accounts.cleartext.message', { hostname: getHostname(address) }),
-        actionLabel: t('accounts.cleartext.action'),
-        isDestructive: true,
-        onConfirm() {
-          confirmedAddresses.current.push(address);
-          submitForm();
-        },
-      },
-    });
   }
 
   async function handleValidValues(values: AccountFormValues) {
@@ -84,7 +71,10 @@ export function useAccountSubmission(
       if (accounts.updateAccount(saved.account.id, { label })) close();
       else showSaveFailure();
     } else if (unconfirmedAddress !== undefined) {
-      confirmCleartext(unconfirmedAddress);
+      confirmCleartext(navigator, unconfirmedAddress, () => {
+        confirmedAddresses.current.push(unconfirmedAddress);
+        submitForm();
+      });
     } else {
       await testAccount(values);
     }

@@ -17,6 +17,8 @@ interface RoomChecklistProps {
   renderDetail?: (roomId: string) => ReactNode;
   /** The last known name of a selected room that the server no longer has. */
   getMissingName?: (roomId: string) => string | undefined;
+  /** The reason why a room cannot be checked. A checked one can still be unchecked. */
+  getRestriction?: (roomId: string) => string | undefined;
 }
 
 function ChecklistRow({ roomId, ...list }: RoomChecklistProps & { roomId: string }) {
@@ -25,6 +27,7 @@ function ChecklistRow({ roomId, ...list }: RoomChecklistProps & { roomId: string
     if (!players[roomId]) return isLoaded ? t('rooms.missing') : undefined;
     return players[roomId].isAvailable ? undefined : t('rooms.unavailable');
   });
+  const restriction = list.getRestriction?.(roomId);
   const isChecked = list.selectedIds.includes(roomId);
   const otherIds = list.selectedIds.filter((id) => id !== roomId);
 
@@ -34,7 +37,8 @@ function ChecklistRow({ roomId, ...list }: RoomChecklistProps & { roomId: string
         role="checkbox"
         aria-checked={isChecked}
         title={name ?? list.getMissingName?.(roomId) ?? t('rooms.missingRoom')}
-        subtitle={note}
+        subtitle={restriction ?? note}
+        disabled={restriction !== undefined && !isChecked}
         leading={<CheckMark isChecked={isChecked} />}
         onPress={() => list.onChange(isChecked ? otherIds : [...otherIds, roomId])}
       />

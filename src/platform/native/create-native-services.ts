@@ -7,10 +7,12 @@ import { sendFetchRequest } from '../send-fetch-request';
 import { appLifecycle } from './app-lifecycle';
 import { deepLinks } from './deep-links';
 import { createCrashReporter } from './crash-reporter';
+import { NativeAuthorizationBrowser } from './NativeAuthorizationBrowser';
 import { NativeCachedImage } from './NativeCachedImage';
 import { createCloudStore } from './cloud-store';
 import { createKeyValueStore } from './key-value-store';
 import { localNetwork } from './local-network';
+import { NativeTimePicker } from './NativeTimePicker';
 import { createNetworkMonitor } from './network-monitor';
 import { routePicker } from './route-picker';
 import { secureStore } from './secure-store';
@@ -42,6 +44,8 @@ export function createNativeServices(): PlatformServices {
     crashReporter: createCrashReporter(),
     shareText: async (message) => void (await Share.share({ message })),
     haptics: { playImpact: () => trigger('impactLight') },
+    AuthorizationBrowser: NativeAuthorizationBrowser,
+    TimePicker: NativeTimePicker,
     CachedImage: NativeCachedImage,
   };
 }

@@ -1,5 +1,7 @@
 import { accounts } from './accounts';
+import { alarms } from './alarms';
 import { common } from './common';
+import { hub } from './hub';
 import { library } from './library';
 import { mediaItems } from './media-items';
 import { nowPlaying } from './now-playing';
@@ -17,7 +19,9 @@ import { volume } from './volume';
 
 export const catalog = {
   accounts,
+  alarms,
   common,
+  hub,
   library,
   mediaItems,
   nowPlaying,

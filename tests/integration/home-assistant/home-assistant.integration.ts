@@ -13,7 +13,7 @@ import {
   triggerAlarm,
 } from '../../../src/home-assistant/alarm-store';
 import { getHubUser } from '../../../src/home-assistant/hub-client';
-import { connectThroughIngress } from '../../../src/home-assistant/ingress';
+import { openIngressEndpoint } from '../../../src/home-assistant/ingress';
 import { refreshAccessToken, revokeRefreshToken } from '../../../src/home-assistant/oauth';
 import { getRemoteUrl } from '../../../src/home-assistant/remote-access';
 import { createAlarmDefinition } from '../../support/alarm-definition';
@@ -100,8 +100,7 @@ describe('sign-in', () => {
 
 describe('a hub with no Supervisor, cloud or integration', () => {
   test('has no add-on', async () => {
-    const { signal } = new AbortController();
-    await expect(connectThroughIngress(network, hub.client, signal)).rejects.toMatchObject({
+    await expect(openIngressEndpoint(network, hub.client)).rejects.toMatchObject({
       failure: 'noAddOn',
     });
   });

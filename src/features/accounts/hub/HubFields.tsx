@@ -1,0 +1,46 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { t } from '../../../text/translate';
+import { Text } from '../../../ui/Text';
+import { AccountField } from '../AccountField';
+import type { MethodFieldsProps } from '../CredentialFields';
+import { FormDisclosure } from '../FormDisclosure';
+
+export function HubTokenFields({ form, onSubmit }: Omit<MethodFieldsProps, 'account'>) {
+  const { errors } = useFormState({ control: form.control });
+  return (
+    <FormDisclosure
+      title={t('hub.form.useToken')}
+      isInitiallyOpen={form.getValues('hubToken') !== ''}
+      hasError={errors.hubToken !== undefined}
+    >
+      <AccountField
+        control={form.control}
+        name="hubToken"
+        label={t('hub.form.token')}
+        icon={KeyRound}
+        isSecret
+        autoComplete="off"
+        enterKeyHint="go"
+        onSubmitEditing={onSubmit}
+      />
+      <Text variant="secondary" color="textSecondary">
+        {t('hub.form.tokenHint')}
+      </Text>
+    </FormDisclosure>
+  );
+}
+
+/** The fields of the methods `hub` and `relay`. */
+export function HubFields({ form, onSubmit }: MethodFieldsProps) {
+  const method = useWatch({ control: form.control, name: 'method' });
+  return (
+    <View>
+      <Text variant="secondary" color="textSecondary">
+        {method === 'relay' ? t('hub.form.relayHint') : t('hub.form.hubHint')}
+      </Text>
+      <HubTokenFields form={form} onSubmit={onSubmit} />
+    </View>
+  );
+}

@@ -1,0 +1,147 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import House from 'lucide-react-native/icons/house';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../connection/session-context';
+import type { AlarmOverview } from '../../home-assistant/alarm-overview';
+import { isHubFailure } from '../../home-assistant/errors';
+import { useNavigationState, useNavigator } from '../../navigation/navigator';
+import { t } from '../../text/translate';
+import { Card } from '../../ui/Card';
+import { IconBadge } from '../../ui/IconBadge';
+import { PillButton } from '../../ui/PillButton';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { ALARMS_QUERY_KEY, describeHubError } from '../hub';
+import { useAlarmOverview } from './alarm-service';
+import { AlarmRow } from './AlarmRow';
+import { describeTimeZone } from './format-alarm';
+
+function HubFailureCard({ error, onRetry }: { error: Error; onRetry: () => void }) {
+  const navigator = useNavigator();
+  const { id: accountId } = useSession();
+  const needsSignIn = isHubFailure(error, 'credentialRejected');
+  const openAccount = () => navigator.openModal({ name: 'editAccount', params: { accountId } });
+
+  return (
+    <Card>
+      <View style={styles.failure}>
+        <IconBadge icon={House} color="textSecondary" />
+        <Text role="alert" variant="secondary" color="textSecondary" style={styles.fill}>
+          {describeHubError(error)}
+        </Text>
+        <PillButton
+          label={needsSignIn ? t('accounts.banner.signIn') : t('common.retry')}
+          aria-label={needsSignIn ? t('hub.link.signInAgain') : t('hub.retry')}
+          onPress={needsSignIn ? openAccount : onRetry}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function AlarmList({
+  overview,
+  isHubReachable,
+}: {
+  overview: AlarmOverview;
+  isHubReachable: boolean;
+}) {
+  const navigator = useNavigator();
+  const openEditor = () => navigator.openModal({ name: 'alarmEditor', params: {} });
+  const alarms = [...overview.alarms].sort((first, second) =>
+    (first.time + first.id).localeCompare(second.time + second.id),
+  );
+  const timeZoneNote = describeTimeZone(overview.timeZone);
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text role="heading" variant="section" style={styles.fill}>
+          {t('alarms.title')}
+        </Text>
+        <Touchable
+          aria-label={t('alarms.addAlarm')}
+          disabled={!isHubReachable}
+          onPress={openEditor}
+          style={styles.addButton}
+        >
+          <Text variant="label" color="accent">
+            {t('alarms.add')}
+          </Text>
+        </Touchable>
+      </View>
+      <Card>
+        {alarms.length === 0 && (
+          <Row
+            title={t('alarms.emptyTitle')}
+            subtitle={t('alarms.emptyDetail')}
+            subtitleLineCount={0}
+            leading={<IconBadge icon={AlarmClock} color="accent" />}
+            disabled={!isHubReachable}
+            onPress={openEditor}
+            style={styles.emptyRow}
+          />
+        )}
+        {alarms.map((alarm) => (
+          <AlarmRow
+            key={alarm.id}
+            alarm={alarm}
+            playerEntityIds={overview.playerEntityIds}
+            isHubReachable={isHubReachable}
+          />
+        ))}
+      </Card>
+      {timeZoneNote !== null && alarms.length > 0 && (
+        <Text variant="secondary" color="textSecondary" style={styles.note}>
+          {timeZoneNote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Shows nothing until the hub has said that the user may manage alarms, so it has no skeleton. */
+export function AlarmsSection() {
+  const { queryClient } = useSession();
+  const { data: overview, error, refetch } = useAlarmOverview();
+  const isTabActive = useNavigationState((state) => state.activeTab === 'scenes');
+  const canManageAlarms = overview?.missingRequirements.length === 0;
+  const isFailureRelevant = canManageAlarms || overview === undefined;
+
+  // Other phones and the hub's own interface change alarms too, and no event announces it.
+  useEffect(() => {
+    const filter = { queryKey: ALARMS_QUERY_KEY, stale: true };
+    if (isTabActive) void queryClient.refetchQueries(filter, { cancelRefetch: false });
+  }, [isTabActive, queryClient]);
+
+  if (!canManageAlarms && !(error && isFailureRelevant)) return null;
+  return (
+    <View style={styles.section}>
+      {canManageAlarms && <AlarmList overview={overview} isHubReachable={!error} />}
+      {error && <HubFailureCard error={error} onRetry={() => void refetch()} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.md, gap: spacing.md },
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  addButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  emptyRow: { paddingVertical: spacing.sm },
+  note: { marginTop: spacing.sm, marginHorizontal: 2 },
+  failure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,2 @@
+export { AlarmEditorScreen } from './AlarmEditorScreen';
+export { AlarmsSection } from './AlarmsSection';

@@ -1,0 +1,28 @@
+import uuid from 'react-native-uuid';
+import * as v from 'valibot';
+import { URLSearchParams } from 'whatwg-url-minimum';
+import type { Endpoint } from './endpoint';
+
+/** Every server version redirects to loopback without a consent page. Nothing listens there. */
+export const HUB_LOGIN_RETURN_URL = 'http://localhost/music-server-remote';
+
+const responseSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ authorization_url: v.pipe(v.string(), v.regex(/^https?:\/\//)) }),
+);
+
+/**
+ * Starts the server's own Home Assistant login. The page at `pageUrl` ends in a redirect with `state`,
+ * and a server token as `code`. Returns null when the server does not offer this login.
+ */
+export async function startHubLogin(endpoint: Endpoint) {
+  const state = uuid.v4();
+  const query = new URLSearchParams({
+    provider_id: 'homeassistant',
+    return_url: `${HUB_LOGIN_RETURN_URL}?state=${state}`,
+  });
+  const response = await endpoint.sendRequest?.(`/auth/authorize?${query.toString()}`);
+  const result = v.safeParse(responseSchema, response?.body);
+  return result.success ? { pageUrl: result.output.authorization_url, state } : null;
+}
