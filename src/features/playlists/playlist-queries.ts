@@ -95,7 +95,9 @@ export function usePlaylistRefresh(playlist: MediaReference) {
     setIsRefreshing(true);
     await runCommand(session, {
       failureTitle: t('playlists.refreshFailed'),
-      send: async () => void (await reloadEntries(session, playlist)),
+      send: async () => {
+        await reloadEntries(session, playlist);
+      },
     });
     setIsRefreshing(false);
   }

@@ -25,7 +25,7 @@ export function useSearchInput() {
     isTooShort: debouncedQuery === typedQuery && typedQuery !== '' && !isSearchable(typedQuery),
     setText,
     /** Searches without the debounce. Returns the query, or null when `newText` is too short. */
-    submitText(newText: string): string | null {
+    submitText: (newText: string): string | null => {
       const query = normalizeText(newText);
       setText(newText);
       setDebouncedQuery(query);

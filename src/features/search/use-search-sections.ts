@@ -47,7 +47,7 @@ function getAccountOptions(session: Session, request: SearchRequest, account: Pr
         return searchProvider(client, request, account.instanceId, signal);
       }
       // The accounts share one request, because the query client joins equal keys.
-      const mergedHits = await session.queryClient.fetchQuery({
+      const mergedHits = await session.queryClient.query({
         ...CACHE_OPTIONS,
         queryKey: ['search', request, 'merged'],
         queryFn: () =>
