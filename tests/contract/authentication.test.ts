@@ -6,6 +6,7 @@ import {
 } from '../../src/music-assistant/authentication';
 import { ErrorCode } from '../../src/music-assistant/errors';
 import { measureClockOffsetMs } from '../../src/music-assistant/server-clock';
+import { sendFetchRequest } from '../../src/platform/send-fetch-request';
 import { credentials, describeWithPassword, setUpContractTarget } from './contract-target';
 
 const target = setUpContractTarget();
@@ -49,6 +50,17 @@ test('the server clock is in epoch seconds', async () => {
   expect(Math.abs(await measureClockOffsetMs(target.client))).toBeLessThan(3_600_000);
 });
 
+test('/info carries the server’s time in its Date header', async () => {
+  const { headers } = await sendFetchRequest({ url: `${target.url}/info` });
+  expect(Math.abs(Date.parse(headers.date!) - Date.now())).toBeLessThan(3_600_000);
+});
+
+test('the HTTP API of a server that is set up asks for a token', async () => {
+  const body = JSON.stringify({ message_id: '1', command: 'info' });
+  const response = await sendFetchRequest({ url: `${target.url}/api`, method: 'POST', body });
+  expect(response.status).toBe(401);
+});
+
 test('an unknown user is refused as invalid credentials', async () => {
   const unknownUser = { username: `unknown-${Date.now()}`, password: 'incorrect' };
   await expect(
@@ -72,6 +84,14 @@ describeWithPassword('with a password', () => {
     await expect(authenticate(await target.openClient(), token)).rejects.toMatchObject({
       failure: 'invalidToken',
     });
+  });
+
+  test('revoking a token closes the other sockets that use it', async () => {
+    const { client, token } = await openLoggedInClient();
+    const secondClient = await target.openClient();
+    await authenticate(secondClient, token);
+    await logOut(secondClient);
+    await expect(client.closed).resolves.toHaveProperty('name', 'ConnectionClosedError');
   });
 
   test('a long-lived token outlives the login that created it', async () => {
