@@ -4,13 +4,13 @@ import { getImageSource, type ImageReference } from '../music-assistant/images';
 import { Artwork, type ArtworkProps } from '../ui/Artwork';
 import { useSession } from './session-context';
 
-interface ServerArtworkProps extends Omit<ArtworkProps, 'source' | 'fallbackSource'> {
+interface ServerArtworkProps extends Omit<ArtworkProps, 'source' | 'fallbackSource' | 'retryKey'> {
   image: ImageReference | null;
   /** Drawn when `image` is null or fails to load, such as the cover of a track's album. */
   fallbackImage?: ImageReference | null;
 }
 
-/** Artwork at the displayed size, from the address in use. */
+/** Artwork at the displayed size, from the address in use. Each connection retries a failed load. */
 export function ServerArtwork({ image, fallbackImage, ...props }: ServerArtworkProps) {
   const session = useSession();
   const endpoint = useStore(session.endpoint);
@@ -22,5 +22,12 @@ export function ServerArtwork({ image, fallbackImage, ...props }: ServerArtworkP
     return source && { ...source, cacheKey: `${session.serverId}:${source.cacheKey}` };
   }
 
-  return <Artwork {...props} source={getSource(image)} fallbackSource={getSource(fallbackImage)} />;
+  return (
+    <Artwork
+      {...props}
+      retryKey={endpoint}
+      source={getSource(image)}
+      fallbackSource={getSource(fallbackImage)}
+    />
+  );
 }

@@ -14,6 +14,8 @@ export interface ArtworkProps {
   name: string;
   size: number;
   radius?: number;
+  /** When its identity changes, images that have failed are requested again. */
+  retryKey?: object;
 }
 
 function ArtworkPlaceholder({ name, size }: Pick<ArtworkProps, 'name' | 'size'>) {
@@ -34,11 +36,13 @@ export function Artwork({
   name,
   size,
   radius = radii.thumbnail,
+  retryKey,
 }: ArtworkProps) {
   const { CachedImage } = usePlatform();
   const backgroundColor = useColors().surfaceRaised;
-  // A failed image is not requested again until its address changes or the view is mounted again.
-  const [failedUris, setFailedUris] = useState<string[]>([]);
+  // A failed image is not requested again until its address or `retryKey` changes.
+  const [failure, setFailure] = useState<{ uris: string[]; retryKey?: object }>({ uris: [] });
+  const failedUris = failure.retryKey === retryKey ? failure.uris : [];
   const source = [preferredSource, fallbackSource].find(
     (candidate) => candidate && ('asset' in candidate || !failedUris.includes(candidate.uri)),
   );
@@ -52,7 +56,7 @@ export function Artwork({
         key={source.uri}
         source={source}
         size={size}
-        onError={() => setFailedUris([...failedUris.slice(-1), source.uri])}
+        onError={() => setFailure({ uris: [...failedUris.slice(-1), source.uri], retryKey })}
       />
     );
   }

@@ -197,6 +197,17 @@ describe('offline', () => {
     expect(queryAlbum(/Blue Hours Later/)).toBeOnTheScreen();
   });
 
+  test('artwork that failed during an outage is requested again', async () => {
+    const { server } = await launchSignedInApp();
+    const getImages = () => screen.getAllByTestId('cached-image', { includeHiddenElements: true });
+    const imageCount = getImages().length;
+    server.closeConnections();
+    await act(getImages()[0].props.onError);
+    expect(getImages()).toHaveLength(imageCount - 1);
+    await advanceTime(1200);
+    expect(getImages()).toHaveLength(imageCount);
+  });
+
   test('a denied local-network permission is named in the banner', async () => {
     const { platform, server } = await launchSignedInApp();
     platform.localNetwork.state.access = 'denied';

@@ -54,5 +54,8 @@
         android:foregroundServiceType="mediaPlayback"
         android:stopWithTask="true"
         android:exported="false" />
+      <!-- By default the web view sends lookups and usage statistics to Google. -->
+      <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
+      <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
     </application>
 </manifest>
