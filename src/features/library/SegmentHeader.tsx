@@ -10,6 +10,7 @@ import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { joinDetails } from './join-details';
 import { getSortOrderLabel, isFiltered } from './library-options';
+import { NewPlaylistRow } from './NewPlaylistRow';
 import { RecentlyPlayed } from './RecentlyPlayed';
 
 interface SegmentHeaderProps {
@@ -53,6 +54,7 @@ export function SegmentHeader({ query, hasLoaded, itemCount }: SegmentHeaderProp
         </Text>
         {itemCount !== 0 && <SortButton {...query} />}
       </View>
+      {query.mediaType === 'playlist' && <NewPlaylistRow />}
     </View>
   );
 }

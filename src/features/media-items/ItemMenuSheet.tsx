@@ -78,6 +78,7 @@ function AddToPlaylistRow({ item }: { item: MediaItem }) {
 function FavoriteRow({ item }: { item: MediaItem }) {
   const { isFavorite, toggleFavorite } = useFavorite(item);
   const canSendCommands = useCanSendCommands();
+  if (useLibraryRights()?.canWrite === false) return null;
   return (
     <Row
       title={isFavorite ? t('mediaItems.removeFavorite') : t('mediaItems.favorite')}
