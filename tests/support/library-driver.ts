@@ -5,15 +5,22 @@ import { advanceTime } from './render-app';
 const LIST_HEIGHT = 700;
 const ROW_HEIGHT = 62;
 
-/** The scroll view of the visible segment, which is the one that holds its sort button. */
-export function getSegmentScrollView() {
-  let element = screen.getByRole('button', { name: /^Sort by/ });
+const FRAME_DURATION_MS = 16;
+
+/** The scroll view of the visible library segment or detail screen, found by a button of its header. */
+export function getScrollView() {
+  let element = screen.getByRole('button', { name: /^(Sort by|Play in|Resume in)/ });
   while (element.type !== 'RCTScrollView') element = element.parent!;
   return element;
 }
 
-/** Scrolls the visible segment to `rowIndex` of the rows that its list currently holds. */
-export async function scrollSegment(rowIndex: number, scrollView = getSegmentScrollView()) {
+/** Commits after each frame, as a device does. A list needs that to settle at its initial index. */
+export async function advanceFrames(frameCount = 12) {
+  for (let frame = 0; frame < frameCount; frame += 1) await advanceTime(FRAME_DURATION_MS);
+}
+
+/** Scrolls to `rowIndex` of the rows that the list currently holds. Its header is one screen high. */
+export async function scrollToRow(rowIndex: number, scrollView = getScrollView()) {
   await fireEvent.scroll(scrollView, {
     nativeEvent: {
       contentOffset: { x: 0, y: LIST_HEIGHT + rowIndex * ROW_HEIGHT },

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { scrollToRow } from '../../../tests/support/library-driver';
 import {
   advanceTime,
   launchApp,
   launchSignedInApp,
   press,
 } from '../../../tests/support/render-app';
+import { getRoomSelection } from '../../connection/selected-room';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
 
 describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
@@ -40,10 +42,8 @@ test('the header is drawn in the first frame, before the tracks arrive', async (
 });
 
 test("a member's album is sent to its leader's queue", async () => {
-  const { server } = await launchSignedInApp({ prepareServer: startDemoPlayback });
-  await press('Rooms', 'tab');
-  await press(/Dining room/, 'radio');
-  await press('Library', 'tab');
+  const { server, session } = await launchSignedInApp({ prepareServer: startDemoPlayback });
+  await act(() => getRoomSelection(session).selectRoom('dining-room'));
   await press(/Cold Current/);
   await press('Play in Dining room + 1');
   expect(server.getReceivedArguments('player_queues/play_media')).toMatchObject([
@@ -80,6 +80,7 @@ describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) =>
   test('an artist that no service ranks still has top tracks', async () => {
     await launchSignedInApp({ version });
     await press('Artists', 'radio');
+    await scrollToRow(0);
     await press(/^Marlow Vane/);
     expect(screen.getByRole('button', { name: 'Low Tide Radio Blue Hour' })).toBeOnTheScreen();
   });
@@ -87,7 +88,9 @@ describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) =>
   test("an artist's album that only a service holds is listed once", async () => {
     await launchSignedInApp({ version });
     await press('Artists', 'radio');
+    await scrollToRow(0);
     await press(/^Kepler Bloom/);
+    await scrollToRow(0);
     expect(screen.getAllByRole('button', { name: /^(Perihelion|Slow Orbit) 20/ })).toHaveLength(2);
   });
 

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { serveLargeLibrary } from '../../../dev/server/large-library';
 import {
+  advanceFrames,
   getRowNames,
-  getSegmentScrollView,
-  scrollSegment,
+  getScrollView,
+  scrollToRow,
   touchIndexBar,
 } from '../../../tests/support/library-driver';
 import {
@@ -45,7 +46,7 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
       version,
       prepareServer: (server) => Object.assign(getItem(server, 'library://album/1'), changes),
     });
-    expect(screen.getByRole('button', { name: 'Blue Hour Album' })).toBeOnTheScreen();
+    expect(screen.getByText('Blue Hour')).toBeOnTheScreen();
   });
 
   test('a null result is an empty library', async () => {
@@ -70,7 +71,7 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
     const { server } = await launchSignedInApp({ version, prepareServer: serveTracks });
     await press('Tracks', 'radio');
     await touchIndexBar(25);
-    await advanceTime(500);
+    await advanceFrames();
     expect(getRowNames()).toContainEqual(expect.stringMatching(/^Zinc /));
     expect(getTrackOffsets(server).filter((offset) => offset < 47_000)).toEqual([0]);
   });
@@ -113,7 +114,7 @@ test('the order survives a relaunch', async () => {
 test('a pull reloads the list', async () => {
   const { server } = await launchSignedInApp();
   getItem(server, 'library://album/1').name = 'Blue Minute';
-  await act(() => getSegmentScrollView().props.refreshControl.props.onRefresh());
+  await act(() => getScrollView().props.refreshControl.props.onRefresh());
   await advanceTime();
   expect(screen.getByText('Blue Minute')).toBeOnTheScreen();
 });
@@ -140,7 +141,7 @@ test('a played album appears under Recently played', async () => {
 test('the scroll position survives opening a screen and going back', async () => {
   await launchSignedInApp({ prepareServer: serveTracks });
   await press('Tracks', 'radio');
-  await scrollSegment(300);
+  await scrollToRow(300);
   const expectedNames = getRowNames();
   await press('Browse');
   await press('Back');
@@ -154,8 +155,8 @@ test('a list of unknown length continues past its first page', async () => {
   await press('Home library', 'radio');
   await press('Close');
   await press('Tracks', 'radio');
-  await scrollSegment(60);
-  await scrollSegment(100);
+  await scrollToRow(60);
+  await scrollToRow(100);
   expect(getRowNames()).toContainEqual(expect.stringMatching(/ 105$/));
 });
 
@@ -163,7 +164,7 @@ test('Retry loads a later page that failed', async () => {
   const { server } = await launchSignedInApp({ prepareServer: serveTracks });
   await press('Tracks', 'radio');
   const restoreCommand = server.refuseCommand('music/tracks/library_items', 17, 'Busy.');
-  await scrollSegment(300);
+  await scrollToRow(300);
   restoreCommand();
   await press('Retry');
   expect(getRowNames()).toContainEqual(expect.stringMatching(/ 305$/));

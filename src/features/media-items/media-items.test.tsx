@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { scrollToRow } from '../../../tests/support/library-driver';
 import { advanceTime, launchSignedInApp, press } from '../../../tests/support/render-app';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
 
@@ -12,6 +13,7 @@ const getImageUris = () =>
 async function openTrackMenu(options = {}) {
   const app = await launchSignedInApp(options);
   await press(/^Blue Hour/);
+  await scrollToRow(0);
   await press('More options for The Ferry Home');
   return app;
 }
@@ -118,6 +120,7 @@ test('Go to artist opens the artist', async () => {
 test("Go to album loads the rest of the album's header", async () => {
   await launchSignedInApp();
   await press('Tracks', 'radio');
+  await scrollToRow(0);
   await press('More options for Apogee');
   await press(/^Go to album/);
   expect(screen.getByRole('link', { name: 'Kepler Bloom' })).toBeOnTheScreen();
