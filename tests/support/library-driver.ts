@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from './render-app';
 
 /** The height that the test setup reports for a list and for each of its rows. */
 const LIST_HEIGHT = 700;
 const ROW_HEIGHT = 62;
 
-const FRAME_DURATION_MS = 16;
+/** The preset's `requestAnimationFrame` is a zero timeout, which the fake clock runs 1 ms later. */
+const FRAME_DURATION_MS = 1;
 
 /** The scroll view of the visible library segment or detail screen, found by a button of its header. */
 export function getScrollView() {
@@ -16,7 +17,8 @@ export function getScrollView() {
 
 /** Commits after each frame, as a device does. A list needs that to settle at its initial index. */
 export async function advanceFrames(frameCount = 12) {
-  for (let frame = 0; frame < frameCount; frame += 1) await advanceTime(FRAME_DURATION_MS);
+  for (let frame = 0; frame < frameCount; frame += 1) await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
+  await advanceTime();
 }
 
 /** Scrolls to `rowIndex` of the rows that the list currently holds. Its header is one screen high. */
