@@ -60,7 +60,7 @@ export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<I
     pageIndex <= lastPageIndex &&
     (pageIndex === firstPageIndex || pageIndex * pageSize < (totalCount ?? Infinity));
 
-  const { pages, isPending, error } = useQueries({
+  const { pages, listLength, isPending, error } = useQueries({
     queries: pageIndexes.map((pageIndex) => ({
       queryKey: [...queryKey, 'page', pageIndex],
       queryFn: async () =>
@@ -69,10 +69,14 @@ export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<I
     })),
     combine(results) {
       const requestedResults = results.filter((result) => result.isEnabled);
+      const entries = pageIndexes.map(
+        (pageIndex, resultIndex) => [pageIndex, results[resultIndex]?.data] as const,
+      );
+      const requestedEntries = entries.filter(([pageIndex]) => isRequested(pageIndex));
       return {
-        pages: Object.fromEntries(
-          pageIndexes.map((pageIndex, resultIndex) => [pageIndex, results[resultIndex]?.data]),
-        ) as PageRecord<Item>,
+        pages: Object.fromEntries(entries) as PageRecord<Item>,
+        // A neighbor is not reloaded, so the list may have outgrown it.
+        listLength: findListLength(Object.fromEntries(requestedEntries), pageSize),
         isPending: requestedResults.every((result) => result.data === undefined),
         error: requestedResults.find((result) => result.error)?.error ?? null,
       };
@@ -84,7 +88,7 @@ export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<I
   );
   useEffect(() => evictPages(firstPageIndex), [firstPageIndex]);
 
-  const finalRowCount = findListLength(pages, pageSize) ?? totalCount;
+  const finalRowCount = listLength ?? totalCount;
   const reachedRowCount =
     isPending && farthestPageIndex === 0 ? 0 : (farthestPageIndex + 1) * pageSize;
 

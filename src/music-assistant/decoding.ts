@@ -3,7 +3,7 @@ import { ProtocolError } from './errors';
 
 /** A field that decodes to null when it is absent, null or of another type. */
 export function allowMissing<Schema extends v.GenericSchema>(schema: Schema) {
-  return v.fallback(v.nullish(schema, null), null) as v.GenericSchema<
+  return v.fallback(v.nullable(schema), null) as v.GenericSchema<
     unknown,
     v.InferOutput<Schema> | null
   >;

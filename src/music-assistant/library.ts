@@ -94,6 +94,9 @@ export async function getRecentlyPlayed(client: Client, limit: number): Promise<
     limit,
     media_types: LIBRARY_TYPES.filter((mediaType) => mediaType !== 'track'),
     fully_played_only: false,
+    // Without this, each played track also lists its artists.
+    user_initiated_only: true,
+    always_include_media_types: ['podcast', 'audiobook'],
   });
   return decodeList(mediaItemSchema, result);
 }

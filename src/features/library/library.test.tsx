@@ -129,6 +129,18 @@ test('a burst of changes on the server appears after one reload', async () => {
   expect(server.getReceivedArguments('music/albums/library_items')).toHaveLength(2);
 });
 
+test('a list that has outgrown its cached last page shows its new length', async () => {
+  const prepareServer = (server) => serveLargeLibrary(server, { trackCount: 100 });
+  const { server } = await launchSignedInApp({ prepareServer });
+  await press('Tracks', 'radio');
+  await scrollToRow(60);
+  await scrollToRow(0);
+  serveLargeLibrary(server, { trackCount: 300 });
+  server.emitEvent('music_sync_completed', null);
+  await advanceTime(3000);
+  expect(screen.getByText('300 tracks')).toBeOnTheScreen();
+});
+
 test('a played album appears under Recently played', async () => {
   await launchSignedInApp();
   await press(/^Cold Current/);
