@@ -3,7 +3,7 @@ import type { Codec } from '../../sendspin/player-state';
 
 /** About 30 s of Opus, and 15 s of FLAC. The server refills it after every seek and skip. */
 const OPUS_BUFFER_CAPACITY_BYTES = 480_000;
-const LOSSLESS_BUFFER_CAPACITY_BYTES = 2_000_000;
+export const LOSSLESS_BUFFER_CAPACITY_BYTES = 2_000_000;
 /** One failure can be a damaged chunk. A second one blames the decoder. */
 const MAXIMUM_FAILURE_COUNT = 2;
 

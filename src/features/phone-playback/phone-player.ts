@@ -3,11 +3,10 @@ import { getRoomSelection } from '../../connection/selected-room';
 import type { Session } from '../../connection/session';
 import type { Client } from '../../music-assistant/client';
 import { getSendspinRoute, pairPhonePlayer } from '../../music-assistant/sendspin-proxy';
-import { createAudioScheduler, UPDATE_INTERVAL_MS } from '../../sendspin/audio/audio-scheduler';
 import { openSendspinConnection } from '../../sendspin/connection';
-import { getLocalTimeUs } from '../../sendspin/monotonic-clock';
-import { getGain } from '../../sendspin/player-state';
+import { getGain, type Codec } from '../../sendspin/player-state';
 import { t } from '../../text/translate';
+import { createAudioPipeline } from './audio-pipeline';
 import { createCodecSelector } from './codec-selection';
 import { connectMediaControls } from './media-controls';
 import { createOutputController } from './output-controller';
@@ -37,6 +36,7 @@ export function createPhonePlayer(context: PhoneContext, resources: PlayerResour
     onRefused: () => playback.handleOutputRefusal(),
   });
   const playback = createPlaybackController(session, playerId, output, stateStore);
+  const pipeline = createAudioPipeline(playback, output, stateStore);
   const subscriptions = [
     audio.session.subscribe(playback.handleSessionEvent),
     stateStore.subscribe(output.updateGain),
@@ -51,29 +51,11 @@ export function createPhonePlayer(context: PhoneContext, resources: PlayerResour
   async function runConnection(client: Client, signal: AbortSignal, onReady: () => void) {
     const { promise, resolve, reject } = Promise.withResolvers<undefined>();
     const offer = codecSelector.createOffer();
-    let updateTimer: ReturnType<typeof setInterval> | undefined;
 
-    const scheduler = createAudioScheduler({
-      bufferCapacityBytes: offer.bufferCapacityBytes,
-      getLocalTimeUs,
-      getDueTimeUs: (timestampUs) =>
-        connection.convertToLocalTime(timestampUs) - stateStore.getState().delayMs * 1000,
-      isGrouped: playback.isGrouped,
-      onDecodeFailure(codec) {
-        codecSelector.recordFailure(codec);
-        reject(new Error(`A batch of ${codec} audio did not decode.`));
-      },
-    });
-
-    function updateScheduler() {
-      scheduler.setOutput(output.getOutput());
-      scheduler.update().catch(reject);
-    }
-
-    function stopAudio() {
-      clearInterval(updateTimer);
-      scheduler.clearAudio();
-      scheduler.setOutput(null);
+    function handleDecodeFailure(codec: Codec) {
+      codecSelector.recordFailure(codec);
+      pipeline.clearAudio();
+      reject(new Error(`A batch of ${codec} audio did not decode.`));
     }
 
     const connection = openSendspinConnection({
@@ -89,20 +71,21 @@ export function createPhonePlayer(context: PhoneContext, resources: PlayerResour
         onReady();
       },
       player: {
-        onAudioChunk: scheduler.addChunk,
-        onStreamClear: scheduler.clearAudio,
+        onAudioChunk: pipeline.addChunk,
+        onStreamClear: pipeline.clearAudio,
         onStateCommand(change) {
           if (change.isMuted === false) playback.handleUnmute();
           stateStore.applyChange(change);
         },
         onStreamStart() {
+          pipeline.startStream({
+            convertToLocalTime: connection.convertToLocalTime,
+            onDecodeFailure: handleDecodeFailure,
+            onOutputFailure: reject,
+          });
           playback.handleStreamStart();
-          updateTimer = setInterval(updateScheduler, UPDATE_INTERVAL_MS);
         },
-        onStreamEnd() {
-          stopAudio();
-          playback.handleStreamEnd();
-        },
+        onStreamEnd: playback.handleStreamEnd,
       },
     });
     const unsubscribe = stateStore.subscribe(connection.reportState);
@@ -113,7 +96,6 @@ export function createPhonePlayer(context: PhoneContext, resources: PlayerResour
     } finally {
       unsubscribe();
       connection.close(isDisposed ? 'user_request' : 'restart');
-      stopAudio();
       if (!isDisposed) playback.handleDisconnect();
     }
   }

@@ -1,14 +1,17 @@
 import { createStore } from 'zustand';
+import { getNowPlaying } from '../../connection/now-playing';
+import type { PlaybackData } from '../../connection/playback-state';
 import type { Session } from '../../connection/session';
-import { setPlaying } from '../../connection/transport';
 import type { AudioSessionEvent } from '../../platform/audio';
 import { t } from '../../text/translate';
+import { createDeferredTransport } from './deferred-transport';
 import type { OutputController } from './output-controller';
 import type { PlayerStateStore } from './player-state-store';
-import { createResumeRequest, RESUME_TIMEOUT_MS } from './resume-request';
 
 /** A skip or a seek can end the stream and start another. The output stays open in between. */
 const STREAM_RESTART_TIMEOUT_MS = 5000;
+/** The server keeps playing to a lost phone for this long, and resumes the stream if it returns. */
+const RECONNECT_TIMEOUT_MS = 180_000;
 
 /** Decides when the phone is heard, from its stream, its connection and the system's events. */
 export function createPlaybackController(
@@ -17,12 +20,17 @@ export function createPlaybackController(
   output: OutputController,
   stateStore: PlayerStateStore,
 ) {
+  /** A stream lasts through a lost connection, because the buffer plays on. */
   const activity = createStore(() => ({ isStreaming: false, isAudible: false }));
-  const resumeRequest = createResumeRequest(session, playerId);
+  const transport = createDeferredTransport(session, playerId);
+  const unsubscribe = session.playback.subscribe(endLostStreamIfStopped);
   /** How the phone was silenced. A group plays on, so there the phone only mutes itself. */
   let silence: 'paused' | 'muted' | null = null;
   let isInterrupted = false;
   let closeTimer: ReturnType<typeof setTimeout> | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const isPlaying = () => activity.getState().isAudible || transport.isPlayPending();
 
   function isGrouped(): boolean {
     const player = session.playback.getState().players[playerId];
@@ -33,7 +41,6 @@ export function createPlaybackController(
     const isAudible = isStreaming && silence === null;
     const closeOutput = () => output.setMode(isInterrupted ? 'interrupted' : 'closed');
     clearTimeout(closeTimer);
-    // Android grants audio focus in the background only while the media controls are shown.
     activity.setState({ isStreaming, isAudible });
     stateStore.setTemporaryMute(silence === 'muted');
     if (isAudible) output.setMode('open');
@@ -41,14 +48,22 @@ export function createPlaybackController(
     else closeOutput();
   }
 
+  function setStreaming(isStreaming: boolean, closeDelayMs = 0) {
+    clearTimeout(reconnectTimer);
+    reconnectTimer = undefined;
+    updateOutput(isStreaming, closeDelayMs);
+  }
+
+  function endLostStreamIfStopped(data: PlaybackData) {
+    if (reconnectTimer === undefined || !data.isLive) return;
+    if (getNowPlaying(data, playerId)?.playbackState !== 'playing') setStreaming(false);
+  }
+
   function silencePlayback() {
-    if (activity.getState().isAudible) {
+    if (isPlaying()) {
       silence = isGrouped() ? 'muted' : 'paused';
-      if (silence === 'paused') void setPlaying(session, playerId, false);
-    } else if (resumeRequest.isPending()) {
-      silence = 'paused';
+      if (silence === 'paused') transport.requestPause();
     }
-    resumeRequest.cancel();
     updateOutput();
   }
 
@@ -59,12 +74,10 @@ export function createPlaybackController(
   }
 
   function resumePlayback() {
-    const isGroupPlaying = silence === 'muted' && activity.getState().isStreaming;
     clearSilence();
-    if (isGroupPlaying) return;
     // After a suspension the session can be waiting to retry.
     session.connectionActor.send({ type: 'connect' });
-    resumeRequest.requestResume();
+    transport.requestPlay();
   }
 
   function endInterruption(shouldResume: boolean) {
@@ -79,12 +92,13 @@ export function createPlaybackController(
     activity,
     isGrouped,
     resumePlayback,
-    handleReady: () => resumeRequest.setPlayerReady(true),
+    handleReady: () => transport.setPlayerReady(true),
 
     pausePlayback() {
       isInterrupted = false;
-      resumeRequest.cancel();
-      void setPlaying(session, playerId, false);
+      silence = 'paused';
+      transport.requestPause();
+      updateOutput();
     },
 
     handleUnmute() {
@@ -92,23 +106,28 @@ export function createPlaybackController(
     },
 
     handleStreamStart() {
-      resumeRequest.cancel();
-      if (silence === 'paused' || !isGrouped()) {
+      transport.handleStreamStart();
+      const staysSilent = silence === 'muted' ? isGrouped() : transport.isPausePending();
+      if (!staysSilent) {
         silence = null;
         isInterrupted = false;
       }
-      updateOutput(true);
+      setStreaming(true);
     },
 
-    handleStreamEnd: () => updateOutput(false, STREAM_RESTART_TIMEOUT_MS),
+    handleStreamEnd() {
+      transport.handleStreamEnd();
+      setStreaming(false, STREAM_RESTART_TIMEOUT_MS);
+    },
 
+    /** The output stays open: iOS keeps a background app running, and reconnecting, only then. */
     handleDisconnect() {
-      resumeRequest.setPlayerReady(false);
-      const { isStreaming, isAudible } = activity.getState();
-      if (!isStreaming) return;
-      if (isAudible && !isGrouped()) resumeRequest.requestResume();
-      // iOS keeps a background app running, and so reconnecting, only while its output is open.
-      updateOutput(false, RESUME_TIMEOUT_MS);
+      transport.setPlayerReady(false);
+      if (!activity.getState().isStreaming) return;
+      reconnectTimer ??= setTimeout(() => {
+        silencePlayback();
+        setStreaming(false);
+      }, RECONNECT_TIMEOUT_MS);
     },
 
     handleSessionEvent(event: AudioSessionEvent) {
@@ -116,9 +135,8 @@ export function createPlaybackController(
         endInterruption(event.shouldResume);
         return;
       }
-      const wasPlaying = activity.getState().isAudible || resumeRequest.isPending();
       // Earbuds that are lost during a call also cancel the resume after it.
-      isInterrupted = event.type === 'interruptionBegan' && (isInterrupted || wasPlaying);
+      isInterrupted = event.type === 'interruptionBegan' && (isInterrupted || isPlaying());
       silencePlayback();
     },
 
@@ -131,9 +149,10 @@ export function createPlaybackController(
     },
 
     dispose() {
-      resumeRequest.dispose();
+      unsubscribe();
+      transport.dispose();
       isInterrupted = false;
-      updateOutput(false);
+      setStreaming(false);
     },
   };
 }

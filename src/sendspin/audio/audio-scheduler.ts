@@ -17,7 +17,7 @@ const GROUPED_TOLERANCE_US = 100;
 const UNGROUPED_TOLERANCE_US = 250_000;
 
 export interface SchedulerOptions {
-  /** The capacity that the server was told. */
+  /** The largest capacity that the server is told. */
   bufferCapacityBytes: number;
   getLocalTimeUs: () => number;
   /** The local time at which audio with this server timestamp must leave the output. */
@@ -26,7 +26,7 @@ export interface SchedulerOptions {
   onDecodeFailure: (codec: Codec) => void;
 }
 
-/** Buffers a connection's audio and plays it on time. Call `update` every `UPDATE_INTERVAL_MS`. */
+/** Buffers audio and plays it on time. Call `update` every `UPDATE_INTERVAL_MS`. */
 export function createAudioScheduler(options: SchedulerOptions) {
   const { getLocalTimeUs, getDueTimeUs } = options;
   // The server counts audio as played at its timestamp, which late playback has not yet reached.
@@ -99,5 +99,3 @@ export function createAudioScheduler(options: SchedulerOptions) {
     },
   };
 }
-
-export type AudioScheduler = ReturnType<typeof createAudioScheduler>;

@@ -1,0 +1,58 @@
+import { getNowPlaying } from '../../connection/now-playing';
+import type { Session } from '../../connection/session';
+import { setPlaying } from '../../connection/transport';
+
+/** Later than this after its request, music that starts would be a surprise. */
+const PLAY_TIMEOUT_MS = 30_000;
+
+/** Play and pause for the phone, held back while it is not connected as a player. */
+export function createDeferredTransport(session: Session, playerId: string) {
+  let isPlayerReady = false;
+  let playDeadline = 0;
+  let isPausePending = false;
+
+  const isPlayPending = () => Date.now() < playDeadline;
+
+  function sendPendingPlay() {
+    if (!isPlayPending() || !isPlayerReady) return;
+    const data = session.playback.getState();
+    if (!data.isLive || !data.players[playerId]?.isAvailable) return;
+    playDeadline = 0;
+    if (getNowPlaying(data, playerId)) void setPlaying(session, playerId, true);
+  }
+
+  async function sendPendingPause() {
+    if (!isPausePending || !isPlayerReady) return;
+    const nowPlaying = getNowPlaying(session.playback.getState(), playerId);
+    const isStopped = nowPlaying !== null && nowPlaying.playbackState !== 'playing';
+    if (isStopped || (await setPlaying(session, playerId, false))) isPausePending = false;
+  }
+
+  return {
+    isPlayPending,
+    /** True until the server has paused. A stream that starts until then must stay silent. */
+    isPausePending: () => isPausePending,
+    dispose: session.playback.subscribe(sendPendingPlay),
+
+    requestPlay() {
+      isPausePending = false;
+      playDeadline = Date.now() + PLAY_TIMEOUT_MS;
+      sendPendingPlay();
+    },
+
+    requestPause() {
+      playDeadline = 0;
+      isPausePending = true;
+      void sendPendingPause();
+    },
+
+    handleStreamStart: () => void (playDeadline = 0),
+    handleStreamEnd: () => void (isPausePending = false),
+
+    setPlayerReady(isReady: boolean) {
+      isPlayerReady = isReady;
+      sendPendingPlay();
+      void sendPendingPause();
+    },
+  };
+}
