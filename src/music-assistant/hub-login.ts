@@ -22,6 +22,8 @@ export async function startHubLogin(endpoint: Endpoint) {
     provider_id: 'homeassistant',
     return_url: `${HUB_LOGIN_RETURN_URL}?state=${state}`,
   });
+  // The server registers this login only when a client lists the providers.
+  await endpoint.sendRequest?.('/auth/providers');
   const response = await endpoint.sendRequest?.(`/auth/authorize?${query.toString()}`);
   const result = v.safeParse(responseSchema, response?.body);
   return result.success ? { pageUrl: result.output.authorization_url, state } : null;

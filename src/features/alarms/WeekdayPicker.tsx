@@ -5,7 +5,7 @@ import { radii, sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getWeekdayName, WEEKDAYS } from './format-alarm';
 
-const CIRCLE_DIAMETER = 40;
+const CIRCLE_DIAMETER = 38;
 
 interface WeekdayPickerProps {
   weekdays: number[];

@@ -1,8 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../../text/translate';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
 import { AccountField } from '../AccountField';
 import type { MethodFieldsProps } from '../CredentialFields';
 import { FormDisclosure } from '../FormDisclosure';
@@ -36,7 +37,7 @@ export function HubTokenFields({ form, onSubmit }: Omit<MethodFieldsProps, 'acco
 export function HubFields({ form, onSubmit }: MethodFieldsProps) {
   const method = useWatch({ control: form.control, name: 'method' });
   return (
-    <View>
+    <View style={styles.fields}>
       <Text variant="secondary" color="textSecondary">
         {method === 'relay' ? t('hub.form.relayHint') : t('hub.form.hubHint')}
       </Text>
@@ -44,3 +45,6 @@ export function HubFields({ form, onSubmit }: MethodFieldsProps) {
     </View>
   );
 }
+
+// The disclosure joins the form's own disclosures at their spacing.
+const styles = StyleSheet.create({ fields: { gap: spacing.xs, marginBottom: -spacing.xs } });

@@ -23,6 +23,7 @@ import {
 } from '../../../../tests/support/render-app';
 import { getImageSource } from '../../../music-assistant/images';
 import { issueToken } from '../../../simulated-server/commands/authentication';
+import { createJsonResponse } from '../../../simulated-server/hub/hub-rest-api';
 
 const getAccount = (services) => services.accounts.store.getState().accounts[0];
 const getConnection = (services) =>
@@ -55,13 +56,14 @@ async function openEditScreen(services) {
   await advanceTime();
 }
 
-/** Gives the server its own Home Assistant login, whose page is at the returned URL's host. */
+/** Like a real server, it offers its Home Assistant login only after the providers were listed. */
 function addServerLogin(platform, serverUrl) {
-  platform.network.httpHosts.set(serverUrl, ({ url }) => ({
-    status: 200,
-    headers: {},
-    body: JSON.stringify({ authorization_url: `${HUB_URL}/auth/authorize${new URL(url).search}` }),
-  }));
+  let isRegistered = false;
+  platform.network.httpHosts.set(serverUrl, ({ url }) => {
+    isRegistered ||= url.endsWith('/auth/providers');
+    const authorization_url = `${HUB_URL}/auth/authorize${new URL(url).search}`;
+    return isRegistered ? createJsonResponse(200, { authorization_url }) : createJsonResponse(400);
+  });
 }
 
 function logInOnServerPage(server) {
@@ -165,7 +167,7 @@ describe('sign-in', () => {
   test('a server without that login says so', async () => {
     const platform = createMemoryServices();
     addServer(platform);
-    platform.network.httpHosts.set(SERVER_URL, () => ({ status: 400, headers: {}, body: '' }));
+    platform.network.httpHosts.set(SERVER_URL, () => createJsonResponse(400));
     await submitForm(platform, 'Home Assistant', SERVER_URL);
     expect(screen.getByText(/doesn’t offer Home Assistant sign-in/)).toBeOnTheScreen();
   });
