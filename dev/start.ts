@@ -20,11 +20,9 @@ async function startDevelopmentServers() {
   const listener = await listenOnLoopback(server, PREFERRED_SERVER_PORT).catch(() =>
     listenOnLoopback(server),
   );
-  listener.socketHosts.set(
-    '/sendspin',
-    addSendspinHost(server, () => Promise.resolve(portableCryptography)),
-  );
-  const hub = createTestHub(server);
+  const sendspinHost = addSendspinHost(server, () => Promise.resolve(portableCryptography));
+  listener.socketHosts.set('/sendspin', sendspinHost);
+  const hub = createTestHub(server, sendspinHost);
   addDemoAlarms(hub.state);
   const hubListener = await listenAsHub(hub, PREFERRED_HUB_PORT).catch(() => listenAsHub(hub));
   const preview = await (await createServer()).listen();

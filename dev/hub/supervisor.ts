@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import type { Socket, SocketListener } from '../../src/platform/socket';
+import type { Socket } from '../../src/platform/socket';
 import { issueToken } from '../../src/simulated-server/commands/authentication';
 import type { TestServer } from '../server/test-server';
+import type { SocketHost } from '../stand-ins/memory-network';
 
 export const INGRESS_PATH = '/api/hassio_ingress/ingress-token';
 const SESSION_LIFETIME_MS = 15 * 60_000;
@@ -11,9 +12,16 @@ const callSchema = v.object({
   data: v.optional(v.object({ session: v.string() })),
 });
 
+const sendspinAuthSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ ingress_client_key: v.string() }),
+);
+
 /** Stands in for the Supervisor, which runs `server` as an add-on behind its ingress proxy. */
 export function createSupervisor(server: TestServer) {
   const expiryTimesBySession = new Map<string, number>();
+  const tokensByClientKey = new Map<string, string>();
   const addOn = { isInstalled: true, state: 'started' };
 
   function renewSession(session = ''): boolean {
@@ -37,24 +45,47 @@ export function createSupervisor(server: TestServer) {
   const acceptCookie = (cookie = '') => renewSession(/ingress_session=([\w-]+)/.exec(cookie)?.[1]);
 
   /** Like the real proxy, it opens the socket also for a refused cookie, and then closes it. */
-  function openSocket(listener: SocketListener, cookie?: string): Socket {
-    if (!acceptCookie(cookie)) {
-      void Promise.resolve().then(() => listener.onClose(''));
-      return { send: () => undefined, close: () => undefined };
-    }
+  function requireSession(openSocket: SocketHost['openSocket']): SocketHost {
+    return {
+      openSocket(listener, request) {
+        if (acceptCookie(request?.headers?.Cookie)) return openSocket(listener, request);
+        void Promise.resolve().then(() => listener.onClose(''));
+        return { send: () => undefined, close: () => undefined };
+      },
+    };
+  }
+
+  const apiHost = requireSession((listener, request) => {
     const socket = server.openSocket(listener);
     const connection = [...server.connections].at(-1);
     const user = server.state.users[0]?.user;
-    if (connection && user)
+    if (connection && user) {
       connection.authentication = { user, token: issueToken(server, user.user_id, '', false) };
+      const clientKey = new URL(request?.url ?? '').searchParams.get('ingress_client_key') ?? '';
+      tokensByClientKey.set(clientKey, connection.authentication.token.token);
+    }
     return socket;
-  }
+  });
+
+  /** The first message must name the key of an API socket, whose user the player then belongs to. */
+  const createSendspinProxy = (sendspinHost: SocketHost) =>
+    requireSession((listener) => {
+      const socket = sendspinHost.openSocket(listener);
+      const send: Socket['send'] = (data) => {
+        const message = v.safeParse(sendspinAuthSchema, data);
+        if (!message.success) return socket.send(data);
+        const token = tokensByClientKey.get(message.output.ingress_client_key);
+        socket.send(JSON.stringify({ type: 'auth', token }));
+      };
+      return { ...socket, send };
+    });
 
   return {
     addOn,
     handleCall,
     acceptCookie,
-    openSocket,
+    apiHost,
+    createSendspinProxy,
     expireSessions: () => expiryTimesBySession.clear(),
   };
 }

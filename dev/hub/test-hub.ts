@@ -2,12 +2,12 @@ import type { HttpRequest } from '../../src/platform/http';
 import { createSimulatedHub } from '../../src/simulated-server/hub/create-hub';
 import { createHubState } from '../../src/simulated-server/hub/hub-state';
 import type { TestServer } from '../server/test-server';
-import type { createMemoryNetwork } from '../stand-ins/memory-network';
+import type { createMemoryNetwork, SocketHost } from '../stand-ins/memory-network';
 import { createAuthorization } from './authorization';
 import { createSupervisor, INGRESS_PATH } from './supervisor';
 
 /** The simulated hub with sign-in, a Supervisor that runs `server` as an add-on, and the cloud. */
-export function createTestHub(server: TestServer) {
+export function createTestHub(server: TestServer, sendspinHost?: SocketHost) {
   const timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const hub = createSimulatedHub(createHubState(server, timeZone));
   const authorization = createAuthorization(hub.state);
@@ -21,8 +21,17 @@ export function createTestHub(server: TestServer) {
   hub.commands['supervisor/api'] = (_state, fields) => supervisor.handleCall(fields);
   hub.commands['cloud/status'] = () => cloud;
 
+  const socketHosts = new Map<string, SocketHost>([
+    ['/api/websocket', hub],
+    [`${INGRESS_PATH}/ws`, supervisor.apiHost],
+  ]);
+  if (sendspinHost)
+    socketHosts.set(`${INGRESS_PATH}/sendspin`, supervisor.createSendspinProxy(sendspinHost));
+
   return {
     ...hub,
+    /** By path. */
+    socketHosts,
     authorization,
     supervisor,
     cloud,
@@ -43,18 +52,12 @@ export function attachHub(
   hub: TestHub,
 ) {
   const socketBaseUrl = baseUrl.replace(/^http/, 'ws');
-  const apiUrl = `${socketBaseUrl}/api/websocket`;
-  const ingressUrl = `${socketBaseUrl}${INGRESS_PATH}/ws`;
   network.httpHosts.set(baseUrl, hub.handleRequest);
-  network.hosts.set(apiUrl, hub);
-  network.hosts.set(ingressUrl, {
-    openSocket: (listener, headers) => hub.supervisor.openSocket(listener, headers?.Cookie),
-  });
+  for (const [path, host] of hub.socketHosts) network.hosts.set(socketBaseUrl + path, host);
 
   return () => {
     network.httpHosts.delete(baseUrl);
-    network.hosts.delete(apiUrl);
-    network.hosts.delete(ingressUrl);
+    for (const path of hub.socketHosts.keys()) network.hosts.delete(socketBaseUrl + path);
     hub.closeConnections();
   };
 }

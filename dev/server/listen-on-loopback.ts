@@ -1,11 +1,9 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { WebSocketServer } from 'ws';
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
 import type { SocketHost } from '../stand-ins/memory-network';
 import { answerHttpRequest } from './http-api';
+import { serveOnLoopback } from './serve-on-loopback';
 import type { TestServer } from './test-server';
 
 const COVER_DIRECTORY = 'src/ui/covers';
@@ -49,40 +47,17 @@ export async function listenOnLoopback(server: TestServer, port = 0) {
     if (server.isReachable()) serveRequest(server, request, response);
     else response.destroy();
   });
-  const socketServer = new WebSocketServer({ noServer: true });
   const socketHosts = new Map<string, SocketHost>([['/ws', server]]);
-
-  httpServer.on('upgrade', (request, stream, head) => {
-    const host = socketHosts.get(new URL(request.url ?? '/', 'http://127.0.0.1').pathname);
-    if (!host) {
-      stream.destroy();
-      return;
-    }
-    socketServer.handleUpgrade(request, stream, head, (webSocket) => {
-      const socket = host.openSocket({
-        onMessage: (data) => webSocket.send(data),
-        onClose: () => webSocket.close(1000),
-      });
-      webSocket.on('message', (data: Buffer, isBinary) =>
-        socket.send(isBinary ? new Uint8Array(data).buffer : data.toString()),
-      );
-      webSocket.on('close', socket.close);
-    });
-  });
-
-  await once(httpServer.listen(port, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
-  server.state.info.base_url = url;
+  const listener = await serveOnLoopback(httpServer, socketHosts, port);
+  server.state.info.base_url = listener.url;
 
   return {
-    url,
+    url: listener.url,
     /** By path. */
     socketHosts,
     async close() {
       server.dispose();
-      for (const webSocket of socketServer.clients) webSocket.terminate();
-      httpServer.closeAllConnections();
-      await once(httpServer.close(), 'close');
+      await listener.close();
     },
   };
 }

@@ -6,8 +6,13 @@ import type {
   SocketListener,
 } from '../../src/platform/socket';
 
+export interface SocketRequest {
+  url: string;
+  headers?: RequestHeaders;
+}
+
 export interface SocketHost {
-  openSocket: (listener: SocketListener, headers?: RequestHeaders) => Socket;
+  openSocket: (listener: SocketListener, request?: SocketRequest) => Socket;
 }
 
 export type HttpHost = (request: HttpRequest) => HttpResponse | Promise<HttpResponse>;
@@ -15,12 +20,12 @@ export type HttpHost = (request: HttpRequest) => HttpResponse | Promise<HttpResp
 /** Routes URLs to in-memory hosts. Any other URL fails like a closed port. */
 export function createMemoryNetwork() {
   const hosts = new Map<string, SocketHost>();
-  const attempts: { url: string; headers?: RequestHeaders }[] = [];
+  const attempts: SocketRequest[] = [];
 
   const openSocket: SocketFactory = (url, listener, headers) => {
     attempts.push({ url, headers });
     const host = hosts.get(url.replace(/\?.*/, ''));
-    if (host) return host.openSocket(listener, headers);
+    if (host) return host.openSocket(listener, { url, headers });
 
     let isClosed = false;
     void Promise.resolve().then(() => {

@@ -1,6 +1,12 @@
 import { addDemoAlarms } from '../../src/simulated-server/hub/demo-hub';
+import type { AppDriver } from '../support/app-driver';
 import { startHub } from '../support/hub-driver';
 import type { Scenario } from '../support/scenario';
+
+async function scrollToEnd({ page }: AppDriver) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 2000);
+}
 
 export const scenarios: Scenario[] = [
   async (app, capture) => {
@@ -38,7 +44,7 @@ export const scenarios: Scenario[] = [
     await app.press('Try demo');
     await app.press('Scenes', 'tab');
     await app.findControl(/^Alarm at 9:00/).waitFor();
-    await app.page.mouse.wheel(0, 2000);
+    await scrollToEnd(app);
     await capture('alarms');
     await app.press(/^Alarm at 6:45/);
     await capture('alarm-editor');
@@ -54,7 +60,7 @@ export const scenarios: Scenario[] = [
     await hub.signIn();
     await app.press('Scenes', 'tab');
     await app.findControl('Add alarm').waitFor();
-    await app.page.mouse.wheel(0, 2000);
+    await scrollToEnd(app);
     await capture('alarms-empty');
     await app.press('Add alarm');
     await app.press('Save');
@@ -73,7 +79,7 @@ export const scenarios: Scenario[] = [
     hub.commands.call_service = hub.commands.get_config = hub.closeConnections;
     await app.press(/^Alarm at 9:00/, 'switch');
     await app.findControl('Retry Home Assistant').waitFor();
-    await app.page.mouse.wheel(0, 2000);
+    await scrollToEnd(app);
     await capture('alarms-unreachable');
   },
 ];

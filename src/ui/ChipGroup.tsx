@@ -11,6 +11,8 @@ interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** Tightens the chips, for a set that then fits on a common phone. */
+  isCompact?: boolean;
 }
 
 /** A single choice, as a row that scrolls from edge to edge of the screen. */
@@ -19,6 +21,7 @@ export function ChipGroup<Value extends string>({
   options,
   selectedValue,
   onSelect,
+  isCompact = false,
 }: ChipGroupProps<Value>) {
   const colors = useColors();
   const { width } = useViewport();
@@ -41,7 +44,7 @@ export function ChipGroup<Value extends string>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, isCompact && styles.compactRow]}
     >
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
@@ -59,6 +62,7 @@ export function ChipGroup<Value extends string>({
             <View
               style={[
                 styles.chip,
+                isCompact && styles.compactChip,
                 { backgroundColor: isSelected ? colors.textPrimary : colors.surfaceRaised },
               ]}
             >
@@ -76,6 +80,8 @@ export function ChipGroup<Value extends string>({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { paddingHorizontal: spacing.screen, gap: spacing.sm },
+  compactRow: { gap: 6 },
+  compactChip: { paddingHorizontal: spacing.md },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: { paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radii.round },
 });

@@ -109,6 +109,7 @@ export function AccountForm({ saved, header, children }: AccountFormProps) {
         <ChipGroup
           label={t('accounts.form.method')}
           options={METHOD_OPTIONS}
+          isCompact
           selectedValue={method}
           onSelect={(value) => selectMethod(form, value)}
         />

@@ -33,7 +33,7 @@ function createAlarmService(session: Session) {
   /** A null `alarm` removes the entry. */
   function showAlarm(id: string, alarm: Alarm | null) {
     // A read that is under way predates this change.
-    void queryClient.cancelQueries(filter, { revert: false });
+    void queryClient.cancelQueries(filter);
     queryClient.setQueryData<AlarmOverview | null>(ALARMS_QUERY_KEY, (overview) => {
       const otherAlarms = overview?.alarms.filter((other) => other.id !== id) ?? [];
       return overview && { ...overview, alarms: alarm ? [...otherAlarms, alarm] : otherAlarms };
@@ -61,6 +61,10 @@ function createAlarmService(session: Session) {
       const { players } = await getEntityIds(client);
       const roomSets = createRoomSets(session.playback.getState(), playerIds, players);
       return alarmStore.saveAlarm(client, id, { ...settings, serverId, roomSets }, isEnabled);
+    }).catch((error: unknown) => {
+      // The hub may have stored the alarm before the connection failed.
+      void queryClient.invalidateQueries(filter);
+      throw error;
     });
     showAlarm(id, alarm);
     return alarm;

@@ -13,6 +13,7 @@ import { dragSlider } from '../../../tests/support/sliders';
 import { decodeAutomation, encodeAutomation } from '../../home-assistant/alarm-automation';
 import { createAlarmId } from '../../home-assistant/alarm-store';
 import { reloadAutomations } from '../../simulated-server/hub/hub-state';
+import { ALARMS_QUERY_KEY } from '../hub';
 
 const ALARM_ROW = /^Alarm at 6:45/;
 
@@ -193,6 +194,19 @@ describe('an existing alarm', () => {
     const { hub } = await openScenes({ prepareHub: addAlarm });
     await press(ALARM_ROW, 'switch');
     expect(getLoadedAutomation(hub).isEnabled).toBe(false);
+  });
+
+  test('keeps its new state when it is switched during a reload of the list', async () => {
+    const { hub, session } = await openScenes({ prepareHub: addAlarm });
+    const getConfig = hub.commands.get_config!;
+    hub.commands.get_config = (...parameters) =>
+      new Promise((resolve) => setTimeout(resolve, 1000)).then(() => getConfig(...parameters));
+    await act(() => void session.queryClient.invalidateQueries({ queryKey: ALARMS_QUERY_KEY }));
+    await press(ALARM_ROW, 'switch');
+    await advanceTime(2000);
+
+    expect(getAlarmSwitch()).not.toBeChecked();
+    expect(getAlarmSwitch()).toBeEnabled();
   });
 
   test('shows its true state after a refused switch', async () => {

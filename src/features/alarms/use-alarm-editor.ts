@@ -104,12 +104,12 @@ export function useAlarmEditor(
 
   const unchangedAlarm = isDirty ? undefined : savedAlarm;
   // The field itself can be scrolled out of view.
-  const validationFailure = (errors.weekdays ?? errors.media ?? errors.playerIds)?.message;
+  const hasFieldError = Object.keys(errors).length > 0;
 
   return {
     control: form.control,
     runningAction,
-    failure: validationFailure === undefined ? failure : t('alarms.errors.incomplete'),
+    failure: hasFieldError ? t('alarms.errors.incomplete') : failure,
     isSaved: unchangedAlarm !== undefined,
     saveAlarm: () => submitForm('save', closeAfterSave),
     testAlarm() {

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { URL } from 'whatwg-url-minimum';
+import { CLIENT_ID } from '../../home-assistant/oauth';
 import { BackButton } from '../../navigation/BackButton';
 import { useEntry } from '../../navigation/navigator';
 import type { ModalParams } from '../../navigation/routes';
@@ -52,6 +53,11 @@ export function AuthorizationScreen(props: ModalParams['authorization']) {
           )}
         </View>
       </View>
+      {redirectUrl === CLIENT_ID && (
+        <Text variant="secondary" color="textSecondary" isCentered style={styles.note}>
+          {t('hub.page.clientName', { name: new URL(CLIENT_ID).host })}
+        </Text>
+      )}
       {status === 'failed' ? (
         <EmptyState
           icon={WifiOff}
@@ -84,5 +90,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
   },
+  note: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   indicator: { width: sizes.touchTarget },
 });

@@ -17,6 +17,7 @@ export const hub = {
   },
   page: {
     title: 'Log in',
+    clientName: 'Home Assistant calls this app {{name}}. That name is only a label, not a website.',
     loadFailed: 'The page didn’t load',
     loadFailedDetail: 'Check that this phone can reach {{host}}.',
   },

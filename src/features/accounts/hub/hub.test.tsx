@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { INGRESS_PATH } from '../../../../dev/hub/supervisor';
 import { attachHub, createTestHub } from '../../../../dev/hub/test-hub';
 import { createTestServer } from '../../../../dev/server/test-server';
 import { createMemoryServices } from '../../../../dev/stand-ins/memory-services';
@@ -12,6 +13,7 @@ import {
   logInOnHubPage,
   redirectBrowser,
 } from '../../../../tests/support/hub-driver';
+import { nodeCryptography } from '../../../../tests/support/node-cryptography';
 import {
   addServer,
   advanceTime,
@@ -24,6 +26,7 @@ import {
 import { getImageSource } from '../../../music-assistant/images';
 import { issueToken } from '../../../simulated-server/commands/authentication';
 import { createJsonResponse } from '../../../simulated-server/hub/hub-rest-api';
+import { addSendspinHost } from '../../../simulated-server/sendspin/sendspin-host';
 
 const getAccount = (services) => services.accounts.store.getState().accounts[0];
 const getConnection = (services) =>
@@ -231,6 +234,18 @@ describe('a hub account', () => {
     await act(detachHub);
     await advanceTime();
     expect(getCoverSource(session).headers).toBeUndefined();
+  });
+
+  test('registers the phone as a player through ingress', async () => {
+    const { platform, server, hub } = await launchHubApp();
+    platform.loadCryptography = () => Promise.resolve(nodeCryptography);
+    const sendspinHost = addSendspinHost(server, platform.loadCryptography);
+    platform.network.hosts.set(
+      `ws://${HUB_HOST}:8123${INGRESS_PATH}/sendspin`,
+      hub.supervisor.createSendspinProxy(sendspinHost),
+    );
+    await advanceTime(600);
+    expect([...server.state.players.values()].filter((player) => player.private)).toHaveLength(1);
   });
 
   test('keeps an idle ingress session alive', async () => {
