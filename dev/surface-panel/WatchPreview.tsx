@@ -98,15 +98,21 @@ interface WatchPreviewProps extends Pick<MemorySurfaces, 'sendCommand'> {
   publishedState: WatchState | null;
 }
 
-export function WatchPreview({ publishedState: state, sendCommand }: WatchPreviewProps) {
+export function WatchPreview({ publishedState, sendCommand }: WatchPreviewProps) {
   const [isPhoneInRange, setPhoneInRange] = useState(true);
   const [isListOpen, setListOpen] = useState(false);
   const [commandError, setCommandError] = useState<string | null>(null);
+  const [lastReply, setLastReply] = useState<WatchState | null>(null);
+  const isReplyNewer = lastReply && lastReply.createdAt > (publishedState?.createdAt ?? 0);
+  const state = isReplyNewer ? lastReply : publishedState;
 
-  const sendAction: SendAction = (fields) =>
-    void sendCommand({ source: 'watch', accountId: state?.accountId ?? undefined, ...fields }).then(
-      (reply) => setCommandError(reply.commandError),
-    );
+  const sendAction: SendAction = (fields) => {
+    const accountId = state?.accountId ?? undefined;
+    void sendCommand({ source: 'watch', accountId, ...fields }).then((reply) => {
+      setLastReply(reply);
+      setCommandError(reply.commandError);
+    });
+  };
 
   function selectRoom(roomId: string) {
     sendAction({ action: 'selectRoom', roomId });

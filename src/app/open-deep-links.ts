@@ -1,3 +1,4 @@
+import { getNowPlaying } from '../connection/now-playing';
 import { resolvePlayerId } from '../connection/rooms';
 import { getRoomSelection } from '../connection/selected-room';
 import type { Session } from '../connection/session';
@@ -15,9 +16,20 @@ function findRoomId(session: Session, linkedId: string): string | undefined {
   return Object.hasOwn(data.players, roomId) ? roomId : undefined;
 }
 
-/** Closes nothing, because a form or a sheet can hold typed text. */
 function showRoomsTab(navigator: Navigator) {
   if (navigator.store.getState().activeTab !== 'rooms') navigator.selectTab('rooms');
+}
+
+/** Closes nothing, because a form or a sheet can hold typed text. */
+function showRoom(session: Session, navigator: Navigator, roomId: string) {
+  getRoomSelection(session).selectRoom(roomId);
+  const { modals, sheets } = navigator.store.getState();
+  if (modals.length > 0 || sheets.some(({ name }) => name === 'player')) return;
+  if (getNowPlaying(session.playback.getState(), roomId)) {
+    navigator.openSheet({ name: 'player', params: {} });
+  } else {
+    showRoomsTab(navigator);
+  }
 }
 
 /** Any app can open a link, so a link only navigates. Returns the unsubscribe function. */
@@ -31,8 +43,7 @@ export function openDeepLinks({ platform, accounts, navigator }: AppServices): (
 
     const roomId = findRoomId(session, linkedId);
     if (roomId !== undefined) {
-      getRoomSelection(session).selectRoom(roomId);
-      showRoomsTab(navigator);
+      showRoom(session, navigator, roomId);
     } else if (playback.getState().isLive) {
       showRoomsTab(navigator);
       session.toasts.showToast({

@@ -8,6 +8,9 @@ import type { Surfaces } from '../../platform/surfaces';
 import { t } from '../../text/translate';
 import { isSameContent, limitText, omitPosition, type SnapshotSource } from '../surfaces';
 
+/** Joins the changes of a volume drag or an event burst into one message. */
+const PUBLISH_DELAY_MS = 200;
+
 /** A state with nothing of any account. The watch shows `notice`. */
 export function createEmptyWatchState(notice: string): WatchState {
   return {
@@ -56,8 +59,10 @@ export function createWatchState(session: Session, snapshots: SnapshotSource): W
 /** Publishes the watch's state whenever something that the watch displays has changed. */
 export function startWatchUpdates(session: Session, snapshots: SnapshotSource, surfaces: Surfaces) {
   let publishedContent: unknown;
+  let publishTimer: ReturnType<typeof setTimeout> | undefined;
 
-  snapshots.subscribe(() => {
+  function publishChangedState() {
+    publishTimer = undefined;
     const isConnecting = ['connecting', 'connected'].includes(getStatus(session));
     if (isConnecting && !session.playback.getState().isLive) return;
     const state = createWatchState(session, snapshots);
@@ -65,5 +70,10 @@ export function startWatchUpdates(session: Session, snapshots: SnapshotSource, s
     if (isSameContent(content, publishedContent)) return;
     publishedContent = content;
     surfaces.publishWatchState(state);
+  }
+
+  snapshots.subscribe(() => {
+    publishTimer ??= setTimeout(publishChangedState, PUBLISH_DELAY_MS);
   });
+  session.onDispose(() => clearTimeout(publishTimer));
 }
