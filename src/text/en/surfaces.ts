@@ -15,7 +15,7 @@ export const surfaces = {
   widget: {
     section: 'Home screen',
     room: 'Widget room',
-    sheetHint: 'The widget shows this room and opens it.',
+    sheetHint: 'A tap on the widget opens it.',
     followApp: 'Same as the app',
     followAppDetail: 'The room you last selected',
   },
