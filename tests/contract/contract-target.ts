@@ -8,6 +8,8 @@ import { getPlayers } from '../../src/music-assistant/player-commands';
 import { adaptWebSocket } from '../../src/platform/adapt-web-socket';
 import type { SocketFactory } from '../../src/platform/socket';
 import { DEMO_CREDENTIALS } from '../../src/simulated-server/demo/demo-server';
+import { addSendspinHost } from '../../src/simulated-server/sendspin/sendspin-host';
+import { nodeCryptography } from '../support/node-cryptography';
 
 const { env } = process;
 const realServerUrl = env.MUSIC_ASSISTANT_URL;
@@ -46,7 +48,7 @@ export async function waitUntil<Value>(getValue: () => Value | Promise<Value>, t
  * Connects the calling file's tests to the server in `MUSIC_ASSISTANT_URL`, or else to a simulated
  * server on loopback. The members are set before each test.
  */
-export function setUpContractTarget() {
+export function setUpContractTarget({ hasSendspin = false } = {}) {
   let listener: Awaited<ReturnType<typeof listenOnLoopback>> | undefined;
   let controller: AbortController;
 
@@ -65,6 +67,12 @@ export function setUpContractTarget() {
     if (realServerUrl) return;
     const server = createTestServer();
     listener = await listenOnLoopback(server);
+    if (hasSendspin) {
+      listener.socketHosts.set(
+        '/sendspin',
+        addSendspinHost(server, () => Promise.resolve(nodeCryptography)),
+      );
+    }
     Object.assign(target, { url: listener.url, token: server.token });
   });
 

@@ -399,6 +399,32 @@ describe('losing the connection', () => {
   });
 });
 
+describe('the Output button', () => {
+  test('opens the system’s picker while the phone plays', async () => {
+    const { platform } = await launchPlayingPhone();
+    const openDialog = jest.spyOn(platform.routePicker, 'openDialog');
+    await press('Open player');
+
+    await press('Output');
+
+    expect(openDialog).toHaveBeenCalledTimes(1);
+  });
+
+  test('offers to move a room’s music to the phone', async () => {
+    const app = await launchAppWithPhone();
+    startAlbum(app.server, 'kitchen', 'library://album/1');
+    await act(() => getRoomSelection(app.session).selectRoom('kitchen'));
+    await advanceTime();
+    await press('Open player');
+
+    await press('Output');
+    await press('Move to this phone');
+    await advanceTime(600);
+
+    expect(app.audio.isAudible()).toBe(true);
+  });
+});
+
 describe('Settings', () => {
   test('turning the player off stops it, and selects a room in its place', async () => {
     const app = await launchPlayingPhone();

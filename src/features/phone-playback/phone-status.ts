@@ -6,6 +6,8 @@ export type PhoneAvailability =
 
 export interface PhoneStatus {
   availability: PhoneAvailability;
+  /** Null while the player is off or not yet loaded. */
+  playerId: string | null;
   /**
    * True while the phone itself plays, and during a pause of that playback for as long as it stays
    * on the lock screen. The system's media controls then belong to phone playback.
@@ -14,5 +16,9 @@ export interface PhoneStatus {
 }
 
 export const getPhoneStatusStore = defineSessionService(() =>
-  createStore<PhoneStatus>(() => ({ availability: 'connecting', ownsMediaControls: false })),
+  createStore<PhoneStatus>(() => ({
+    availability: 'connecting',
+    playerId: null,
+    ownsMediaControls: false,
+  })),
 );

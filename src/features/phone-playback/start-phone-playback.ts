@@ -44,6 +44,7 @@ export function startPhonePlayback(context: PhoneContext) {
     const resources = await loadPlayerResources(context);
     if (isCanceled()) return;
     player ??= createPhonePlayer(context, resources);
+    status.setState({ playerId: resources.identity.clientId });
     await player.runConnection(currentClient, signal, handleReady);
   }
 
@@ -77,6 +78,7 @@ export function startPhonePlayback(context: PhoneContext) {
   function stopPlayer() {
     player?.dispose();
     player = null;
+    status.setState({ playerId: null });
     cancelAttempt();
   }
 

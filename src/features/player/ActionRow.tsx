@@ -10,6 +10,7 @@ import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { spacing } from '../../ui/tokens';
 import { ActionButton } from './ActionButton';
+import { OutputButton } from './OutputButton';
 import { useSleepTimerRemaining } from './sleep-timer';
 
 function SleepTimerButton({ roomId }: { roomId: string }) {
@@ -51,6 +52,7 @@ export function ActionRow({ roomId, nowPlaying }: { roomId: string; nowPlaying: 
           onPress={() => navigator.openSheet({ name: 'transfer', params: { roomId } })}
         />
       )}
+      <OutputButton roomId={roomId} canTransfer={hasQueue} />
       {hasQueue && (
         <ActionButton
           icon={ListMusic}

@@ -6,7 +6,7 @@ import type { Surfaces } from '../surfaces';
 /** Android runs timers in the background only during a headless task. SurfacesModule.kt ends it. */
 const NOTIFICATION_TASK_NAME = 'RoomNotification';
 
-function saveArtwork(source: ImageSource, fileName: string): Promise<void> {
+export function saveArtwork(source: ImageSource, fileName: string): Promise<void> {
   return 'asset' in source
     ? NativeSurfaces.saveArtwork(Image.resolveAssetSource(source.asset)?.uri ?? '', {}, fileName)
     : NativeSurfaces.saveArtwork(source.uri, source.headers ?? {}, fileName);

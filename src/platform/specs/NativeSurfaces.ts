@@ -16,6 +16,7 @@ export interface Spec extends TurboModule {
   publishWatchState(stateJson: string): void;
 
   saveArtwork(uri: string, headers: CodegenTypes.UnsafeObject, fileName: string): Promise<void>;
+  getArtworkPath(fileName: string): Promise<string>;
   removeArtwork(fileName: string): void;
   clearArtwork(): void;
 

@@ -23,7 +23,13 @@ export const phone = {
     value: '{{delayMs}} ms',
     help: 'If the phone lags behind the other speakers in a group, raise this until they match.',
   },
-  output: 'Output',
+  output: {
+    label: 'Output',
+    moveTitle: 'Listen on this phone?',
+    moveMessage:
+      'The music is in {{room}}. Move it to this phone to use earbuds or a wireless speaker.',
+    moveAction: 'Move to this phone',
+  },
   outputRefused: 'Couldn’t play on this phone',
   outputRefusedDetail: 'A call or another app is using the audio. Try again when it’s done.',
 } as const;
