@@ -5,7 +5,7 @@ import { t } from '../text/translate';
 import { getFollowerIds } from './group-compatibility';
 import type { PlaybackData } from './playback-state';
 import type { PlaybackStore } from './playback-store';
-import { getActiveQueue } from './rooms';
+import { getActiveQueue, getLeader } from './rooms';
 import { runCommand } from './run-command';
 import type { Session } from './session';
 
@@ -59,13 +59,20 @@ async function removeFollowers(change: GroupChange, leaderId: string, keptIds: s
   );
 }
 
+/** The server moves the follower of an ad hoc group by itself, but not a leader. */
+async function releasePlayer(change: GroupChange, playerId: string) {
+  // One member of a group player leads the others, and removing those would empty the group player.
+  if (getLeader(change.playback.getState(), playerId)?.isGroup) await leaveGroup(change, playerId);
+  await removeFollowers(change, playerId);
+}
+
 async function addFollowers(change: GroupChange, leaderId: string, playerIds: string[]) {
   const findAddedIds = ({ players }: PlaybackData) =>
     playerIds.filter((id) => id !== leaderId && !players[leaderId]?.memberIds.includes(id));
   const addedIds = findAddedIds(change.playback.getState());
   if (addedIds.length === 0) return;
 
-  for (const id of addedIds) await removeFollowers(change, id);
+  for (const id of addedIds) await releasePlayer(change, id);
   // After a regrouping the server's compatibility lists lag by up to 2 s, and it skips unlisted players.
   await waitUntil(change, ({ players }) =>
     addedIds.every((id) => {

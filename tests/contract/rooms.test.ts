@@ -1,7 +1,7 @@
 import { setGroupMuted, setGroupVolume, setPlayerVolume } from '../../src/connection/volume';
 import { applySpeakerSelection, getLockReason } from '../../src/features/rooms/speaker-selection';
 import { sendMemberChange } from '../../src/music-assistant/grouping';
-import { getLibraryAlbums } from '../../src/music-assistant/library';
+import { getLibraryPage } from '../../src/music-assistant/library';
 import { playMedia } from '../../src/music-assistant/queue-commands';
 import { setUpContractSession } from './contract-session';
 import { describeWithPlayers, setUpContractTarget, waitUntil } from './contract-target';
@@ -28,7 +28,9 @@ describeWithPlayers('rooms', () => {
   }
 
   async function playAlbum(roomId) {
-    const [album] = (await getLibraryAlbums(target.client, { offset: 0, limit: 1 })).items;
+    const [album] = (
+      await getLibraryPage(target.client, { mediaType: 'album' }, { offset: 0, limit: 1 })
+    ).items;
     await playMedia(target.client, roomId, { uris: [album.uri], option: 'replace' });
     await waitUntil(
       () => fixture.session.playback.getState().queues[roomId].playbackState === 'playing',

@@ -23,7 +23,7 @@ export function openSession(endpoint: Endpoint, token: string): Session {
     serverId: 'test-server',
     async connect(signal) {
       const client = await openClient(endpoint, signal);
-      return { client, user: await authenticate(client, token) };
+      return { client, token, user: await authenticate(client, token) };
     },
     initialEndpoint: endpoint,
     storage: createMemoryStore(),

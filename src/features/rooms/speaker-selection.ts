@@ -38,10 +38,11 @@ export function getLockReason(data: PlaybackData, roomId: string, playerId: stri
   return canJoinGroup(data, leader, player) ? null : t('rooms.picker.incompatible', { name });
 }
 
-/** A speaker that leads another group leaves it, and that group's music continues without it. */
+/** A speaker that leads another ad hoc group leaves it, and that group's music continues without it. */
 async function releaseLeaders(change: GroupChange, addedIds: string[]) {
   for (const id of addedIds) {
     const { players } = change.playback.getState();
+    if (players[id]?.leaderId) continue;
     const remainingIds = getFollowerIds(players[id]).filter(
       (followerId) => !addedIds.includes(followerId) && players[followerId]?.isAvailable,
     );

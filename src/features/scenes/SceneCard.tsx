@@ -20,13 +20,16 @@ import { useSceneService } from './scene-service';
 const ARTWORK_SIZE = 84;
 const NARROW_ARTWORK_SIZE = 56;
 const NARROW_WIDTH = 360;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** "Kitchen 30 · Study 50", or the count of a longer list. */
 function describeRooms(data: PlaybackData, scene: Scene): string {
   const rooms = resolveRooms(data, scene.rooms);
   return rooms.length > 2
     ? t('scenes.roomCount', { roomCount: rooms.length })
-    : rooms.map(({ name, volume }) => `${name}\u00a0${volume}`).join(' · ');
+    : rooms
+        .map(({ name, volume }) => `${name} ${volume}`.replaceAll(' ', NO_BREAK_SPACE))
+        .join(' · ');
 }
 
 export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene }) {

@@ -25,14 +25,11 @@ export function createSceneRepository(storage: KeyValueStore, serverId: string) 
   function writeScenes(localScenes: LocalScene[]) {
     if (localScenes.length === 0) return;
     const scenesById = new Map(store.getState());
-    try {
-      for (const localScene of localScenes) {
-        openRecord(localScene.record.id).write(localScene);
-        scenesById.set(localScene.record.id, localScene);
-      }
-    } finally {
-      store.setState(scenesById, true);
+    for (const localScene of localScenes) {
+      openRecord(localScene.record.id).write(localScene);
+      scenesById.set(localScene.record.id, localScene);
     }
+    store.setState(scenesById, true);
   }
 
   function writeEdit(id: string, scene: Scene | null, syncEnabled: boolean) {

@@ -27,7 +27,7 @@ export const scenes = {
   editor: {
     editTitle: 'Edit scene',
     name: 'Name',
-    namePlaceholder: 'Slow Sunday',
+    namePlaceholder: 'For example, Slow Sunday',
     music: 'Music',
     rooms: 'Rooms',
     options: 'Options',
