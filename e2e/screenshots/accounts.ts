@@ -36,6 +36,8 @@ export const scenarios: Scenario[] = [
     await app.signIn();
     await app.press('Settings', 'tab');
     await capture('settings');
+    await app.press('Send crash reports', 'switch');
+    await capture('settings-crash-reports');
     await app.press('About');
     await capture('settings-about');
     await app.press('Licenses');
@@ -59,6 +61,21 @@ export const scenarios: Scenario[] = [
     for (const token of app.server.state.tokens) revokeToken(app.server, token.token_id);
     await app.waitForText('Edit account');
     await capture('edit-account-needs-sign-in');
+  },
+  async (app, capture) => {
+    await app.signIn();
+    await app.findControl(/Blue Hour/).waitFor();
+    app.server.setReachable(false);
+    // React cannot draw an object as an album's title.
+    await app.page.addInitScript(() => {
+      for (const key of Object.keys(localStorage)) {
+        const text = localStorage.getItem(key) ?? '';
+        localStorage.setItem(key, text.replace('"name":"Blue Hour"', '"name":{}'));
+      }
+    });
+    await app.page.reload();
+    await app.waitForText('Something went wrong');
+    await capture('recovery');
   },
   async (app, capture) => {
     await app.press('Try demo');

@@ -17,8 +17,9 @@ export const getConnectionLog = defineSessionService(({ connectionActor }) => {
 
   function appendEntry(snapshot: ReturnType<typeof connectionActor.getSnapshot>) {
     const { connection, lastError } = snapshot.context;
-    const detail = connection?.route?.title ?? describeCause(lastError);
-    const text = getConnectionStatus(snapshot) + (detail && ` (${detail})`);
+    const cause = describeCause(lastError);
+    const status = connection?.route?.title ?? getConnectionStatus(snapshot);
+    const text = cause ? `${status} (${cause})` : status;
     if (text === entries.at(-1)?.text) return;
     entries.push({ time: Date.now(), text });
     if (entries.length > MAXIMUM_ENTRY_COUNT) entries.shift();

@@ -46,7 +46,10 @@ export function persistQueries(
     if (isTransient(query)) return;
     if (event.type === 'added') restoreQuery(query);
     if (event.type === 'removed') changedQueries.delete(query);
-    if (event.type === 'updated' && event.action.type === 'success') {
+    if (event.type !== 'updated') return;
+    // A reset query is written without data, which is not restored.
+    const isReset = event.action.type === 'setState' && query.state.data === undefined;
+    if (event.action.type === 'success' || isReset) {
       changedQueries.add(query);
       onChange();
     }

@@ -5,7 +5,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const PRESSED_OPACITY = 0.6;
+export const PRESSED_OPACITY = 0.6;
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ style, disabled, ...props }: TouchableProps) {

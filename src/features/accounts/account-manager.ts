@@ -25,11 +25,6 @@ type Identity = Pick<Account, 'serverId' | 'username'>;
 const isSameUser = (first: Identity, second: Identity) =>
   first.serverId === second.serverId && first.username === second.username;
 
-function omitUndefined<Fields extends object>(fields: Fields): Fields {
-  const entries = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return Object.fromEntries(entries) as Fields;
-}
-
 /** Owns the saved accounts and the one active session. */
 export function createAccountManager(platform: PlatformServices, toasts: ToastStore) {
   const repository = createAccountRepository(platform);
@@ -87,7 +82,11 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     const account = { ...previousAccount, ...details, id, needsSignIn: false };
     const nextSecrets = { ...previousSecrets, ...secrets };
     // The secrets go first, so that a stored account always has them.
-    await repository.writeSecrets(id, nextSecrets);
+    await repository.writeSecrets(id, nextSecrets).catch((error: unknown) => {
+      const isNewToken = secrets.token !== previousSecrets.token;
+      if (isNewToken) void revokeCreatedToken({ platform, account, secrets });
+      throw error;
+    });
     repository.writeAccount(account);
     publishAccounts();
 
@@ -110,15 +109,17 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
 
   /**
    * Saves and activates the account. Signing in again as the same user keeps that account's data
-   * and the optional fields that the form left empty.
+   * and, where the form left them empty, its remote address and headers.
    */
   async function addAccount(result: SignInResult) {
     const existing = store.getState().accounts.find((account) => isSameUser(account, result));
-    const addedFields = { ...omitUndefined(result), secrets: omitUndefined(result.secrets) };
-    const { tokenCreatedAt } = result;
-    const account = await storeSignIn(existing?.id ?? uuid.v4(), {
-      ...addedFields,
-      tokenCreatedAt,
+    const id = existing?.id ?? uuid.v4();
+    const remoteUrl = result.remoteUrl ?? existing?.remoteUrl;
+    const { headersByUrl, ...secrets } = result.secrets;
+    const account = await storeSignIn(id, {
+      ...result,
+      remoteUrl,
+      secrets: headersByUrl ? result.secrets : secrets,
     });
     if (store.getState().session?.id !== account.id) activateAccount(account);
   }

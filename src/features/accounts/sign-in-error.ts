@@ -53,6 +53,7 @@ const HINTS: Partial<Record<string, string>> = {
   localNetworkDenied: t('accounts.hints.localNetworkDenied'),
   untrustedCertificate: t('accounts.hints.untrustedCertificate'),
   homeAssistant: t('accounts.hints.homeAssistant'),
+  notMusicAssistant: t('accounts.hints.notMusicAssistant'),
   accessDenied: t('accounts.hints.accessDenied'),
   socketBlocked: t('accounts.hints.socketBlocked'),
 } satisfies Partial<Record<SignInFailure, string>>;

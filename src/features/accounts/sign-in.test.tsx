@@ -251,6 +251,13 @@ test('a silent address times out as unreachable', async () => {
   expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
 });
 
+test('a token that could not be saved is revoked', async () => {
+  const { platform, server } = await openAccountForm();
+  platform.secureStore.set = () => Promise.reject(new Error('The disk is full.'));
+  await submitPassword();
+  expect(server.state.tokens).toMatchObject([{ token: server.token }]);
+});
+
 test('a failed save keeps the form and says so', async () => {
   const { platform } = await openAccountForm();
   platform.secureStore.set = () => Promise.reject(new Error('The disk is full.'));

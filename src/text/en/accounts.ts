@@ -84,6 +84,8 @@ export const accounts = {
     untrustedCertificate:
       'Check that it’s valid for this address, or install its certificate authority on this phone.',
     homeAssistant: 'Music Assistant has its own address, which usually ends in :8095.',
+    notMusicAssistant:
+      'Check the port and the path. If a sign-in page guards it, add its headers under More options.',
     accessDenied: 'Check its headers under More options.',
     socketBlocked: 'Turn on WebSocket support in your reverse proxy.',
   },
