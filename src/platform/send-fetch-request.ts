@@ -17,9 +17,8 @@ export const sendFetchRequest: HttpClient = async ({ url, signal, timeoutMs, ...
       signal: controller.signal,
     });
     const headers: Record<string, string> = {};
-    response.headers.forEach((value: string, name: string) => {
-      headers[name.toLowerCase()] = value;
-    });
+    const addHeader = (value: string, name: string) => (headers[name.toLowerCase()] = value);
+    response.headers.forEach(addHeader);
     return { status: response.status, headers, body: await response.text() };
   } finally {
     clearTimeout(timer);

@@ -241,24 +241,17 @@ describe('settings', () => {
   });
 
   test('the app recovers from saved data that a screen cannot draw', async () => {
-    const { session } = await launchSignedInApp({ prepareServer: startDemoPlayback });
+    const { platform, server } = await launchSignedInApp();
+    await quitApp();
+    const { getKeys, get, set } = platform.keyValueStore;
+    for (const key of getKeys()) set(key, get(key).replace('"name":"Blue Hour"', '"name":{}'));
+    const resumeAlbums = server.suspendCommand('music/albums/library_items');
     const logError = jest.spyOn(console, 'error').mockImplementation();
-    await act(() =>
-      session.playback.updateServerData((data) => ({
-        ...data,
-        players: Object.fromEntries(
-          Object.values(data.players).map((player) => [player.id, { ...player, name: {} }]),
-        ),
-        queues: Object.fromEntries(
-          Object.values(data.queues).map((queue) => [
-            queue.id,
-            { ...queue, currentItem: { ...queue.currentItem, name: {} } },
-          ]),
-        ),
-      })),
-    );
+    await launchApp(platform);
     await press('Reload library');
     logError.mockRestore();
+    resumeAlbums();
+    await advanceTime();
     expect(queryAlbum()).toBeOnTheScreen();
   });
 });
