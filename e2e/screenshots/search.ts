@@ -41,4 +41,14 @@ export const scenarios: Scenario[] = [
     await app.waitForText('Login failed.');
     await capture('search-slow-and-failed');
   },
+  async (app, capture) => {
+    await app.signIn();
+    await app.press('Scenes', 'tab');
+    await app.press('New scene');
+    await app.press('Choose music');
+    await capture('media-picker');
+    await app.typeText('Search', 'blue');
+    await app.press('See all in Library');
+    await capture('media-picker-see-all');
+  },
 ];
