@@ -8,9 +8,9 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { NewPlaylistRow } from '../playlists';
 import { joinDetails } from './join-details';
 import { getSortOrderLabel, isFiltered } from './library-options';
-import { NewPlaylistRow } from './NewPlaylistRow';
 import { RecentlyPlayed } from './RecentlyPlayed';
 
 interface SegmentHeaderProps {

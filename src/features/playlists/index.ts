@@ -1,6 +1,6 @@
 export { AddToPlaylistScreen } from './AddToPlaylistScreen';
 export { CreatePlaylistScreen } from './CreatePlaylistScreen';
-export { usePlaylistServices } from './playlist-permissions';
+export { NewPlaylistRow } from './NewPlaylistRow';
 export { invalidatePlaylistLists } from './playlist-queries';
 export { PlaylistNameForm } from './PlaylistNameForm';
 export { PlaylistScreen } from './PlaylistScreen';
