@@ -64,6 +64,8 @@ function describeQueue(data: PlaybackData, leader: Player, queue: Queue): NowPla
   if (!item) return null;
   const kind = getPlaybackKind(item);
   const songTitle = kind === 'live' ? item.streamTitle : null;
+  // The server reports no next item while a sleep timer ends with the current one.
+  const hasNextItem = queue.nextItem !== null || (queue.currentIndex ?? 0) + 1 < queue.itemCount;
   const canSeek = leader.isAvailable && Boolean(item.durationSeconds);
   return {
     ...getQueueAnchor(data, queue),
@@ -77,7 +79,7 @@ function describeQueue(data: PlaybackData, leader: Player, queue: Queue): NowPla
     mediaItem: item.mediaItem,
     playbackState: queue.playbackState,
     canPlayPause: leader.isAvailable,
-    canSkipToNext: leader.isAvailable && queue.nextItem !== null,
+    canSkipToNext: leader.isAvailable && hasNextItem,
     canSkipToPrevious: canSeek || (leader.isAvailable && Boolean(queue.currentIndex)),
     canSeek,
   };

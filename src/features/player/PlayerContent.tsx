@@ -23,7 +23,7 @@ function PlayerArtwork({ nowPlaying, size }: { nowPlaying: NowPlaying; size: num
   const scale = nowPlaying.playbackState === 'playing' ? 1 : PAUSED_ARTWORK_SCALE;
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(scale) }] }));
   return (
-    <Animated.View style={[styles.artwork, scaleStyle]}>
+    <Animated.View testID="player-artwork" style={[styles.artwork, scaleStyle]}>
       <ServerArtwork
         image={nowPlaying.image}
         name={nowPlaying.sourceName ?? nowPlaying.title}

@@ -5,6 +5,7 @@ import { drag, launchPlayer } from '../../../tests/support/player';
 import { advanceTime, launchSignedInApp, press } from '../../../tests/support/render-app';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
 import { publishQueue } from '../../simulated-server/playback';
+import { serializeQueue } from '../../simulated-server/queue-state';
 
 const queryButton = (name) => screen.queryByRole('button', { name });
 const launchWithQueue = (options, version?) =>
@@ -89,6 +90,15 @@ describe('music', () => {
     },
   );
 
+  test('Next stays enabled when the server withholds the next item', async () => {
+    const { server, queue } = await launchPlayer();
+    await act(() =>
+      server.emitEvent('queue_updated', queue.id, { ...serializeQueue(queue), next_item: null }),
+    );
+    await advanceTime();
+    expect(queryButton('Next')).toBeEnabled();
+  });
+
   test('the audio format is shown', async () => {
     await launchPlayer();
     expect(screen.getByText('FLAC · 24-bit · 96 kHz')).toBeOnTheScreen();
@@ -128,7 +138,7 @@ describe('other media', () => {
   test.each([
     ['podcast_episode', 'Skip forward 30 seconds', 40],
     ['audiobook', 'Skip back 15 seconds', 0],
-  ])('for a %s at 10 s, "%s" seeks to %i s', async (mediaType, label, expectedSeconds) => {
+  ])('for %s at 10 s, "%s" seeks to %i s', async (mediaType, label, expectedSeconds) => {
     const { queue } = await launchWithQueue({ mediaType, elapsedSeconds: 10 });
     await press(label);
     expect(queue.elapsedSeconds).toBe(expectedSeconds);

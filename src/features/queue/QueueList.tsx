@@ -25,7 +25,7 @@ export function QueueList({ queueId, itemCount, currentIndex, lastLockedIndex }:
   const canSendCommands = useCanSendCommands();
   const paddingBottom = useBottomInset();
   const [initialIndex] = useState(Math.max(0, currentIndex));
-  const { list, rows, move, remove } = useQueueRows(queueId, itemCount, initialIndex);
+  const { list, rows, handleMove, handleRemove } = useQueueRows(queueId, itemCount, initialIndex);
   const rowIndexes = useRowIndexes(0, rows.rowCount);
 
   function getRowStatus(index: number): RowStatus {
@@ -50,7 +50,7 @@ export function QueueList({ queueId, itemCount, currentIndex, lastLockedIndex }:
         handle={handle}
         disabled={!canSendCommands}
         onPlay={() => void playItem(session, queueId, item)}
-        onRemove={() => remove(index)}
+        onRemove={() => handleRemove(index)}
       />
     );
   }
@@ -78,7 +78,7 @@ export function QueueList({ queueId, itemCount, currentIndex, lastLockedIndex }:
           keyExtractor={String}
           getMovableName={getMovableName}
           renderRow={renderRow}
-          onMove={move}
+          onMove={handleMove}
           firstMovableIndex={lastLockedIndex + 1}
           initialScrollIndex={Math.min(initialIndex, rows.rowCount - 1)}
           onFirstVisibleItemChanged={({ index }) => list.setFirstVisibleIndex(index)}

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { moveRow, removeRow } from './queue-rows';
 
-const ITEMS = [...'abcdefgh'];
+const ITEMS = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
 const rows = { rowCount: ITEMS.length, getItem: (index) => ITEMS[index] };
 const rowIndex = fc.nat(ITEMS.length - 1);
 const readItems = ({ rowCount, getItem }) =>

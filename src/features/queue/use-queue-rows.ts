@@ -44,7 +44,7 @@ export function useQueueRows(queueId: string, itemCount: number, initialIndex: n
   });
   useQueueInvalidation(queueId);
   const [editedRows, setEditedRows] = useState<QueueRows | null>(null);
-  const rows: QueueRows = editedRows ?? list;
+  const rows = editedRows ?? list;
 
   async function applyEdit(newRows: QueueRows, command: Promise<boolean>) {
     setEditedRows(newRows);
@@ -53,18 +53,17 @@ export function useQueueRows(queueId: string, itemCount: number, initialIndex: n
     setEditedRows((currentRows) => (currentRows === newRows ? null : currentRows));
   }
 
-  return {
-    list,
-    rows,
-    move(move: Move) {
-      const item = rows.getItem(move.fromIndex);
-      if (!item) return;
-      const shift = move.toIndex - move.fromIndex;
-      void applyEdit(moveRow(rows, move), moveItem(session, queueId, item, shift));
-    },
-    remove(index: number) {
-      const item = rows.getItem(index);
-      if (item) void applyEdit(removeRow(rows, index), removeItem(session, queueId, item, index));
-    },
-  };
+  function handleMove(rowMove: Move) {
+    const item = rows.getItem(rowMove.fromIndex);
+    if (!item) return;
+    const shift = rowMove.toIndex - rowMove.fromIndex;
+    void applyEdit(moveRow(rows, rowMove), moveItem(session, queueId, item, shift));
+  }
+
+  function handleRemove(index: number) {
+    const item = rows.getItem(index);
+    if (item) void applyEdit(removeRow(rows, index), removeItem(session, queueId, item, index));
+  }
+
+  return { list, rows, handleMove, handleRemove };
 }
