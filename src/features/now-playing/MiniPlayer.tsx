@@ -63,6 +63,12 @@ export function MiniPlayer() {
   const tint = nowPlaying && createTint(nowPlaying.palette);
   const expandGesture = useExpandGesture(nowPlaying !== null);
 
+  function handlePress() {
+    // The release of the drag that opened the player can also arrive as a press.
+    if (navigator.store.getState().sheets.length > 0) return;
+    navigator.openSheet({ name: nowPlaying ? 'player' : 'roomPicker', params: {} });
+  }
+
   return (
     <ThemeContext value={tint?.theme ?? pageTheme}>
       <View style={[styles.margins, { paddingHorizontal: insets.left + 10 }]}>
@@ -75,9 +81,7 @@ export function MiniPlayer() {
               style={styles.summary}
               aria-label={nowPlaying ? t('nowPlaying.openPlayer') : undefined}
               aria-valuetext={nowPlaying ? [nowPlaying.title, roomLabel].join(', ') : undefined}
-              onPress={() =>
-                navigator.openSheet({ name: nowPlaying ? 'player' : 'roomPicker', params: {} })
-              }
+              onPress={handlePress}
             >
               {nowPlaying ? (
                 <ServerArtwork
