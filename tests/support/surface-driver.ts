@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import type { TestServer } from '../../dev/server/test-server';
 import { createMemoryServices } from '../../dev/stand-ins/memory-services';
 import { getVisibleActivity, type CommandFields } from '../../dev/stand-ins/memory-surfaces';
