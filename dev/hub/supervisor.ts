@@ -73,9 +73,8 @@ export function createSupervisor(server: TestServer) {
       const socket = sendspinHost.openSocket(listener);
       const send: Socket['send'] = (data) => {
         const message = v.safeParse(sendspinAuthSchema, data);
-        if (!message.success) return socket.send(data);
-        const token = tokensByClientKey.get(message.output.ingress_client_key);
-        socket.send(JSON.stringify({ type: 'auth', token }));
+        const token = message.success && tokensByClientKey.get(message.output.ingress_client_key);
+        socket.send(token ? JSON.stringify({ type: 'auth', token }) : data);
       };
       return { ...socket, send };
     });

@@ -37,7 +37,7 @@ export function createTestHub(server: TestServer, sendspinHost?: SocketHost) {
     cloud,
     handleRequest: (request: HttpRequest) =>
       authorization.handleRequest(request) ?? hub.handleRequest(request),
-    closeConnections() {
+    closeConnections: () => {
       for (const connection of hub.connections) connection.close();
     },
   };

@@ -6,7 +6,6 @@ import { isHubAdvertised } from './discovery';
 import { openHubClient } from './hub-client';
 import { openHubSocket } from './hub-socket';
 import type { HubNetwork } from './network';
-import { revokeRefreshToken } from './oauth';
 
 export const hubLinkSchema = v.object({
   /** The address at which the user signed in. */
@@ -38,7 +37,7 @@ function getAccessTokens({ platform, credential }: LinkContext): AccessTokens {
 }
 
 /** On another network, another host can have the hub's local address. It must get no credential. */
-async function assertHubAtUrl({ platform, link }: LinkContext, url: string) {
+async function assertHubAtUrl({ platform, link }: Omit<LinkContext, 'credential'>, url: string) {
   if (url !== link.url || link.instanceId === undefined) return;
   if (!(await isHubAdvertised(platform.localNetwork, url, link.instanceId)))
     throw new ConnectionClosedError('The hub is not advertised on this network.');
@@ -50,8 +49,13 @@ export async function openLinkedClient(context: LinkContext, url: string, signal
   return openHubClient(context.platform, url, getAccessTokens(context), signal);
 }
 
-export async function revokeLinkedToken(context: LinkContext, url: string, signal: AbortSignal) {
+/** Resolves with `url` once the linked hub has greeted there. */
+export async function probeLinkedUrl(
+  context: Omit<LinkContext, 'credential'>,
+  url: string,
+  signal: AbortSignal,
+) {
   await assertHubAtUrl(context, url);
   (await openHubSocket(context.platform, url, signal)).close();
-  await revokeRefreshToken(context.platform, url, context.credential.token);
+  return url;
 }

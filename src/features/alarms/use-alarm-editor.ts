@@ -112,7 +112,7 @@ export function useAlarmEditor(
     failure: hasFieldError ? t('alarms.errors.incomplete') : failure,
     isSaved: unchangedAlarm !== undefined,
     saveAlarm: () => submitForm('save', closeAfterSave),
-    testAlarm() {
+    testAlarm: () => {
       if (unchangedAlarm) void runAction('test', () => startAlarm(unchangedAlarm));
       else submitForm('test', startAlarm);
     },

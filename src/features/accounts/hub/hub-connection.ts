@@ -3,10 +3,11 @@ import { HubError, isHubFailure } from '../../../home-assistant/errors';
 import { runWithClient, type Hub } from '../../../home-assistant/hub';
 import {
   openLinkedClient,
-  revokeLinkedToken,
+  probeLinkedUrl,
   type LinkContext,
 } from '../../../home-assistant/hub-link';
 import { openIngressEndpoint } from '../../../home-assistant/ingress';
+import { revokeRefreshToken } from '../../../home-assistant/oauth';
 import { getRemoteUrl } from '../../../home-assistant/remote-access';
 import { getCurrentUser } from '../../../music-assistant/authentication';
 import type { Client } from '../../../music-assistant/client';
@@ -45,21 +46,33 @@ function getLinkContext({ platform, account, secrets }: AccountContext): LinkCon
 }
 
 function raceHubUrls<Result>(
-  context: AccountContext,
+  account: Account,
   signal: AbortSignal,
-  runAttempt: (link: LinkContext, url: string, signal: AbortSignal) => Promise<Result>,
+  runAttempt: (url: string, signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
-  const link = getLinkContext(context);
-  return raceAttempts(
-    getHubUrls(context.account).map(
-      (url) => (attemptSignal) => runAttempt(link, url, attemptSignal),
-    ),
-    { delayMs: ROUTE_DELAY_MS, signal },
+  const attempts = getHubUrls(account).map(
+    (url) => (attemptSignal: AbortSignal) => runAttempt(url, attemptSignal),
   );
+  return raceAttempts(attempts, { delayMs: ROUTE_DELAY_MS, signal });
 }
 
 export async function openAccountHubClient(context: AccountContext, signal: AbortSignal) {
-  return raceHubUrls(context, signal, openLinkedClient);
+  const linkContext = getLinkContext(context);
+  return raceHubUrls(context.account, signal, (url, attemptSignal) =>
+    openLinkedClient(linkContext, url, attemptSignal),
+  );
+}
+
+/** Returns the address at which the account's hub answers from this network. */
+export async function findAccountHubUrl(
+  { platform, account }: AccountContext,
+  signal: AbortSignal,
+) {
+  const link = account.hub;
+  if (!link) throw new HubError('notLinked');
+  return raceHubUrls(account, signal, (url, attemptSignal) =>
+    probeLinkedUrl({ platform, link }, url, attemptSignal),
+  );
 }
 
 /** The routes of an account for which `isIngressAccount` is true. */
@@ -86,10 +99,12 @@ export function getIngressRoutes(context: AccountContext) {
 
 /** Revokes the hub token if the app created it. Resolves to false when it may still be valid. */
 export async function revokeHubToken(context: AccountContext): Promise<boolean> {
-  if (context.secrets.hub?.type !== 'refreshToken' || context.account.hub?.needsSignIn) return true;
+  const credential = context.secrets.hub;
+  if (credential?.type !== 'refreshToken' || context.account.hub?.needsSignIn) return true;
   const controller = new AbortController();
   try {
-    await raceHubUrls(context, controller.signal, revokeLinkedToken);
+    const url = await findAccountHubUrl(context, controller.signal);
+    await revokeRefreshToken(context.platform, url, credential.token);
     return true;
   } catch {
     return false;

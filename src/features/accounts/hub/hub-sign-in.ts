@@ -3,13 +3,15 @@ import { openIngressEndpoint } from '../../../home-assistant/ingress';
 import { readAuthorizationCode } from '../../../home-assistant/oauth';
 import { authenticate, getCurrentUser } from '../../../music-assistant/authentication';
 import { openClient } from '../../../music-assistant/client';
+import { HandshakeError } from '../../../music-assistant/errors';
 import { HUB_LOGIN_RETURN_URL, startHubLogin } from '../../../music-assistant/hub-login';
+import type { AccountWithSecrets } from '../account';
 import { canKeepCredentials, type AccountFormValues } from '../account-form';
 import { exchangeLoginToken } from '../account-tokens';
 import { getCandidateUrls, getHostname } from '../address';
 import { findServer, type SignInContext } from '../find-server';
 import { signInAtAddress, signInWithToken, type SignIn, type TestResult } from '../sign-in';
-import { isIngressAccount, openAccountHubClient } from './hub-connection';
+import { findAccountHubUrl, isIngressAccount, openAccountHubClient } from './hub-connection';
 import { findHub, withHubGrant, type HubGrant } from './hub-grant';
 
 async function findRemoteUrl(context: SignInContext, remoteAddress: string) {
@@ -59,18 +61,54 @@ async function signInWithServerLogin(context: SignInContext, values: AccountForm
   return { ...result, usesIngress: false };
 }
 
-/** Tests an edit with the saved sign-in. Returns null when the user has to sign in again. */
-async function reuseSignIn(context: SignInContext, values: AccountFormValues) {
-  const { saved, platform, signal } = context;
-  if (!saved || values.hubToken !== '' || !canKeepCredentials(saved.account, values)) return null;
-  if (!isIngressAccount(saved.account)) return signInWithToken(context, { ...values, token: '' });
-
+/** Tests an edit with the saved credential. Returns null when the user has to sign in again. */
+async function reuseCredential(
+  context: SignInContext,
+  values: AccountFormValues,
+  saved: AccountWithSecrets,
+) {
+  if (values.hubToken !== '' || !canKeepCredentials(saved.account, values)) return null;
   const link = saved.account.hub;
   const credential = saved.secrets.hub;
-  // A hub shows no id before it gets a credential, so a new address needs a new sign-in.
-  if (!link || link.needsSignIn || !credential || values.address !== link.url) return null;
-  const client = await openAccountHubClient({ ...saved, platform }, signal);
-  return signInThroughIngress(context, values, { client, link, credential });
+  try {
+    if (!isIngressAccount(saved.account))
+      return await signInWithToken(context, { ...values, token: '' });
+    if (!link || !credential) return null;
+    const client = await openAccountHubClient(
+      { ...saved, platform: context.platform },
+      context.signal,
+    );
+    return await signInThroughIngress(context, values, { client, link, credential });
+  } catch (error) {
+    const isTokenRejected = error instanceof HandshakeError && error.failure === 'invalidToken';
+    if (isTokenRejected || isHubFailure(error, 'credentialRejected')) return null;
+    throw error;
+  }
+}
+
+/** Signs in again wherever the account's hub answers, so that this works away from home too. */
+async function renewCredential(
+  context: SignInContext,
+  values: AccountFormValues,
+  saved: AccountWithSecrets,
+) {
+  const savedLink = saved.account.hub;
+  if (!savedLink || !isIngressAccount(saved.account)) return null;
+  const { platform, signal } = context;
+  const url = await findAccountHubUrl({ ...saved, platform }, signal).catch(() => null);
+  if (url === null) return null;
+  return withHubGrant(context, url, values.hubToken, (grant) => {
+    const link = { ...grant.link, url: savedLink.url, instanceId: savedLink.instanceId };
+    return signInThroughIngress(context, values, { ...grant, link });
+  });
+}
+
+/** A hub shows no id before it gets a credential, so a changed address needs a full sign-in. */
+async function continueSavedSignIn(context: SignInContext, values: AccountFormValues) {
+  const { saved } = context;
+  if (saved?.account.authMethod !== values.method || saved.account.serverUrl !== values.address)
+    return null;
+  return (await reuseCredential(context, values, saved)) ?? renewCredential(context, values, saved);
 }
 
 /** Without an add-on, the server may still run on the hub's host. The hub is then linked for alarms. */
@@ -100,8 +138,8 @@ async function findHubForAddress(context: SignInContext, values: AccountFormValu
 }
 
 export const signInWithHub: SignIn = async (context, values) => {
-  const reusedSignIn = await reuseSignIn(context, values);
-  if (reusedSignIn) return reusedSignIn;
+  const savedSignIn = await continueSavedSignIn(context, values);
+  if (savedSignIn) return savedSignIn;
 
   const hubUrl = await findHubForAddress(context, values);
   if (hubUrl === null) return signInWithServerLogin(context, values);
@@ -111,8 +149,8 @@ export const signInWithHub: SignIn = async (context, values) => {
 };
 
 export const signInWithRelay: SignIn = async (context, values) => {
-  const reusedSignIn = await reuseSignIn(context, values);
-  if (reusedSignIn) return reusedSignIn;
+  const savedSignIn = await continueSavedSignIn(context, values);
+  if (savedSignIn) return savedSignIn;
 
   const hubUrl = await findHub(context, values.address);
   if (hubUrl === null) throw new HubError('cloudUnreachable');

@@ -291,6 +291,20 @@ describe('a hub account', () => {
     expect(getConnection(services)).toBeTruthy();
   });
 
+  test('signs in again at the cloud address away from home, and keeps its local one', async () => {
+    const { platform, hub, detachHub, services } = await launchHubApp({ prepareHub: enableCloud });
+    hub.authorization.usersByRefreshToken.clear();
+    hub.state.usersByAccessToken.clear();
+    attachHub(platform.network, CLOUD_URL, hub);
+    await act(detachHub);
+    await advanceTime(2000);
+    await press('Test');
+    await logInOnHubPage(hub);
+
+    expect(getConnection(services).route.address).toBe('hub.example.test');
+    expect(getAccount(services).hub).toMatchObject({ url: HUB_URL, instanceId: 'home-hub' });
+  });
+
   test('keeps its sign-in through an edit', async () => {
     const { platform, hub, services } = await launchHubApp();
     attachHub(platform.network, 'https://proxy.example.test', hub);
