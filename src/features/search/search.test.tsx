@@ -9,7 +9,7 @@ import {
 import { CommandRefusal } from '../../simulated-server/command';
 import { STREAMLY_WORK } from '../../simulated-server/demo/demo-providers';
 
-const getField = () => screen.getByPlaceholderText('Artists, albums, tracks and more');
+const getField = () => screen.getByPlaceholderText('Artists, albums, tracks');
 
 async function openSearch(options?: Parameters<typeof launchSignedInApp>[0]) {
   const app = await launchSignedInApp(options);

@@ -1,6 +1,6 @@
 export const search = {
   field: 'Search',
-  placeholder: 'Artists, albums, tracks and more',
+  placeholder: 'Artists, albums, tracks',
   clear: 'Clear search',
   filter: 'Kind of music',
   filters: {
