@@ -21,7 +21,10 @@ async function openLargeLibrary(app: AppDriver) {
 
 testFlow('a letter of 500,000 tracks is still in view after going back', async (app) => {
   await openLargeLibrary(app);
-  await app.page.getByText('R', { exact: true }).click({ force: true });
+  await app
+    .findControl('Jump in list', 'slider')
+    .getByText('R', { exact: true })
+    .click({ force: true });
   await app.waitForText(/^Restless \w+ 326930$/);
   const expectedNumber = await getCentralTrackNumber(app);
   await app.press('Browse');

@@ -21,7 +21,10 @@ function translateFavoriteEvents(server: ServerContext): ServerContext {
   return {
     ...server,
     emitEvent(event, uri, data) {
-      if (event !== 'favorite_updated' || uri === null) return server.emitEvent(event, uri, data);
+      if (event !== 'favorite_updated' || uri === null) {
+        server.emitEvent(event, uri, data);
+        return;
+      }
       const item = getMediaItem(server.state, uri);
       server.emitEvent('media_item_updated', uri, { ...item, favorite: item.favorite ?? false });
     },

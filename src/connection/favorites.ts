@@ -11,9 +11,9 @@ import { defineSessionService } from './session-service';
 type FavoriteStates = Partial<Record<string, boolean>>;
 
 export const getFavorites = defineSessionService((session) => {
-  const store = createStore(() => ({
-    confirmed: {} as FavoriteStates,
-    requested: {} as FavoriteStates,
+  const store = createStore<Record<'confirmed' | 'requested', FavoriteStates>>(() => ({
+    confirmed: {},
+    requested: {},
   }));
   /** The server runs commands concurrently, so the changes to one item are sent in sequence. */
   const lastCommands = new Map<string, Promise<unknown>>();

@@ -74,7 +74,7 @@ export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<I
       );
       const requestedEntries = entries.filter(([pageIndex]) => isRequested(pageIndex));
       return {
-        pages: Object.fromEntries(entries) as PageRecord<Item>,
+        pages: Object.fromEntries(entries),
         // A neighbor is not reloaded, so the list may have outgrown it.
         listLength: findListLength(Object.fromEntries(requestedEntries), pageSize),
         isPending: requestedResults.every((result) => result.data === undefined),

@@ -129,19 +129,17 @@ const commonFieldsSchema = v.pipe(
 
 const podcastFieldSchema = v.object({ podcast: allowMissing(mediaReferenceSchema) });
 
-const detailedItemSchema = v.pipe(
-  v.unknown(),
-  v.rawTransform(({ dataset: { value }, addIssue, NEVER }): MediaItem => {
-    const item = v.safeParse(commonFieldsSchema, value);
-    if (!item.success) {
-      addIssue({ expected: 'MediaItem' });
-      return NEVER;
-    }
-    const album = item.output.album ?? v.parse(podcastFieldSchema, value).podcast;
-    const image = item.output.image ?? album?.image ?? null;
-    return { ...item.output, ...v.parse(mediaDetailsSchema, value), album, image };
-  }),
-);
+/** Decodes the common fields of `input`, and adds its details. */
+function createDetailedItemSchema(input: unknown) {
+  return v.pipe(
+    commonFieldsSchema,
+    v.transform((item): MediaItem => {
+      const album = item.album ?? v.parse(podcastFieldSchema, input).podcast;
+      const image = item.image ?? album?.image ?? null;
+      return { ...item, ...v.parse(mediaDetailsSchema, input), album, image };
+    }),
+  );
+}
 
 /** The types that fill long lists. They have no `MediaDetails`, and skip the cost of decoding them. */
 const TYPES_WITHOUT_DETAILS: unknown[] = ['track', 'album', 'artist'];
@@ -149,7 +147,7 @@ const TYPES_WITHOUT_DETAILS: unknown[] = ['track', 'album', 'artist'];
 export const mediaItemSchema: v.GenericSchema<unknown, MediaItem> = v.lazy((input) =>
   TYPES_WITHOUT_DETAILS.includes((input as { media_type?: unknown } | null)?.media_type)
     ? commonFieldsSchema
-    : detailedItemSchema,
+    : createDetailedItemSchema(input),
 );
 
 /** An item with only the fields of `reference`, to draw until the whole item has loaded. */

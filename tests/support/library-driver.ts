@@ -8,16 +8,17 @@ const ROW_HEIGHT = 62;
 /** The preset's `requestAnimationFrame` is a zero timeout, which the fake clock runs 1 ms later. */
 const FRAME_DURATION_MS = 1;
 
-/** The scroll view of the visible library segment or detail screen, found by a button of its header. */
+/** The scroll view of the visible library segment or detail screen, found by one of its buttons. */
 export function getScrollView() {
-  let element = screen.getByRole('button', { name: /^(Sort by|Play in|Resume in)/ });
+  let element = screen.getAllByLabelText(/^(Sort by|Play in|More options for)/)[0]!;
   while (element.type !== 'RCTScrollView') element = element.parent!;
   return element;
 }
 
 /** Commits after each frame, as a device does. A list needs that to settle at its initial index. */
 export async function advanceFrames(frameCount = 12) {
-  for (let frame = 0; frame < frameCount; frame += 1) await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
+  for (let frame = 0; frame < frameCount; frame += 1)
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
   await advanceTime();
 }
 

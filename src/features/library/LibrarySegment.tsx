@@ -33,6 +33,7 @@ function SegmentList({ query, onLoad }: SegmentListProps) {
   const { listRef, listKey, rowIndexes, initialScrollIndex, followRow, jumpToRow } = useRowBlock(
     Math.ceil(itemCount / columnCount),
   );
+  const isFirstBlock = (rowIndexes[0] ?? 0) === 0;
   const indexEntries = createIndexEntries(letters, hasLoaded ? totalCount : 0);
   const paddingBottom = useBottomInset();
   const refresh = useRefresh(() =>
@@ -77,11 +78,13 @@ function SegmentList({ query, onLoad }: SegmentListProps) {
         }}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
-          <SegmentHeader
-            query={query}
-            hasLoaded={hasLoaded}
-            itemCount={hasLoaded && list.isRowCountFinal ? list.rowCount : undefined}
-          />
+          isFirstBlock ? (
+            <SegmentHeader
+              query={query}
+              hasLoaded={hasLoaded}
+              itemCount={hasLoaded && list.isRowCountFinal ? list.rowCount : undefined}
+            />
+          ) : null
         }
         ListEmptyComponent={<SegmentFallback query={query} list={list} layout={layout} />}
       />

@@ -136,7 +136,7 @@ test('a list that has outgrown its cached last page shows its new length', async
   await scrollToRow(60);
   await scrollToRow(0);
   serveLargeLibrary(server, { trackCount: 300 });
-  server.emitEvent('music_sync_completed', null);
+  server.emitEvent('media_item_added', 'library://track/generated-299');
   await advanceTime(3000);
   expect(screen.getByText('300 tracks')).toBeOnTheScreen();
 });
