@@ -16,6 +16,8 @@ function RecentItem({ item, width }: { item: MediaItem; width: number }) {
   const openItem = useOpenItem();
   const { onLongPress } = useItemMenu({ item });
   const backgroundColor = useColors().surface;
+  // A second line would break a single long word in the middle.
+  const lineCount = item.name.includes(' ') ? 2 : 1;
   return (
     <Touchable
       onPress={() => openItem(item)}
@@ -23,7 +25,12 @@ function RecentItem({ item, width }: { item: MediaItem; width: number }) {
       style={[styles.item, { width, backgroundColor }]}
     >
       <ItemArtwork item={item} size={sizes.thumbnail} radius={0} />
-      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <Text
+        variant="label"
+        numberOfLines={lineCount}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {item.name}
       </Text>
     </Touchable>
