@@ -21,11 +21,11 @@ export const scenarios: Scenario[] = [
   async (app, capture) => {
     await app.press('Try demo');
     await app.press('Settings', 'tab');
-    await app.waitForText(/^Listed with your rooms/);
+    await app.waitForText(/^Lossless on Wi-Fi/);
     await capture('phone-settings');
-    await app.press('Play on this phone', 'switch');
+    await app.press('Use as a player', 'switch');
     await capture('phone-settings-off');
-    await app.press('Play on this phone', 'switch');
+    await app.press('Use as a player', 'switch');
     await app.press(/^Name/);
     await app.typeText('Name', 'A very long name for a phone '.repeat(4));
     await app.press('Save');

@@ -54,7 +54,6 @@ export function PhoneNameScreen() {
             onBlur={onBlur}
             error={error?.message}
             autoCapitalize="words"
-            selectTextOnFocus
             returnKeyType="done"
             onSubmitEditing={() => void submitForm()}
           />

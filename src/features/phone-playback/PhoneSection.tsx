@@ -6,7 +6,9 @@ import { useNavigator } from '../../navigation/navigator';
 import { useAppSettings } from '../../storage/app-settings';
 import { t } from '../../text/translate';
 import { Card } from '../../ui/Card';
+import { IconBadge } from '../../ui/IconBadge';
 import { usePlatform } from '../../ui/platform-context';
+import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { LinkRow, useSaveSetting } from '../settings';
@@ -26,23 +28,33 @@ export function PhoneSection() {
   const navigator = useNavigator();
   const name = getPhoneName(useStore(phoneName), usePlatform());
   const isEnabled = useStore(isPhonePlayerEnabled);
+  const saveIsEnabled = useSaveSetting(isPhonePlayerEnabled);
   const availability = usePhoneAvailability(isEnabled);
   const isSupported = availability !== 'unsupported' && availability !== 'incompatible';
-  const isOn = isEnabled && isSupported;
+  const hasOptions = isEnabled && isSupported;
+  const description = t(`phone.availability.${availability}`);
 
   return (
     <>
       <SectionLabel>{t('phone.thisPhone')}</SectionLabel>
       <Card>
-        <SwitchRow
-          icon={Smartphone}
-          label={t('phone.isEnabled')}
-          description={t(`phone.availability.${availability}`)}
-          isOn={isOn}
-          disabled={!isSupported}
-          onChange={useSaveSetting(isPhonePlayerEnabled)}
-        />
-        {isOn && (
+        {isSupported ? (
+          <SwitchRow
+            icon={Smartphone}
+            label={t('phone.isEnabled')}
+            description={description}
+            isOn={isEnabled}
+            onChange={saveIsEnabled}
+          />
+        ) : (
+          <Row
+            leading={<IconBadge icon={Smartphone} />}
+            title={t('phone.unavailable')}
+            subtitle={description}
+            subtitleLineCount={0}
+          />
+        )}
+        {hasOptions && (
           <LinkRow
             icon={Pencil}
             title={t('phone.name.label')}
@@ -50,7 +62,7 @@ export function PhoneSection() {
             onPress={() => navigator.openModal({ name: 'phoneName', params: {} })}
           />
         )}
-        {isOn && <SyncDelayRow />}
+        {hasOptions && <SyncDelayRow />}
       </Card>
     </>
   );

@@ -9,16 +9,19 @@ const PLAY_TIMEOUT_MS = 30_000;
 export function createDeferredTransport(session: Session, playerId: string) {
   let isPlayerReady = false;
   let playDeadline = 0;
+  let hasSentPlay = false;
   let isPausePending = false;
 
   const isPlayPending = () => Date.now() < playDeadline;
 
-  function sendPendingPlay() {
-    if (!isPlayPending() || !isPlayerReady) return;
+  /** After a suspension a dead socket looks open, so a failed play repeats on the next connection. */
+  async function sendPendingPlay() {
+    if (!isPlayPending() || !isPlayerReady || hasSentPlay) return;
     const data = session.playback.getState();
     if (!data.isLive || !data.players[playerId]?.isAvailable) return;
-    playDeadline = 0;
-    if (getNowPlaying(data, playerId)) void setPlaying(session, playerId, true);
+    hasSentPlay = true;
+    const isQueueEmpty = getNowPlaying(data, playerId) === null;
+    if (isQueueEmpty || (await setPlaying(session, playerId, true))) playDeadline = 0;
   }
 
   async function sendPendingPause() {
@@ -32,12 +35,13 @@ export function createDeferredTransport(session: Session, playerId: string) {
     isPlayPending,
     /** True until the server has paused. A stream that starts until then must stay silent. */
     isPausePending: () => isPausePending,
-    dispose: session.playback.subscribe(sendPendingPlay),
+    dispose: session.playback.subscribe(() => void sendPendingPlay()),
 
     requestPlay() {
       isPausePending = false;
       playDeadline = Date.now() + PLAY_TIMEOUT_MS;
-      sendPendingPlay();
+      hasSentPlay = false;
+      void sendPendingPlay();
     },
 
     requestPause() {
@@ -51,7 +55,8 @@ export function createDeferredTransport(session: Session, playerId: string) {
 
     setPlayerReady(isReady: boolean) {
       isPlayerReady = isReady;
-      sendPendingPlay();
+      hasSentPlay = false;
+      void sendPendingPlay();
       void sendPendingPause();
     },
   };

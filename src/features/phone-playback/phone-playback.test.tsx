@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   launchAppWithPhone,
   launchAppWithSendspin,
@@ -63,6 +63,21 @@ describe('listing', () => {
     await press('Rooms', 'tab');
 
     expect(screen.getByText('This phone')).toBeOnTheScreen();
+  });
+
+  test('choosing the phone in the speaker picker plays the room’s music on it', async () => {
+    const app = await launchAppWithPhone();
+    startAlbum(app.server, 'kitchen', 'library://album/1');
+    await act(() => getRoomSelection(app.session).selectRoom('kitchen'));
+    await advanceTime();
+    await press('Open player');
+    await press('Speakers');
+
+    await press(/^This phone/, 'checkbox');
+    await press('Confirm');
+    await advanceTime(600);
+
+    expect(app.audio.isAudible()).toBe(true);
   });
 
   test.each(['2.7', '2.11'] as const)(
@@ -399,6 +414,20 @@ describe('losing the connection', () => {
   });
 });
 
+test('Play on the lock screen is repeated when its socket turns out to be dead', async () => {
+  const app = await launchPlayingPhone();
+  await press('Pause');
+  const playCommand = app.server.commands['players/cmd/play']!;
+  app.server.suspendCommand('players/cmd/play');
+  await emitCommand(app, { type: 'play' });
+
+  app.server.commands['players/cmd/play'] = playCommand;
+  await act(() => app.server.closeConnections());
+  await advanceTime(2000);
+
+  expect(app.audio.isAudible()).toBe(true);
+});
+
 describe('the Output button', () => {
   test('opens the system’s picker while the phone plays', async () => {
     const { platform } = await launchPlayingPhone();
@@ -430,7 +459,7 @@ describe('Settings', () => {
     const app = await launchPlayingPhone();
     await press('Settings', 'tab');
 
-    await press('Play on this phone', 'switch');
+    await press('Use as a player', 'switch');
 
     expect(app.audio.state).toMatchObject({ isSessionActive: false, controls: null });
     expect(app.phone.available).toBe(false);
@@ -466,10 +495,7 @@ describe('Settings', () => {
     const app = await launchAppWithPhone();
     await press('Settings', 'tab');
 
-    await fireEvent(screen.getByRole('slider', { name: 'Sync delay' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-    await advanceTime();
+    await press('Increase sync delay');
 
     expect(app.getPeer().getReportedState()).toMatchObject({ output_delay_ms: 5 });
   });

@@ -1,11 +1,12 @@
 export const phone = {
   thisPhone: 'This phone',
-  isEnabled: 'Play on this phone',
+  isEnabled: 'Use as a player',
+  unavailable: 'Not available',
   availability: {
     off: 'Turn on to listen here, at home or away.',
     connecting: 'Connecting…',
     offline: 'Available when the server is back.',
-    ready: 'Listed with your rooms. Lossless on Wi-Fi, compressed on mobile data.',
+    ready: 'Lossless on Wi-Fi, compact on mobile data.',
     failed: 'Couldn’t connect to the server’s player service. Still trying.',
     unsupported: 'This server can’t play on phones. It needs version 2.8 or newer, with Sendspin.',
     incompatible: 'This server is newer than the app. Update the app to play here.',
@@ -21,7 +22,9 @@ export const phone = {
   syncDelay: {
     label: 'Sync delay',
     value: '{{delayMs}} ms',
-    help: 'If the phone lags behind the other speakers in a group, raise this until they match.',
+    help: 'Raise it if the phone lags behind the speakers in its group.',
+    decrease: 'Decrease sync delay',
+    increase: 'Increase sync delay',
   },
   output: {
     label: 'Output',
