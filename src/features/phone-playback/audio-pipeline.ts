@@ -35,7 +35,7 @@ export function createAudioPipeline(
 
   function updateScheduler() {
     scheduler.setOutput(output.getOutput());
-    scheduler.update().catch(source?.onOutputFailure);
+    scheduler.update().catch((error: unknown) => source?.onOutputFailure(error));
   }
 
   playback.activity.subscribe(({ isStreaming }, previous) => {
@@ -53,7 +53,7 @@ export function createAudioPipeline(
       isAwaitingFirstChunk = true;
     },
 
-    addChunk(chunk: AudioChunk) {
+    addChunk: (chunk: AudioChunk) => {
       // A resumed stream repeats audio that the lost connection had already delivered.
       if (isAwaitingFirstChunk) scheduler.clearAudio(chunk.timestampUs);
       isAwaitingFirstChunk = false;

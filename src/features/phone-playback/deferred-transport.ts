@@ -26,9 +26,7 @@ export function createDeferredTransport(session: Session, playerId: string) {
 
   async function sendPendingPause() {
     if (!isPausePending || !isPlayerReady) return;
-    const nowPlaying = getNowPlaying(session.playback.getState(), playerId);
-    const isStopped = nowPlaying !== null && nowPlaying.playbackState !== 'playing';
-    if (isStopped || (await setPlaying(session, playerId, false))) isPausePending = false;
+    if (await setPlaying(session, playerId, false)) isPausePending = false;
   }
 
   return {
@@ -55,6 +53,9 @@ export function createDeferredTransport(session: Session, playerId: string) {
 
     setPlayerReady(isReady: boolean) {
       isPlayerReady = isReady;
+      const nowPlaying = getNowPlaying(session.playback.getState(), playerId);
+      // The server has stopped by itself while the phone was away.
+      if (isReady && nowPlaying?.playbackState !== 'playing') isPausePending = false;
       hasSentPlay = false;
       void sendPendingPlay();
       void sendPendingPause();

@@ -34,11 +34,10 @@ const disconnectEarbuds = (app) => emitSessionEvent(app, { type: 'outputDisconne
 
 const getTransportCommands = ({ server }) =>
   server.receivedCommands.filter(({ command }) => command.startsWith('players/cmd/'));
-const getOfferedCodecs = (app) =>
-  app
-    .getPeer()
-    .getHello()
-    ['player@v1_support'].supported_formats.map(({ codec }) => codec);
+function getOfferedCodecs(app) {
+  const hello = app.getPeer().getHello();
+  return hello['player@v1_support'].supported_formats.map(({ codec }) => codec);
+}
 
 async function launchGroupedPhone() {
   const app = await launchAppWithPhone();

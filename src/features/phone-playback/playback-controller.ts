@@ -115,7 +115,7 @@ export function createPlaybackController(
       setStreaming(true);
     },
 
-    handleStreamEnd() {
+    handleStreamEnd: () => {
       transport.handleStreamEnd();
       setStreaming(false, STREAM_RESTART_TIMEOUT_MS);
     },
@@ -130,7 +130,7 @@ export function createPlaybackController(
       }, RECONNECT_TIMEOUT_MS);
     },
 
-    handleSessionEvent(event: AudioSessionEvent) {
+    handleSessionEvent: (event: AudioSessionEvent) => {
       if (event.type === 'interruptionEnded') {
         endInterruption(event.shouldResume);
         return;

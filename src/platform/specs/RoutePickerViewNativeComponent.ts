@@ -1,4 +1,4 @@
-import { codegenNativeComponent, type HostComponent, type ViewProps } from 'react-native';
+import { codegenNativeComponent, type ViewProps } from 'react-native';
 
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Codegen requires an interface.
 export interface NativeProps extends ViewProps {}
@@ -6,4 +6,4 @@ export interface NativeProps extends ViewProps {}
 /** A transparent `AVRoutePickerView`. */
 export default codegenNativeComponent<NativeProps>('RoutePickerView', {
   excludedPlatforms: ['android'],
-}) as HostComponent<NativeProps>;
+});

@@ -48,9 +48,9 @@ export function createAudioScheduler(options: SchedulerOptions) {
       : null;
   }
 
-  async function scheduleBatch({ output, appendBatch }: OutputTimeline, batch: Batch) {
+  async function scheduleBatch(target: OutputTimeline, batch: Batch) {
     const initialGeneration = generation;
-    const channels = await decodeBatch(output, batch).catch(() => null);
+    const channels = await decodeBatch(target.output, batch).catch(() => null);
     if (generation !== initialGeneration) return;
     buffer.removeLeadingChunks((chunk) => batch.chunks.includes(chunk));
     if (!channels) {
@@ -59,7 +59,7 @@ export function createAudioScheduler(options: SchedulerOptions) {
     }
     const { timestampUs } = batch;
     const dueTimeUs = getDueTimeUs(timestampUs);
-    appendBatch(channels, { timestampUs, dueTimeUs, toleranceUs: getToleranceUs() });
+    target.appendBatch(channels, { timestampUs, dueTimeUs, toleranceUs: getToleranceUs() });
   }
 
   async function update() {
@@ -84,7 +84,7 @@ export function createAudioScheduler(options: SchedulerOptions) {
     update,
     addChunk: buffer.addChunk,
 
-    clearAudio(fromTimestampUs = -Infinity) {
+    clearAudio: (fromTimestampUs = -Infinity) => {
       generation += 1;
       buffer.removeChunksFrom(fromTimestampUs);
       timeline?.removeAudioFrom(fromTimestampUs);

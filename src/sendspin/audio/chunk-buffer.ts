@@ -50,7 +50,7 @@ export function createChunkBuffer(maximumByteCount: number) {
 
   return {
     /** Throws `ProtocolError` when the buffer is full. */
-    addChunk(chunk: AudioChunk) {
+    addChunk: (chunk: AudioChunk) => {
       if (byteCount + measureChunk(chunk) > maximumByteCount) {
         throw new ProtocolError(`The server sent more than ${maximumByteCount} bytes ahead.`);
       }

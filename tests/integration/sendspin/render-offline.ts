@@ -32,7 +32,7 @@ function createChunks({ codec, header, chunks }: RecordedStream) {
 }
 
 /** Plays `stream` through the app's scheduler and adapter. Timestamp 0 is the context's frame 0. */
-export async function renderStream(stream: RecordedStream, frameCount: number) {
+async function renderStream(stream: RecordedStream, frameCount: number) {
   const context = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
   const failedCodecs: Codec[] = [];
   const scheduler = createAudioScheduler({
@@ -59,7 +59,9 @@ export async function renderStream(stream: RecordedStream, frameCount: number) {
 }
 
 /** Decodes an Opus stream as one file, so with no batch boundary. */
-export async function decodeContinuously(stream: RecordedStream) {
+async function decodeContinuously(stream: RecordedStream) {
   const file = await new Blob(createOggOpusPages(createChunks(stream))).arrayBuffer();
   return encodeChannels(await new OfflineAudioContext(2, 1, SAMPLE_RATE).decodeAudioData(file));
 }
+
+Object.assign(globalThis, { renderStream, decodeContinuously });

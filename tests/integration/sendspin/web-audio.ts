@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { build } from 'esbuild';
 import { launchChromium } from '../../../e2e/support/chromium';
 import type { AudioChunk } from '../../../src/sendspin/audio/stream-format';
 import type { RecordedStream } from './render-offline';
@@ -18,19 +18,17 @@ function serializeStream(chunks: AudioChunk[], originUs: number): RecordedStream
 
 /** Loads `render-offline.ts` into Chromium. Each function resolves to the left and right samples. */
 export async function launchWebAudio() {
-  const script = execFileSync(
-    'node_modules/.bin/esbuild',
-    [`${__dirname}/render-offline.ts`, '--bundle', '--global-name=harness', '--log-level=error'],
-    { encoding: 'utf8' },
-  );
+  const { outputFiles } = await build({
+    entryPoints: [`${__dirname}/render-offline.ts`],
+    bundle: true,
+    write: false,
+  });
   const browser = await launchChromium();
   const page = await browser.newPage();
-  await page.addScriptTag({ content: script });
+  await page.addScriptTag({ content: outputFiles[0]!.text });
 
   async function callHarness(name: string, ...parameters: unknown[]) {
-    const channels: string[] = await page.evaluate(
-      `harness.${name}(...${JSON.stringify(parameters)})`,
-    );
+    const channels: string[] = await page.evaluate(`${name}(...${JSON.stringify(parameters)})`);
     return channels.map(
       (text) => new Float32Array(new Uint8Array(Buffer.from(text, 'base64')).buffer),
     );
