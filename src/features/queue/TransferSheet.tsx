@@ -11,9 +11,9 @@ import type { SheetParams } from '../../navigation/routes';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconBadge } from '../../ui/IconBadge';
 import { Row } from '../../ui/Row';
 import { useColors } from '../../ui/theme';
+import { RoomIcon } from '../rooms';
 import { transferPlayback } from './queue-actions';
 
 /** One room for each other group. A transfer to a member would take it out of its group. */
@@ -47,7 +47,7 @@ function TargetRow({ roomId, isPending, ...props }: TargetRowProps) {
       title={label}
       subtitle={status}
       aria-busy={isPending}
-      leading={<IconBadge icon={Speaker} />}
+      leading={<RoomIcon roomId={roomId} isSelected={false} />}
       trailing={isPending && <ActivityIndicator aria-hidden color={accent} />}
     />
   );
