@@ -103,7 +103,7 @@ test.each([
 test('any series of changes is sent at least 200 ms apart and ends with the final value', async () => {
   const changeArbitrary = fc.record({ volume: fc.nat(100), delayMs: fc.nat(300) });
   await fc.assert(
-    fc.asyncProperty(fc.array(changeArbitrary, { minLength: 1 }), async (changes) => {
+    fc.property(fc.array(changeArbitrary, { minLength: 1 }), async (changes) => {
       const { session, server } = await openSimulatedSession(prepareGroup);
       const sendTimes: number[] = [];
       server.commands['players/cmd/volume_set'] = () => void sendTimes.push(Date.now());

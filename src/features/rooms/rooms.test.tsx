@@ -12,7 +12,7 @@ import { setPlaybackState } from '../../simulated-server/playback';
 import { createPlayer } from '../../simulated-server/wire-player';
 
 /** Opens Rooms while Kitchen + Dining room and Study play. Kitchen is selected. */
-async function openRooms(changeServer = (_server) => undefined as unknown, options = {}) {
+async function openRooms(changeServer: (server) => unknown = () => undefined, options = {}) {
   const app = await launchSignedInApp({
     ...options,
     prepareServer(server) {

@@ -15,7 +15,7 @@ afterEach(() => jest.clearAllTimers());
  */
 async function applyToRooms(
   volumesById,
-  changeServer = (_server) => undefined as unknown,
+  changeServer: (server) => unknown = () => undefined,
   options = {},
 ) {
   const { server, session } = await openSimulatedSession((testServer) => {

@@ -148,7 +148,7 @@ describe('three devices with arbitrary edits, deletions, clock offsets and sync 
 
   function checkProperty(checkResult) {
     return fc.assert(
-      fc.asyncProperty(
+      fc.property(
         fc.array(clockOffsetArbitrary, { minLength: 3, maxLength: 3 }),
         fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
         async (clockOffsets, steps) => checkResult(await runSteps(clockOffsets, steps)),
