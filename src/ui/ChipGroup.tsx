@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { paddingHorizontal: spacing.screen, gap: spacing.sm },
   compactRow: { gap: 6 },
-  compactChip: { paddingHorizontal: spacing.md },
+  compactChip: { paddingHorizontal: 11 },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: { paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radii.round },
 });
