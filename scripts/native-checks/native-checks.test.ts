@@ -198,6 +198,7 @@ describe('message keys', () => {
 describe('property lists', () => {
   test.each([
     [INFO_PLIST, 'NSSupportsLiveActivities'],
+    [INFO_PLIST, 'NSMicrophoneUsageDescription'],
     ['ios/Watch/Info.plist', 'WKCompanionAppBundleIdentifier'],
     ['ios/Widgets/Widgets.entitlements', 'com.apple.security.application-groups'],
     ['ios/MusicServerRemote/PrivacyInfo.xcprivacy', 'NSPrivacyTracking'],

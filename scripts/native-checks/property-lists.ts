@@ -31,6 +31,7 @@ const REQUIREMENTS_BY_PATH: Record<string, Requirements> = {
     'NSAppTransportSecurity/NSAllowsArbitraryLoads': true,
     NSBonjourServices: '_mass._tcp',
     NSLocalNetworkUsageDescription: ANY_VALUE,
+    NSMicrophoneUsageDescription: ANY_VALUE,
     NSSupportsLiveActivities: true,
     UIApplicationSceneManifest: ANY_VALUE,
     UIBackgroundModes: 'audio',
