@@ -8,6 +8,7 @@ import type { PlaybackStore } from './playback-store';
 import { getActiveQueue, getLeader } from './rooms';
 import { runCommand } from './run-command';
 import type { Session } from './session';
+import { waitUntil } from './wait-until';
 
 const GROUP_CHANGE_TIMEOUT_MS = 10_000;
 
@@ -21,23 +22,16 @@ export interface GroupChange {
 
 type Condition = (data: PlaybackData) => boolean;
 
-function waitUntil({ playback, signal }: GroupChange, condition: Condition): Promise<void> {
-  return new Promise((resolve) => {
-    if (signal.aborted) return;
-    const unsubscribe = playback.subscribe(checkCondition);
-    signal.addEventListener('abort', unsubscribe);
-    function checkCondition() {
-      if (!condition(playback.getState())) return;
-      unsubscribe();
-      resolve();
-    }
-    checkCondition();
-  });
+/** Rejects when the change has ended before `condition` is met, so that no further step runs. */
+async function waitForPlayers({ playback, signal }: GroupChange, condition: Condition) {
+  const isMet = () => signal.aborted || condition(playback.getState());
+  const wasMet = await waitUntil(playback.subscribe, isMet, GROUP_CHANGE_TIMEOUT_MS);
+  if (!wasMet || signal.aborted) throw new Error('The group change ended before its next step.');
 }
 
 /** Resolves when the players show the effect of `result`'s command, and rejects on its refusal. */
 function waitForEffect(change: GroupChange, result: Promise<void>, condition: Condition) {
-  const effect = waitUntil(change, condition);
+  const effect = waitForPlayers(change, condition);
   return Promise.race([effect, result.then(() => effect)]);
 }
 
@@ -74,7 +68,7 @@ async function addFollowers(change: GroupChange, leaderId: string, playerIds: st
 
   for (const id of addedIds) await releasePlayer(change, id);
   // After a regrouping the server's compatibility lists lag by up to 2 s, and it skips unlisted players.
-  await waitUntil(change, ({ players }) =>
+  await waitForPlayers(change, ({ players }) =>
     addedIds.every((id) => {
       const [leader, candidate] = [players[leaderId], players[id]];
       return leader && candidate && acceptsMember(leader, candidate);
