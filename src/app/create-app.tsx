@@ -12,7 +12,8 @@ import { startSurfaces } from './start-surfaces';
 
 /** Creates the services outside React, because some of them run while no screen is mounted. */
 export function createApp(platform: PlatformServices) {
-  const settings = createAppSettings(platform.keyValueStore);
+  const isDemo = (): boolean => accounts.store.getState().session?.isDemo ?? false;
+  const settings = createAppSettings(platform.keyValueStore, isDemo);
   platform.crashReporter.setEnabled(settings.isCrashReportingEnabled.getState());
   settings.isCrashReportingEnabled.subscribe(platform.crashReporter.setEnabled);
   const toasts = createToastStore();
@@ -25,6 +26,12 @@ export function createApp(platform: PlatformServices) {
     if (state.session === previousState.session) return;
     navigator.reset();
     toasts.hideToast();
+  });
+
+  // A setting that was changed during the demo ends with it.
+  accounts.store.subscribe((state, previousState) => {
+    if (!previousState.session?.isDemo || state.session === previousState.session) return;
+    for (const setting of Object.values(settings)) setting.reloadValue();
   });
 
   const stopSurfaces = startSurfaces(services);

@@ -23,6 +23,15 @@ import { getWidgetRoomSetting } from '../features/widget';
 import { startAlbum, startDemoPlayback } from '../simulated-server/demo/demo-server';
 import type { AppServices } from './app-services';
 
+async function launchDemo() {
+  const platform = createMemoryServices();
+  const services = await launchHeadlessApp(platform);
+  await services.accounts.startDemo();
+  await advanceTime();
+  expect(getActivity(platform)).not.toBeNull();
+  return { platform, services };
+}
+
 describe('the widget', () => {
   test('it shows the room chosen in Settings, also after a relaunch', async () => {
     const { platform } = await launchSignedInApp({ prepareServer: startDemoPlayback });
@@ -99,15 +108,6 @@ describe('accounts', () => {
     watchState: expect.objectContaining({ accountId: null, snapshot: null, rooms: [] }),
   };
 
-  async function launchDemo() {
-    const platform = createMemoryServices();
-    const services = await launchHeadlessApp(platform);
-    await services.accounts.startDemo();
-    await advanceTime();
-    expect(getActivity(platform)).not.toBeNull();
-    return { platform, services };
-  }
-
   test('no surface receives the token or the address', async () => {
     const { platform, server } = await launchPlayingApp();
     const { artworkFiles, ...messages } = getSurfaces(platform);
@@ -143,6 +143,31 @@ describe('accounts', () => {
     const { platform } = await launchDemo();
     await launchHeadlessApp(platform);
     expect(getSurfaces(platform)).toEqual(CLEARED_SURFACES);
+  });
+});
+
+describe('settings during the demo', () => {
+  test('a change applies and is not stored', async () => {
+    const { platform, services } = await launchDemo();
+    services.settings.isLiveActivityEnabled.setValue(false);
+    expect(getActivity(platform)).toBeNull();
+    expect(platform.keyValueStore.getKeys()).toEqual([]);
+  });
+
+  test('leaving the demo restores the earlier value', async () => {
+    const { settings, accounts } = (await launchDemo()).services;
+    settings.isLiveActivityEnabled.setValue(false);
+    accounts.exitDemo();
+    expect(settings.isLiveActivityEnabled.getState()).toBe(true);
+  });
+
+  test('crash reports that were turned off stay off', async () => {
+    const { settings, accounts } = await launchHeadlessApp(createMemoryServices());
+    settings.isCrashReportingEnabled.setValue(true);
+    await accounts.startDemo();
+    settings.isCrashReportingEnabled.setValue(false);
+    accounts.exitDemo();
+    expect(settings.isCrashReportingEnabled.getState()).toBe(false);
   });
 });
 

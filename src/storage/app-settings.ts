@@ -5,9 +5,22 @@ import { createRequiredContext } from '../ui/create-required-context';
 import { createPrefixedStore } from './prefixed-store';
 import { createStoredSetting } from './stored-setting';
 
-/** The settings that apply to every account. Each is its own record. */
-export function createAppSettings(keyValueStore: KeyValueStore) {
-  const storage = createPrefixedStore(keyValueStore, 'setting.');
+const CRASH_REPORTING_KEY = 'isCrashReportingEnabled';
+
+/**
+ * The settings that apply to every account. Each is its own record. While `isDemo()` is true, a
+ * change is not stored and holds until `reloadValue`.
+ */
+export function createAppSettings(keyValueStore: KeyValueStore, isDemo: () => boolean) {
+  const records = createPrefixedStore(keyValueStore, 'setting.');
+  const storage: KeyValueStore = {
+    ...records,
+    set(key, value) {
+      if (!isDemo()) records.set(key, value);
+      // Consent that was withdrawn during the demo must not return after it.
+      else if (key === CRASH_REPORTING_KEY) records.remove(key);
+    },
+  };
   const createFlag = (key: string, defaultValue: boolean) =>
     createStoredSetting(storage, key, { version: 1, schema: v.boolean(), defaultValue });
 
@@ -31,7 +44,7 @@ export function createAppSettings(keyValueStore: KeyValueStore) {
       schema: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAXIMUM_DELAY_MS)),
       defaultValue: 0,
     }),
-    isCrashReportingEnabled: createFlag('isCrashReportingEnabled', false),
+    isCrashReportingEnabled: createFlag(CRASH_REPORTING_KEY, false),
   };
 }
 
