@@ -2,41 +2,51 @@ import * as v from 'valibot';
 import { t } from '../../text/translate';
 import { accountSchema, type Account, type AccountWithSecrets } from './account';
 import { getCandidateUrls } from './address';
+import { cleanPastedText } from './pasted-text';
 
-const MAXIMUM_ADDRESS_LENGTH = 2000;
 const MAXIMUM_LABEL_LENGTH = 60;
 const MAXIMUM_HEADER_LENGTH = 8000;
 export const MAXIMUM_HEADER_COUNT = 8;
 /** The socket's own handshake sets these. */
 const RESERVED_HEADER_PATTERN = /^(host|connection|upgrade|content-length|sec-websocket-.*)$/i;
+const HEADER_LINE_PATTERN = /^([\w-]+):\s+(.+)$/s;
 
 const optionalAddressSchema = v.pipe(
   v.string(),
   v.trim(),
   v.check(
-    (address) =>
-      address === '' ||
-      (address.length <= MAXIMUM_ADDRESS_LENGTH && getCandidateUrls(address).length > 0),
+    (address) => address === '' || getCandidateUrls(address).length > 0,
     t('accounts.errors.addressInvalid'),
   ),
 );
 
-/** A pasted token can be wrapped over lines, quoted, or copied with its header's scheme. */
+/** A pasted token can be wrapped over lines, quoted, or copied with its header's name and scheme. */
 function normalizeToken(text: string): string {
-  return text.replace(/^[\s"']*bearer\s+/i, '').replace(/[\s"'“”\u200b]/g, '');
+  return cleanPastedText(text)
+    .replace(/^(authorization:\s*)?bearer\s+/i, '')
+    .replace(/[\s"'“”]/g, '');
+}
+
+/** An access proxy's dashboard copies a whole `Name: value` line, which can end up in either field. */
+function normalizeHeader(header: { name: string; value: string }) {
+  const name = cleanPastedText(header.name).replace(/:$/, '').trim();
+  const value = cleanPastedText(header.value);
+  const [, lineName = '', lineValue = ''] = HEADER_LINE_PATTERN.exec(value || name) ?? [];
+  const isWholeLine = value === '' || name === '' || name.toLowerCase() === lineName.toLowerCase();
+  return lineName && isWholeLine ? { name: lineName, value: lineValue } : { name, value };
 }
 
 const headerSchema = v.pipe(
+  v.object({ name: v.string(), value: v.string() }),
+  v.transform(normalizeHeader),
   v.object({
     name: v.pipe(
       v.string(),
-      v.transform((name) => name.trim().replace(/\s*:$/, '')),
       v.regex(/^[\w!#$%&'*+.^`|~-]*$/, t('accounts.errors.headerNameInvalid')),
       v.check((name) => !RESERVED_HEADER_PATTERN.test(name), t('accounts.errors.headerReserved')),
     ),
     value: v.pipe(
       v.string(),
-      v.trim(),
       v.maxLength(MAXIMUM_HEADER_LENGTH, t('accounts.errors.headerValueTooLong')),
       v.regex(/^[\x20-\x7e]*$/, t('accounts.errors.headerValueInvalid')),
     ),
@@ -57,6 +67,29 @@ const headerSchema = v.pipe(
   ),
 );
 
+/** Headers are stored by name, so a repeated name would lose a value. */
+const headersSchema = v.pipe(
+  v.array(headerSchema),
+  v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    const headers = dataset.value;
+    const names = headers.map(({ name }) => name.toLowerCase());
+    const index = names.findIndex(
+      (name, nameIndex) => name !== '' && names.indexOf(name) < nameIndex,
+    );
+    const header = headers[index];
+    if (!header) return;
+    addIssue({
+      message: t('accounts.errors.headerRepeated'),
+      path: [
+        { type: 'array', origin: 'value', input: headers, key: index, value: header },
+        { type: 'object', origin: 'value', input: header, key: 'name', value: header.name },
+      ],
+    });
+  }),
+  v.filterItems(({ name }) => name !== ''),
+);
+
 const fieldsSchema = v.object({
   method: accountSchema.entries.authMethod,
   address: v.pipe(optionalAddressSchema, v.nonEmpty(t('accounts.errors.addressRequired'))),
@@ -73,10 +106,7 @@ const fieldsSchema = v.object({
       t('accounts.errors.labelTooLong', { maximum: MAXIMUM_LABEL_LENGTH }),
     ),
   ),
-  headers: v.pipe(
-    v.array(headerSchema),
-    v.filterItems(({ name }) => name !== ''),
-  ),
+  headers: headersSchema,
 });
 
 export type AccountFormValues = v.InferOutput<typeof fieldsSchema>;

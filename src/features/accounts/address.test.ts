@@ -14,12 +14,48 @@ test.each([
   ['100.101.102.103', 'http://100.101.102.103:8095'],
   ['fd00::20', 'http://[fd00::20]:8095'],
   ['[fd00::20]:9000', 'http://[fd00::20]:9000'],
+  ['192.168.001.020', 'http://192.168.1.20:8095'],
+  ['１９２。１６８。１。２０：９０００', 'http://192.168.1.20:9000'],
+  ['\u202a192.168.1.20\u202c', 'http://192.168.1.20:8095'],
+  ['(http://192.168.1.20:9000).', 'http://192.168.1.20:9000'],
+  ['<http://192.168.1.20:9000>', 'http://192.168.1.20:9000'],
+  ['`music.local`', 'http://music.local:8095'],
+  ['http:/192.168.1.20', 'http://192.168.1.20:8095'],
+  ['http//192.168.1.20', 'http://192.168.1.20:8095'],
+  ['http:\\\\192.168.1.20:9000\\', 'http://192.168.1.20:9000'],
+  ['http://https://music.example.test', 'https://music.example.test'],
+  ['müsik.example.test', 'https://xn--msik-0ra.example.test'],
+  ['music_server.lan', 'http://music_server.lan:8095'],
 ])('%j means %s', (input, expectedUrl) => {
   expect(getCandidateUrls(input)[0]).toBe(expectedUrl);
 });
 
-test.each(['', 'ftp://music.local', 'not an address'])('%j is no address', (input) => {
+test.each([
+  '',
+  'ftp://music.local',
+  'not an address',
+  '8095',
+  '192.168.1',
+  '192.168.1.256',
+  '192,168,1,20',
+  '192.168.1.20;8095',
+  'music.local:0',
+  'music.local:65536',
+  'music..local',
+  'music{1}.local',
+  'music.local/a|b',
+  'music.local/100%',
+  `${'a'.repeat(64)}.local`,
+])('%j is no address', (input) => {
   expect(getCandidateUrls(input)).toEqual([]);
+});
+
+test('an address of more than 2,000 characters is refused', () => {
+  expect(getCandidateUrls(`music.local/${'a'.repeat(2000)}`)).toEqual([]);
+});
+
+test('a typed http:// also means https, to which a proxy redirects a browser', () => {
+  expect(getCandidateUrls('http://music.example.test')).toContain('https://music.example.test');
 });
 
 test('a candidate is its own first reading', async () => {

@@ -53,6 +53,7 @@ export const accounts = {
     headerNameRequired: 'Enter the header’s name.',
     headerNameInvalid: 'Use only letters, digits and hyphens, like X-Access-Key.',
     headerReserved: 'The app sets this header itself.',
+    headerRepeated: 'You’ve already added this header.',
     headerValueRequired: 'Enter the header’s value.',
     headerValueInvalid:
       'A value can’t contain line breaks, accents or symbols like “smart” quotes.',
