@@ -241,6 +241,31 @@ describe('leaving the form', () => {
     expect(server.connections.size).toBe(0);
     expect(getStoredKeys(platform)).toEqual([]);
   });
+
+  test.each(['auth/token/create', 'auth/logout'])(
+    'a Test canceled during %s leaves no token on the server',
+    async (command) => {
+      const { server } = await openAccountForm();
+      const resumeCommand = server.suspendCommand(command);
+      await submitPassword();
+      await press('Back');
+      await press('Discard');
+      resumeCommand();
+      await advanceTime(1000);
+      expect(server.state.tokens).toMatchObject([{ token: server.token }]);
+    },
+  );
+});
+
+test('a repeated header is named beside its field', async () => {
+  await openAccountForm();
+  await press('More options');
+  await press('Add header');
+  await press('Add header');
+  await typeText('Header 1 name', 'X-Access-Key: first');
+  await typeText('Header 2 name', 'x-access-key: second');
+  await submitPassword();
+  expect(screen.getByText('You’ve already added this header.')).toBeOnTheScreen();
 });
 
 test('a silent address times out as unreachable', async () => {

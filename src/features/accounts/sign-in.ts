@@ -1,5 +1,6 @@
-import { authenticate, logIn, type User } from '../../music-assistant/authentication';
-import type { Client } from '../../music-assistant/client';
+import { authenticate, logIn, logOut, type User } from '../../music-assistant/authentication';
+import { openClient, type Client } from '../../music-assistant/client';
+import type { Endpoint } from '../../music-assistant/endpoint';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
 import { isSetupRequired } from '../../music-assistant/probe';
 import type { SignInResult } from './account';
@@ -20,27 +21,58 @@ interface Grant {
   tokenCreatedAt: number | undefined;
 }
 
-/** Finds the server at the form's addresses and builds the account from what `getGrant` returns. */
+/** Revokes the token of a canceled Test, if that Test created it. */
+async function discardGrant(
+  { token, tokenCreatedAt }: Grant,
+  endpoint: Endpoint,
+  { saved, signal }: SignInContext,
+) {
+  if (tokenCreatedAt === undefined || token === saved?.secrets.token) return;
+  const client = await openClient(endpoint, signal);
+  await authenticate(client, token);
+  await logOut(client);
+}
+
+/**
+ * Finds the server at the form's addresses and builds the account from what `getGrant` returns.
+ * A cancellation lets `getGrant` finish, because a token can be revoked only once it has arrived.
+ * The `signal` that `getGrant` receives aborts after that.
+ */
 export async function signInAtAddress(
   context: SignInContext,
   values: AccountFormValues,
-  getGrant: (client: Client) => Promise<Grant>,
+  getGrant: (client: Client, signal: AbortSignal) => Promise<Grant>,
 ): Promise<TestResult> {
-  const { client, headersByUrl, ...addresses } = await findServer(context, values);
-  const { user, token, tokenCreatedAt } = await getGrant(client).catch(async (error: unknown) => {
-    const isNewServer =
-      error instanceof ConnectionClosedError && (await isSetupRequired(client, context.signal));
-    throw isNewServer ? new HandshakeError('setupRequired') : error;
-  });
-  return {
-    ...addresses,
-    label: values.label || client.serverInfo.name,
-    serverId: client.serverInfo.serverId,
-    authMethod: values.method,
-    username: user.username,
-    tokenCreatedAt,
-    secrets: { token, headersByUrl },
-  };
+  const socketController = new AbortController();
+  const socketContext = { ...context, signal: socketController.signal };
+  const closeSockets = () => socketController.abort();
+  if (context.signal.aborted) closeSockets();
+  context.signal.addEventListener('abort', closeSockets);
+
+  try {
+    const { client, headersByUrl, ...addresses } = await findServer(socketContext, values);
+    context.signal.removeEventListener('abort', closeSockets);
+    const grant = await getGrant(client, socketContext.signal).catch(async (error: unknown) => {
+      const isNewServer =
+        error instanceof ConnectionClosedError && (await isSetupRequired(client, context.signal));
+      throw isNewServer ? new HandshakeError('setupRequired') : error;
+    });
+    if (context.signal.aborted) {
+      await discardGrant(grant, client.endpoint, socketContext);
+      throw new ConnectionClosedError();
+    }
+    return {
+      ...addresses,
+      label: values.label || client.serverInfo.name,
+      serverId: client.serverInfo.serverId,
+      authMethod: values.method,
+      username: grant.user.username,
+      tokenCreatedAt: grant.tokenCreatedAt,
+      secrets: { token: grant.token, headersByUrl },
+    };
+  } finally {
+    closeSockets();
+  }
 }
 
 /** Authenticates with the edited account's token, which only its own server may see. */

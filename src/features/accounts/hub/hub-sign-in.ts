@@ -47,13 +47,13 @@ async function signInThroughIngress(
 
 /** The server's own Home Assistant login. It yields a server token and no hub credential. */
 async function signInWithServerLogin(context: SignInContext, values: AccountFormValues) {
-  const result = await signInAtAddress(context, values, async ({ endpoint }) => {
+  const result = await signInAtAddress(context, values, async ({ endpoint }, signal) => {
     const login = await startHubLogin(endpoint);
     if (!login) throw new HubError('noHubLogin');
     const redirectUrl = await context.openAuthorizationPage(login.pageUrl, HUB_LOGIN_RETURN_URL);
     const loginToken = readAuthorizationCode(redirectUrl, login.state);
     // A login can take minutes, in which the first socket may have closed.
-    const client = await openClient(endpoint, context.signal);
+    const client = await openClient(endpoint, signal);
     const user = await authenticate(client, loginToken);
     const token = await exchangeLoginToken(client, loginToken, context.platform);
     return { user, token, tokenCreatedAt: Date.now() };
