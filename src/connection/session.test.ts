@@ -74,6 +74,27 @@ test('an event during the load wins over the older reply', async () => {
   expect(session.playback.getState().players.kitchen?.volume).toBe(77);
 });
 
+test('a load that finishes as the connection ends leaves the controls disabled', async () => {
+  const server = createTestServer();
+  const openSocket = server.openSocket;
+  let onMessageDelivered = () => undefined;
+  server.openSocket = (listener) =>
+    openSocket({
+      ...listener,
+      onMessage(data) {
+        listener.onMessage(data);
+        onMessageDelivered();
+      },
+    });
+  const resumeQueues = server.suspendCommand('player_queues/all');
+  const { session } = await openSession(server);
+
+  onMessageDelivered = () => session.connectionActor.send({ type: 'disconnect' });
+  resumeQueues();
+  await jest.advanceTimersByTimeAsync(50);
+  expect(session.playback.getState().isLive).toBe(false);
+});
+
 test('a command that the socket interrupted is not sent again', async () => {
   const { server, session } = await openSession();
   server.suspendCommand('players/cmd/next');

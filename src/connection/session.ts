@@ -77,8 +77,9 @@ export function createSession({ connect, initialEndpoint, ...options }: SessionO
   function handleConnectionOpened(connection: Connection) {
     endpoint.setState(connection.client.endpoint, true);
     probeConnection(connection.client, () => lastContactAt.setState(Date.now(), true));
+    const isCurrent = () => currentConnection === connection;
     // Closing hands a failed load to the machine's backoff.
-    synchronizePlayback(connection, playback).catch(connection.client.close);
+    synchronizePlayback(connection, playback, isCurrent).catch(connection.client.close);
     // The server does not replay events, so everything read before this connection may be outdated.
     void queryClient.invalidateQueries({}, { cancelRefetch: false });
     for (const listener of connectionListeners) listener(connection);

@@ -11,10 +11,14 @@ function indexById<Entity extends { id: string }>(entities: Entity[]): Record<st
   return Object.fromEntries(entities.map((entity) => [entity.id, entity]));
 }
 
-/** Loads the players and queues into `store` and follows their events until the socket closes. */
+/**
+ * Loads the players and queues into `store` and follows their events until the socket closes.
+ * `isCurrent` returns false once the session has left this connection.
+ */
 export async function synchronizePlayback(
   { client, user }: Connection,
   store: PlaybackStore,
+  isCurrent: () => boolean,
 ): Promise<void> {
   const filterPlayer = (player: Player) => applyPlayerFilter(player, user.allowedPlayerIds);
   // An event that arrives during the load can be newer than the reply, so it is applied after it.
@@ -35,6 +39,8 @@ export async function synchronizePlayback(
   );
 
   const [players, queues] = await Promise.all([getPlayers(client), getQueues(client)]);
+  // The connection can end between the last reply and this line. The data must not be live then.
+  if (!isCurrent()) return;
 
   const loadedData = eventsDuringLoad.reduce(applyPlaybackEvent, {
     players: indexById(players.map(filterPlayer)),
