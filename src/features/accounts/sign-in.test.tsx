@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { silentHost } from '../../../dev/server/network-faults';
 import { createMemoryServices } from '../../../dev/stand-ins/memory-services';
 import {
@@ -75,6 +76,13 @@ describe('credentials', () => {
     await openAccountForm();
     await submitPassword('incorrect');
     expect(screen.getByText('That username or password isn’t right.')).toBeOnTheScreen();
+  });
+
+  test('the field of a failed Test gets the focus, which scrolls it into view', async () => {
+    await openAccountForm();
+    const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+    await submitPassword('incorrect');
+    expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Password']);
   });
 
   test('a rate limit is told apart from an incorrect password', async () => {

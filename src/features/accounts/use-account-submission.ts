@@ -53,8 +53,9 @@ export function useAccountSubmission(
       .signIn({ platform, localNetworkPermission, openAuthorizationPage, saved, signal }, values)
       .catch((error: unknown) => {
         const { field, ...failure } = describeSignInFailure(error);
-        if (!signal.aborted && !isHubFailure(error, 'authorizationCanceled'))
-          form.setError(field, failure);
+        if (signal.aborted || isHubFailure(error, 'authorizationCanceled')) return;
+        // The focus scrolls the field and its error into view.
+        form.setError(field, failure, { shouldFocus: true });
       });
     const isCanceled = signal.aborted;
     controller.abort();
