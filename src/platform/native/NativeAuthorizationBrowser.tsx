@@ -18,6 +18,8 @@ export function NativeAuthorizationBrowser({
     <WebView
       source={{ uri: url }}
       incognito
+      // By default iOS checks each page with a Safe Browsing service.
+      fraudulentWebsiteWarningEnabled={false}
       onShouldStartLoadWithRequest={(request) => !reportRedirect(request.url)}
       onLoad={onLoad}
       // Android lets a navigation proceed when JavaScript answers late. The redirect then fails here.

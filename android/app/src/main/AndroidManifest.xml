@@ -57,5 +57,7 @@
       <!-- By default the web view sends lookups and usage statistics to Google. -->
       <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
+      <!-- From Android 11, Sentry reports ANRs even with native crash handling off, and without beforeSend. -->
+      <meta-data android:name="io.sentry.anr.enable" android:value="false" />
     </application>
 </manifest>
