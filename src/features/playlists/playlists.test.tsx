@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addLongPlaylist } from '../../../dev/server/playlist-fixtures';
+import { getRowNames, getScrollView } from '../../../tests/support/library-driver';
 import { advanceTime, launchSignedInApp, press, typeText } from '../../../tests/support/render-app';
 import { decodeValue } from '../../music-assistant/decoding';
 import { mediaItemSchema } from '../../music-assistant/media-item';
@@ -303,4 +304,13 @@ test('a custom role gets the edits that its scopes allow', async () => {
     },
   });
   expect(await getOfferedEdits()).toEqual([]);
+});
+
+test('a pull shows a change that the service did not report', async () => {
+  const app = await openPlaylist();
+  const { playlistEntries } = app.server.state;
+  playlistEntries.set(OWN_PLAYLIST, playlistEntries.get(OWN_PLAYLIST).slice(1));
+  await act(() => getScrollView().props.refreshControl.props.onRefresh());
+  await advanceTime();
+  expect(getRowNames()).toEqual(OWN_TRACK_NAMES.slice(1));
 });
