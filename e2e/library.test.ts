@@ -41,3 +41,20 @@ testFlow('scrolling continues in order past the end of a block of rows', async (
   }
   assert.ok(Math.abs((await getCentralTrackNumber(app)) - 4200) <= 2);
 });
+
+testFlow('a rotation keeps the same albums in view', async (app) => {
+  serveLargeLibrary(app.server, { trackCount: 50_000 });
+  await app.signIn();
+  await app.waitForText('5,000 albums');
+  await app
+    .findControl('Jump in list', 'slider')
+    .getByText('R', { exact: true })
+    .click({ force: true });
+  await app.waitForText(/^Restless \w+ 3272$/);
+  await app.page.setViewportSize({ width: 852, height: 393 });
+  // At this width, only a grid of four columns has a cover at this point.
+  await app.page.waitForFunction(() => {
+    const tile = document.elementFromPoint(500, 220)?.closest('button');
+    return tile && tile.offsetWidth < 200 && / 327\d\n/.test(tile.innerText);
+  });
+});

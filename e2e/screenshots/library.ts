@@ -62,6 +62,7 @@ export const scenarios: Scenario[] = [
     serveLargeLibrary(app.server, { trackCount: 50_000 });
     await app.signIn();
     await app.waitForText('5,000 albums');
+    await capture('library-large');
     await app.press('Tracks', 'radio');
     await app.waitForText('50,000 tracks');
     await app.findControl('Jump in list', 'slider').hover();

@@ -14,7 +14,7 @@ import { useSession } from './session-context';
 interface PagedListOptions<Item> {
   /** A page's key is `[...queryKey, 'page', pageIndex]`. Invalidating this reloads the window. */
   queryKey: QueryKey;
-  /** At least twice the number of rows that fit on screen. */
+  /** At least twice the number of rows that fit on screen. If it can change, `queryKey` must contain it. */
   pageSize: number;
   loadPage: (client: Client, range: PageRange) => Promise<Page<Item>>;
   /** Omit when unknown: the list then grows by a page at a time. A short page overrides it. */

@@ -46,3 +46,10 @@ export function getRowNames(): string[] {
     .queryAllByLabelText(/^More options for /)
     .map((button) => button.props.accessibilityLabel.replace('More options for ', ''));
 }
+
+/** Reports a new size to `ViewportProvider`, whose view is the outermost one with `onLayout`. */
+export async function resizeViewport(width: number, height: number) {
+  const [viewport] = screen.container.queryAll((element) => Boolean(element.props.onLayout));
+  await fireEvent(viewport!, 'layout', { nativeEvent: { layout: { width, height } } });
+  await advanceFrames();
+}

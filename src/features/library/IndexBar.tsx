@@ -9,6 +9,7 @@ import { radii, shadows, sizes, spacing } from '../../ui/tokens';
 import type { IndexEntry } from './index-entries';
 
 const ENTRY_HEIGHT = 17;
+const MINIMUM_MARK_HEIGHT = 11;
 const BUBBLE_SIZE = 60;
 
 interface IndexBarProps {
@@ -26,6 +27,8 @@ export function IndexBar({ entries, onSelect }: IndexBarProps) {
   // The bar shrinks on a short screen.
   const [entryHeight, setEntryHeight] = useState(ENTRY_HEIGHT);
   const barPageY = useRef(0);
+  // A short bar draws only some of its marks. Every entry can still be selected.
+  const markInterval = Math.ceil(MINIMUM_MARK_HEIGHT / entryHeight);
   const selectedLabel = entries[selectedIndex]?.label;
 
   const clampIndex = (index: number) => Math.max(0, Math.min(entries.length - 1, index));
@@ -70,11 +73,19 @@ export function IndexBar({ entries, onSelect }: IndexBarProps) {
         onResponderTerminate={() => setIsDragging(false)}
         style={[styles.bar, { height: entries.length * ENTRY_HEIGHT }]}
       >
-        {entries.map((entry) => (
+        {entries.map((entry, index) => (
           <View key={entry.label} style={styles.entry}>
-            <Text variant="tab" color="accent" allowFontScaling={false} selectable={false}>
-              {entry.mark}
-            </Text>
+            {index % markInterval === 0 && (
+              <Text
+                variant="tab"
+                color="accent"
+                allowFontScaling={false}
+                selectable={false}
+                style={styles.mark}
+              >
+                {entry.mark}
+              </Text>
+            )}
           </View>
         ))}
         {isDragging && (
@@ -97,13 +108,14 @@ export function IndexBar({ entries, onSelect }: IndexBarProps) {
 const styles = StyleSheet.create({
   track: {
     position: 'absolute',
-    top: sizes.touchTarget,
+    top: 0,
     right: 0,
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  bar: { width: spacing.xl, maxHeight: '100%', paddingLeft: spacing.xs },
+  bar: { width: sizes.touchTarget, maxHeight: '100%' },
   entry: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  mark: { position: 'absolute' },
   bubble: {
     position: 'absolute',
     right: sizes.touchTarget + spacing.md,

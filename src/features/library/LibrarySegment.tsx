@@ -13,9 +13,11 @@ import { createIndexEntries } from './index-entries';
 import { IndexBar } from './IndexBar';
 import { useLibraryFilter, useSortOrder } from './library-options';
 import { useLibraryList } from './library-queries';
+import { usePageSize, useSegmentLayout } from './segment-layout';
 import { SegmentFallback } from './SegmentFallback';
 import { SegmentHeader } from './SegmentHeader';
-import { SegmentRow, useSegmentLayout } from './SegmentRow';
+import { SegmentRow } from './SegmentRow';
+import { useAnchorItem } from './use-anchor-item';
 import { useRefresh } from './use-refresh';
 import { useRowBlock } from './use-row-block';
 
@@ -26,15 +28,17 @@ interface SegmentListProps {
 
 function SegmentList({ query, onLoad }: SegmentListProps) {
   const queryClient = useQueryClient();
-  const layout = useSegmentLayout(query.mediaType);
-  const { columnCount } = layout;
-  const { list, letters, hasLoaded, totalCount } = useLibraryList(query, layout.pageSize);
+  const pageSize = usePageSize(query.mediaType);
+  const { list, letters, hasLoaded, totalCount } = useLibraryList(query, pageSize);
+  const indexEntries = createIndexEntries(letters, hasLoaded ? totalCount : 0);
+  const hasIndexBar = indexEntries.length > 0;
+  const layout = useSegmentLayout(query.mediaType, hasIndexBar);
+  const { columnCount, paddingRight } = layout;
   const itemCount = hasLoaded ? list.rowCount : 0;
   const { listRef, listKey, rowIndexes, initialScrollIndex, followRow, jumpToRow } = useRowBlock(
     Math.ceil(itemCount / columnCount),
   );
   const isFirstBlock = (rowIndexes[0] ?? 0) === 0;
-  const indexEntries = createIndexEntries(letters, hasLoaded ? totalCount : 0);
   const paddingBottom = useBottomInset();
   const refresh = useRefresh(() =>
     Promise.all([
@@ -43,17 +47,18 @@ function SegmentList({ query, onLoad }: SegmentListProps) {
     ]),
   );
 
+  function jumpToItem(itemIndex: number) {
+    list.setFirstVisibleIndex(itemIndex);
+    jumpToRow(Math.floor(itemIndex / columnCount));
+  }
+  const setAnchorItem = useAnchorItem(columnCount, jumpToItem);
+
   useEffect(() => {
     if (hasLoaded) onLoad();
   }, [hasLoaded, onLoad]);
 
   const renderRow = ({ item: rowIndex }: { item: number }) => (
-    <SegmentRow
-      list={list}
-      layout={layout}
-      rowIndex={rowIndex}
-      hasIndexBar={indexEntries.length > 0}
-    />
+    <SegmentRow list={list} layout={layout} rowIndex={rowIndex} hasIndexBar={hasIndexBar} />
   );
 
   return (
@@ -71,31 +76,27 @@ function SegmentList({ query, onLoad }: SegmentListProps) {
         maintainVisibleContentPosition
         recycleItems
         showImmediately
-        showsVerticalScrollIndicator={indexEntries.length === 0}
+        showsVerticalScrollIndicator={!hasIndexBar}
         onFirstVisibleItemChanged={({ item: rowIndex }) => {
           list.setFirstVisibleIndex(rowIndex * columnCount);
+          setAnchorItem(rowIndex * columnCount);
           followRow(rowIndex);
         }}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ paddingBottom, paddingRight }}
         ListHeaderComponent={
           isFirstBlock ? (
             <SegmentHeader
               query={query}
               hasLoaded={hasLoaded}
+              tileSize={layout.tileSize}
               itemCount={hasLoaded && list.isRowCountFinal ? list.rowCount : undefined}
             />
           ) : null
         }
         ListEmptyComponent={<SegmentFallback query={query} list={list} layout={layout} />}
       />
-      {indexEntries.length > 0 && (
-        <IndexBar
-          entries={indexEntries}
-          onSelect={({ offset }) => {
-            list.setFirstVisibleIndex(offset);
-            jumpToRow(Math.floor(offset / columnCount));
-          }}
-        />
+      {hasIndexBar && (
+        <IndexBar entries={indexEntries} onSelect={({ offset }) => jumpToItem(offset)} />
       )}
       {list.error && itemCount > 0 && (
         <View style={[styles.banner, { bottom: paddingBottom }]}>

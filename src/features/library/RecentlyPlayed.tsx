@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { ItemArtwork, useGridLayout, useItemMenu, useOpenItem } from '../media-items';
+import { GRID_GAP, ItemArtwork, useItemMenu, useOpenItem } from '../media-items';
 
 const ITEM_COUNT = 4;
 
@@ -38,8 +38,7 @@ function RecentItem({ item, width }: { item: MediaItem; width: number }) {
 }
 
 /** A shortcut, so it stays hidden while it is loading, has failed or is empty. */
-export function RecentlyPlayed({ canLoad }: { canLoad: boolean }) {
-  const { tileSize } = useGridLayout();
+export function RecentlyPlayed({ canLoad, tileSize }: { canLoad: boolean; tileSize: number }) {
   const { data: items = [] } = useCatalogQuery(
     ['recentlyPlayed'],
     (client) => getRecentlyPlayed(client, ITEM_COUNT),
@@ -52,7 +51,7 @@ export function RecentlyPlayed({ canLoad }: { canLoad: boolean }) {
       <SectionLabel>{t('library.recentlyPlayed')}</SectionLabel>
       <View style={styles.items}>
         {items.map((item, index) => (
-          <RecentItem key={index} item={item} width={tileSize + 1} />
+          <RecentItem key={index} item={item} width={Math.floor(tileSize)} />
         ))}
       </View>
     </View>
@@ -64,7 +63,7 @@ const styles = StyleSheet.create({
   items: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    columnGap: GRID_GAP,
     rowGap: spacing.sm,
   },
   item: {

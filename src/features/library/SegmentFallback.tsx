@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton';
 import { MediaTileSkeleton } from '../media-items';
 import { getLibraryOptions, isFiltered } from './library-options';
-import type { SegmentLayout } from './SegmentRow';
+import type { SegmentLayout } from './segment-layout';
 import { TileRow } from './TileRow';
 
 interface SegmentFallbackProps {

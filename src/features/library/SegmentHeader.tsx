@@ -18,6 +18,7 @@ interface SegmentHeaderProps {
   /** The header's own requests wait for the first page. */
   hasLoaded: boolean;
   itemCount: number | undefined;
+  tileSize: number;
 }
 
 function SortButton({ mediaType, sortOrder = 'name' }: LibraryQuery) {
@@ -37,7 +38,7 @@ function SortButton({ mediaType, sortOrder = 'name' }: LibraryQuery) {
   );
 }
 
-export function SegmentHeader({ query, hasLoaded, itemCount }: SegmentHeaderProps) {
+export function SegmentHeader({ query, hasLoaded, itemCount, tileSize }: SegmentHeaderProps) {
   const { data: providers } = useProviders({ enabled: hasLoaded });
   const summary = joinDetails([
     itemCount && t(`library.counts.${query.mediaType}`, { count: itemCount }),
@@ -47,7 +48,9 @@ export function SegmentHeader({ query, hasLoaded, itemCount }: SegmentHeaderProp
 
   return (
     <View style={styles.header}>
-      {query.mediaType === 'album' && !isFiltered(query) && <RecentlyPlayed canLoad={hasLoaded} />}
+      {query.mediaType === 'album' && !isFiltered(query) && (
+        <RecentlyPlayed canLoad={hasLoaded} tileSize={tileSize} />
+      )}
       <View style={styles.summaryRow}>
         <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.summary}>
           {summary}

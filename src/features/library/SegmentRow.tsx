@@ -1,43 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createRange } from '../../connection/page-window';
 import type { PagedList } from '../../connection/use-paged-list';
-import type { LibraryType } from '../../music-assistant/library';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { SkeletonRows } from '../../ui/Skeleton';
-import { sizes, spacing } from '../../ui/tokens';
-import {
-  getTileCaptionHeight,
-  MediaRow,
-  MediaTile,
-  MediaTileSkeleton,
-  useGridLayout,
-} from '../media-items';
+import { spacing } from '../../ui/tokens';
+import { MediaRow, MediaTile, MediaTileSkeleton } from '../media-items';
+import { MalformedTile } from './MalformedTile';
+import type { SegmentLayout } from './segment-layout';
 import { TileRow } from './TileRow';
-
-const GRID_TYPES: LibraryType[] = ['album', 'podcast', 'audiobook'];
-/** Small, because the first page of albums delays the first screen. */
-const GRID_PAGE_SIZE = 40;
-const LIST_PAGE_SIZE = 80;
-
-export interface SegmentLayout {
-  /** 1 for a list of rows. */
-  columnCount: number;
-  tileSize: number;
-  rowHeight: number;
-  pageSize: number;
-}
-
-export function useSegmentLayout(mediaType: LibraryType): SegmentLayout {
-  const { columnCount, tileSize } = useGridLayout();
-  const { fontScale } = useWindowDimensions();
-  if (!GRID_TYPES.includes(mediaType)) {
-    return { columnCount: 1, tileSize, rowHeight: sizes.rowWithArtwork, pageSize: LIST_PAGE_SIZE };
-  }
-  const rowHeight = tileSize + getTileCaptionHeight(fontScale);
-  // A tablet shows many more tiles at once, and a page must cover its screen.
-  const pageSize = columnCount > 3 ? 2 * GRID_PAGE_SIZE : GRID_PAGE_SIZE;
-  return { columnCount, tileSize, rowHeight, pageSize };
-}
 
 interface SegmentRowProps {
   list: PagedList<MediaItem>;
@@ -54,7 +24,8 @@ function GridRow({ list, layout: { columnCount, tileSize }, rowIndex }: SegmentR
       {createRange(startIndex, endIndex).map((index, columnIndex) => {
         const item = list.getItem(index);
         if (item === undefined) return <MediaTileSkeleton key={columnIndex} size={tileSize} />;
-        return item && <MediaTile key={columnIndex} item={item} size={tileSize} />;
+        if (item === null) return <MalformedTile key={columnIndex} size={tileSize} />;
+        return <MediaTile key={columnIndex} item={item} size={tileSize} />;
       })}
     </TileRow>
   );
@@ -77,4 +48,5 @@ export function SegmentRow(props: SegmentRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ besideIndexBar: { marginRight: spacing.lg } });
+// The touch target of the menu button extends into the screen margin by this much.
+const styles = StyleSheet.create({ besideIndexBar: { marginRight: spacing.md } });

@@ -28,7 +28,7 @@ export function useLibraryList(query: LibraryQuery, pageSize: number) {
     { enabled: hasLoaded },
   );
   const list = usePagedList({
-    queryKey: ['library', query.mediaType, 'list', query],
+    queryKey: ['library', query.mediaType, 'list', query, pageSize],
     pageSize,
     totalCount,
     loadPage: (client, range) => getLibraryPage(client, query, range),

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { serveLargeLibrary } from '../../../dev/server/large-library';
 import {
   advanceFrames,
   getRowNames,
   getScrollView,
+  resizeViewport,
   scrollToRow,
   touchIndexBar,
 } from '../../../tests/support/library-driver';
@@ -159,6 +160,42 @@ test('the scroll position survives opening a screen and going back', async () =>
   await press('Back');
   expect(expectedNames).toContainEqual(expect.stringMatching(/ 305$/));
   expect(getRowNames()).toEqual(expectedNames);
+});
+
+test('every album is drawn after a rotation to landscape', async () => {
+  await launchSignedInApp({ prepareServer: serveTracks });
+  await resizeViewport(852, 393);
+  await scrollToRow(10);
+  expect(screen.getByText(/^Amber \w+ 45$/)).toBeOnTheScreen();
+});
+
+test('a long press on a cover opens the item menu', async () => {
+  await launchSignedInApp();
+  await fireEvent(screen.getByRole('button', { name: /^Blue Hour/ }), 'longPress');
+  await advanceTime();
+  expect(screen.getByRole('button', { name: 'Play next' })).toBeOnTheScreen();
+});
+
+test('a swipe selects the next segment', async () => {
+  await launchSignedInApp();
+  await fireEvent(getScrollView(), 'pageSelected', { nativeEvent: { position: 1 } });
+  await advanceTime();
+  expect(screen.getByRole('radio', { name: 'Artists' })).toBeChecked();
+  expect(getRowNames()).toContain('The Blue Herons');
+});
+
+test('a malformed item keeps its cell of the grid', async () => {
+  await launchSignedInApp({
+    prepareServer: (server) => (getItem(server, 'library://album/2').name = { broken: true }),
+  });
+  expect(screen.getByText('Can’t be shown')).toBeOnTheScreen();
+});
+
+test('a short index bar draws only the letters that fit', async () => {
+  await launchSignedInApp({ prepareServer: serveTracks });
+  const bar = screen.getByRole('slider', { name: 'Jump in list' });
+  await fireEvent(bar, 'layout', { nativeEvent: { layout: { height: 130 } } });
+  expect(bar).toHaveTextContent('ADGJMPSVY');
 });
 
 test('a list of unknown length continues past its first page', async () => {

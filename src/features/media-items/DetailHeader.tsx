@@ -7,8 +7,8 @@ import { useTheme } from '../../ui/theme';
 import type { Tint } from '../../ui/tint';
 import { radii, shadows, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useViewport } from '../../ui/viewport';
 import { ItemArtwork } from './ItemArtwork';
+import { useDetailArtworkSize } from './use-detail-screen';
 
 interface DetailHeaderProps {
   item: MediaReference;
@@ -38,7 +38,7 @@ export function DetailHeader(props: DetailHeaderProps) {
   const { item, tint, subtitle, onSubtitlePress, details, children } = props;
   const { isDark, colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
-  const artworkSize = Math.min(260, Math.round(useViewport().width * 0.54));
+  const artworkSize = useDetailArtworkSize();
   const topColor = (isDark ? tint?.surface : tint?.lightSurface) ?? colors.background;
 
   return (

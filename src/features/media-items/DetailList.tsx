@@ -5,6 +5,7 @@ import { useBottomInset } from '../../ui/bottom-inset';
 import { ThemeContext } from '../../ui/theme';
 import { sizes } from '../../ui/tokens';
 import { DetailHeader } from './DetailHeader';
+import { DetailRow } from './DetailRow';
 import { DetailTopBar } from './DetailTopBar';
 import { ItemMenuButton } from './ItemMenuButton';
 import { useDetailScreen } from './use-detail-screen';
@@ -34,7 +35,7 @@ export function DetailList<Row>({ rows, renderRow, fallback, ...header }: Detail
         data={rows}
         extraData={renderRow}
         keyExtractor={(_row, index) => String(index)}
-        renderItem={({ item: row, index }) => renderRow(row, index)}
+        renderItem={({ item: row, index }) => <DetailRow>{renderRow(row, index)}</DetailRow>}
         estimatedItemSize={sizes.rowWithArtwork}
         recycleItems
         showImmediately

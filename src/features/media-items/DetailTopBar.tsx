@@ -7,6 +7,8 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 
+const BAR_MARGIN = spacing.screen - 3;
+
 interface DetailTopBarProps {
   title: string;
   isSolid: boolean;
@@ -26,7 +28,11 @@ export function DetailTopBar({ title, isSolid, actions }: DetailTopBarProps) {
     <View
       style={[
         styles.bar,
-        { paddingTop: insets.top, paddingHorizontal: insets.left + spacing.screen - 3 },
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left + BAR_MARGIN,
+          paddingRight: insets.right + BAR_MARGIN,
+        },
       ]}
     >
       <Animated.View

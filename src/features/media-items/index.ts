@@ -1,6 +1,7 @@
 export { describeItem } from './describe-item';
 export { DetailHeader } from './DetailHeader';
 export { DetailList } from './DetailList';
+export { DetailRow } from './DetailRow';
 export { DetailTopBar } from './DetailTopBar';
 export { ItemMenuButton } from './ItemMenuButton';
 export { ItemMenuSheet, LinkRow } from './ItemMenuSheet';

@@ -3,20 +3,27 @@ import { useImageTint } from '../../connection/use-image-tint';
 import type { MediaReference } from '../../music-assistant/media-item';
 import { useTheme } from '../../ui/theme';
 import { applyTintToTheme } from '../../ui/tint';
+import { useViewport } from '../../ui/viewport';
 
-/** The scroll offset at which the header's title passes under the top bar. */
-const TITLE_SCROLL_OFFSET = 190;
+/** The header's title reaches the top bar when all but this height of the artwork has scrolled. */
+const ARTWORK_REMAINDER_HEIGHT = 22;
+
+export function useDetailArtworkSize(): number {
+  const { width, height } = useViewport();
+  return Math.round(Math.min(260, width * 0.54, height * 0.33));
+}
 
 /** The state that `DetailHeader` and `DetailTopBar` share. Provide `theme` around both. */
 export function useDetailScreen(item: MediaReference) {
   const tint = useImageTint(item.image);
   const pageTheme = useTheme();
   const [isTitleCovered, setIsTitleCovered] = useState(false);
+  const titleScrollOffset = useDetailArtworkSize() - ARTWORK_REMAINDER_HEIGHT;
   return {
     tint,
     theme: tint ? applyTintToTheme(pageTheme, tint) : pageTheme,
     isTitleCovered,
     onScroll: (event: { nativeEvent: { contentOffset: { y: number } } }) =>
-      setIsTitleCovered(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET),
+      setIsTitleCovered(event.nativeEvent.contentOffset.y > titleScrollOffset),
   };
 }

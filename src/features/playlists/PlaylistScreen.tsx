@@ -15,7 +15,13 @@ import { InlineError } from '../../ui/InlineError';
 import { ReorderableList } from '../../ui/reorder/ReorderableList';
 import { ThemeContext } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { DetailHeader, DetailTopBar, PlayButtons, useDetailScreen } from '../media-items';
+import {
+  DetailHeader,
+  DetailRow,
+  DetailTopBar,
+  PlayButtons,
+  useDetailScreen,
+} from '../media-items';
 import { describeProvider } from './describe-provider';
 import { usePendingEdits, type PlaylistEdit } from './edit-queue';
 import { PendingEdits } from './PendingEdits';
@@ -91,13 +97,15 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
           if (move) void moveEntry(session, playlist, move);
         }}
         renderRow={(entry, _index, handle) => (
-          <PlaylistTrackRow
-            playlist={playlist}
-            permissions={permissions}
-            entry={entry}
-            pendingEditType={getPendingEditType(pendingEdits, entry)}
-            handle={handle}
-          />
+          <DetailRow>
+            <PlaylistTrackRow
+              playlist={playlist}
+              permissions={permissions}
+              entry={entry}
+              pendingEditType={getPendingEditType(pendingEdits, entry)}
+              handle={handle}
+            />
+          </DetailRow>
         )}
         ListHeaderComponent={
           <DetailHeader

@@ -41,6 +41,7 @@ export const library = {
     favoritesMessage: 'Touch and hold anything, then choose Favorite to find it here.',
   },
   listFailed: 'Couldn’t load your library',
+  malformedItem: 'Can’t be shown',
   pageFailed: 'Couldn’t load this part of the list',
   refresh: 'Refresh',
   recentlyPlayed: 'Recently played',
