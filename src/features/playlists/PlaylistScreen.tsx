@@ -54,7 +54,8 @@ function describePlaylist(tracks: PlaylistTrack[], provider: Provider | undefine
 function getPendingEditType(edits: PlaylistEdit[], { key, occurrenceCount }: PlaylistEntry) {
   return edits
     .filter((edit) => edit.type === 'remove' || edit.type === 'move')
-    .findLast(({ entry }) => entry.key === key && entry.occurrenceCount === occurrenceCount)?.type;
+    .filter(({ entry }) => entry.key === key && entry.occurrenceCount === occurrenceCount)
+    .at(-1)?.type;
 }
 
 export function PlaylistScreen(params: ScreenParams['playlist']) {
