@@ -8,7 +8,13 @@ import { readdirSync } from 'node:fs';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/**'];
-const PROTOCOL_DIRECTORIES = ['music-assistant', 'home-assistant', 'sendspin', 'simulated-server'];
+const PROTOCOL_DIRECTORIES = [
+  'music-assistant',
+  'home-assistant',
+  'remote-access',
+  'sendspin',
+  'simulated-server',
+];
 
 /** Directories of `src`, highest layer first. A directory never imports from a higher layer. */
 const LAYERS = [
@@ -34,6 +40,7 @@ const NATIVE_SERVICE_LIBRARIES = [
   'react-native-quick-crypto',
   'react-native-turbo-image',
   'react-native-zeroconf',
+  'react-native-webrtc',
   'react-native-webview',
 ];
 

@@ -9,21 +9,20 @@ import type { TestServer } from './test-server';
 const COVER_DIRECTORY = 'src/ui/covers';
 const PROXY_SIZES = ['0', '80', '160', '256', '512', '1024'];
 
-async function serveImage(server: SimulatedServer, url: URL, response: ServerResponse) {
+/** Answers a request for `/imageproxy`. */
+export async function readImage(server: SimulatedServer, url: URL) {
+  const createRefusal = (status: number) => ({ status, headers: {}, body: Buffer.alloc(0) });
   const proxyId = url.pathname.split('/')[2];
   if (proxyId && !PROXY_SIZES.includes(url.searchParams.get('size') ?? '0')) {
-    response.writeHead(400).end();
-    return;
+    return createRefusal(400);
   }
   const cover = proxyId ?? url.searchParams.get('path')?.replace(/\.jpg$/, '') ?? '';
-  if (!server.state.palettes.has(cover)) {
-    response.writeHead(404).end();
-    return;
-  }
-  const image = await readFile(`${COVER_DIRECTORY}/${cover}.jpg`);
-  response
-    .writeHead(200, { 'Content-Type': 'image/jpeg', 'Cache-Control': 'max-age=31536000' })
-    .end(image);
+  if (!server.state.palettes.has(cover)) return createRefusal(404);
+  return {
+    status: 200,
+    headers: { 'Content-Type': 'image/jpeg', 'Cache-Control': 'max-age=31536000' },
+    body: await readFile(`${COVER_DIRECTORY}/${cover}.jpg`),
+  };
 }
 
 export function serveRequest(
@@ -34,7 +33,9 @@ export function serveRequest(
   const url = new URL(request.url ?? '/', 'http://127.0.0.1');
   response.setHeader('Access-Control-Allow-Origin', '*');
   if (url.pathname.startsWith('/imageproxy')) {
-    void serveImage(server, url, response);
+    void readImage(server, url).then(({ status, headers, body }) =>
+      response.writeHead(status, headers).end(body),
+    );
     return;
   }
   const { status, headers, body } = answerHttpRequest(server, url.pathname);

@@ -2,7 +2,9 @@ import { SERVICE_TYPE } from '../../src/music-assistant/discovery';
 import { adaptWebSocket } from '../../src/platform/adapt-web-socket';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { sendFetchRequest } from '../../src/platform/send-fetch-request';
+import type { SocketFactory } from '../../src/platform/socket';
 import type { KeyValueStore } from '../../src/platform/storage';
+import { createPreviewPeerFactory } from '../remote-access/preview-peer';
 import { storeCookieHeader } from './browser-cookie';
 import { browserLifecycle, browserNetworkMonitor } from './browser-device';
 import { BrowserAuthorizationFrame } from './BrowserAuthorizationFrame';
@@ -30,17 +32,28 @@ function createBrowserLocalNetwork() {
   return localNetwork;
 }
 
+/** `npm run dev` forwards this path to its stand-in. `?signaling=<port>` selects another local port. */
+function getSignalingUrl(): string {
+  const port = Number(new URLSearchParams(location.search).get('signaling'));
+  return `ws://${port ? `127.0.0.1:${port}` : location.host}/signaling`;
+}
+
+const openSocket: SocketFactory = (url, listener, headers) => {
+  storeCookieHeader(headers);
+  return adaptWebSocket(new WebSocket(url), listener);
+};
+
 /** The preview's services. A browser cannot add request headers to a socket or an image. */
 export function createBrowserServices() {
+  const signalingUrl = getSignalingUrl();
   return {
     ...createMemoryServices(),
     deviceName: 'Preview',
     keyValueStore: adaptWebStorage(localStorage),
     secureStore: createSecureStore(adaptWebStorage(sessionStorage)),
-    openSocket(url, listener, headers) {
-      storeCookieHeader(headers);
-      return adaptWebSocket(new WebSocket(url), listener);
-    },
+    openSocket,
+    signalingUrl,
+    loadWebRtc: () => Promise.resolve(createPreviewPeerFactory(signalingUrl, openSocket)),
     sendHttpRequest: sendFetchRequest,
     appLifecycle: browserLifecycle,
     networkMonitor: browserNetworkMonitor,

@@ -1,4 +1,5 @@
 import { createElement } from 'react';
+import type { PeerConnectionFactory } from '../../src/platform/peer-connection';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import type { KeyValueStore, SecureStore } from '../../src/platform/storage';
 import { createMemoryStore } from '../../src/storage/memory-store';
@@ -41,6 +42,9 @@ export function createMemoryServices() {
     clearImageCache: () => Promise.resolve(),
     loadAudio: () => Promise.resolve(audio.services),
     loadCryptography: async () => (await import('./portable-cryptography')).portableCryptography,
+    loadWebRtc: (): Promise<PeerConnectionFactory> =>
+      Promise.reject(new Error('No WebRTC stand-in is installed.')),
+    signalingUrl: 'ws://signaling.invalid/ws',
     routePicker: { openDialog: () => undefined },
     crashReporter: createMemoryCrashReporter(),
     shareText: (text) => Promise.resolve(void sharedTexts.push(text)),

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { AppLifecycle } from '../../src/platform/app-lifecycle';
 import type { DeepLinks } from '../../src/platform/deep-links';
-import type { ImageSource } from '../../src/platform/image';
+import type { ResolvedImageSource } from '../../src/platform/image';
 import {
   SURFACE_MESSAGE_VERSION,
   type PlaybackSnapshot,
@@ -15,7 +15,7 @@ export interface SurfaceState {
   activity: { snapshot: PlaybackSnapshot; dismissAt: number | null } | null;
   widgetSnapshot: PlaybackSnapshot | null;
   watchState: WatchState | null;
-  artworkFiles: Record<string, ImageSource>;
+  artworkFiles: Record<string, ResolvedImageSource>;
 }
 
 export type CommandFields = Pick<RemoteCommand, 'source' | 'action'> & Partial<RemoteCommand>;

@@ -31,6 +31,7 @@ export async function openApp(preview: Preview, options?: BrowserContextOptions)
     page,
     server,
     serverUrl: listener.url,
+    socketHosts: listener.socketHosts,
     findControl,
     press,
     typeText,

@@ -1,4 +1,5 @@
 import { CommandError, HandshakeError } from '../music-assistant/errors';
+import { RemoteAccessError } from '../remote-access/errors';
 import { getConnectionStatus } from './connection-machine';
 import { defineSessionService } from './session-service';
 
@@ -6,7 +7,7 @@ const MAXIMUM_ENTRY_COUNT = 30;
 
 /** Omits every message, because the platform's and the server's can contain addresses and names. */
 function describeCause(error: unknown): string {
-  if (error instanceof HandshakeError) return error.failure;
+  if (error instanceof HandshakeError || error instanceof RemoteAccessError) return error.failure;
   if (error instanceof CommandError) return `${error.command} error ${error.code}`;
   return error instanceof Error ? error.name : '';
 }

@@ -29,6 +29,10 @@ const MINIMUM_SCHEMA_VERSIONS = {
   canEncryptPhonePlayback: 45,
   /** Behind ingress, `/sendspin` takes an `auth` message with the API socket's key. */
   canBindIngressPlayer: 133,
+  /** The WebRTC gateway has the `http_proxy` channel, and sends large messages in chunks. */
+  canOpenProxyChannel: 63,
+  /** The WebRTC gateway accepts chunked commands. */
+  canReceiveChunks: 133,
 } as const;
 
 export type Capabilities = Record<keyof typeof MINIMUM_SCHEMA_VERSIONS, boolean>;

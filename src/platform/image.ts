@@ -13,7 +13,21 @@ interface BundledImageSource {
   cacheKey: string;
 }
 
-export type ImageSource = RemoteImageSource | BundledImageSource;
+/** An image that has no URL, because it arrives over a data channel. */
+export interface DeferredImageSource {
+  loadDataUri: (signal?: AbortSignal) => Promise<string>;
+  cacheKey: string;
+}
+
+export type ResolvedImageSource = RemoteImageSource | BundledImageSource;
+
+export type ImageSource = ResolvedImageSource | DeferredImageSource;
+
+/** Returns a source that native code can read. */
+export async function resolveImageSource(source: ImageSource): Promise<ResolvedImageSource> {
+  if (!('loadDataUri' in source)) return source;
+  return { uri: await source.loadDataUri(), cacheKey: source.cacheKey };
+}
 
 export interface CachedImageProps {
   source: RemoteImageSource;

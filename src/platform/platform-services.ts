@@ -11,6 +11,7 @@ import type { HttpClient } from './http';
 import type { CachedImageProps } from './image';
 import type { LocalNetwork } from './local-network';
 import type { NetworkMonitor } from './network-monitor';
+import type { PeerConnectionFactory } from './peer-connection';
 import type { RoutePicker } from './route-picker';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
@@ -34,9 +35,12 @@ export interface PlatformServices {
   clearImageCache: () => Promise<void>;
   surfaces: Surfaces;
   deepLinks: DeepLinks;
-  /** The modules behind these two are evaluated on the first call. */
+  /** The modules behind these three are evaluated on the first call. */
   loadAudio: () => Promise<AudioServices>;
   loadCryptography: () => Promise<Cryptography>;
+  loadWebRtc: () => Promise<PeerConnectionFactory>;
+  /** The WebSocket URL of the service that finds a server by its Remote ID. */
+  signalingUrl: string;
   routePicker: RoutePicker;
   crashReporter: CrashReporter;
   /** Opens the system's share sheet. */

@@ -1,4 +1,4 @@
-import type { ImageSource } from './image';
+import type { ResolvedImageSource } from './image';
 import type { PlaybackSnapshot, WatchState } from './surface-messages';
 
 /** The live activity on iOS, and its counterpart on Android, the media notification. */
@@ -16,7 +16,7 @@ export interface LiveActivity {
 
 /** Image files that the live activity and the widget can read. */
 export interface ArtworkStore {
-  save: (source: ImageSource, fileName: string) => Promise<void>;
+  save: (source: ResolvedImageSource, fileName: string) => Promise<void>;
   remove: (fileName: string) => void;
   clear: () => void;
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import type { ImageSource } from '../platform/image';
+import { DeferredImage } from './DeferredImage';
 import { getInitials, getPlaceholderHue } from './placeholder';
 import { usePlatform } from './platform-context';
 import { useColors } from './theme';
@@ -17,6 +18,8 @@ export interface ArtworkProps {
   /** When its identity changes, images that have failed are requested again. */
   retryKey?: object;
 }
+
+const getAddress = (source: ImageSource) => ('uri' in source ? source.uri : source.cacheKey);
 
 function ArtworkPlaceholder({ name, size }: Pick<ArtworkProps, 'name' | 'size'>) {
   const hue = getPlaceholderHue(name);
@@ -44,20 +47,19 @@ export function Artwork({
   const [failure, setFailure] = useState<{ uris: string[]; retryKey?: object }>({ uris: [] });
   const failedUris = failure.retryKey === retryKey ? failure.uris : [];
   const source = [preferredSource, fallbackSource].find(
-    (candidate) => candidate && ('asset' in candidate || !failedUris.includes(candidate.uri)),
+    (candidate) => candidate && !failedUris.includes(getAddress(candidate)),
   );
 
   function renderContent() {
     if (source && 'asset' in source)
       return <Image source={source.asset} style={{ width: size, height: size }} />;
     if (!source) return <ArtworkPlaceholder name={name} size={size} />;
-    return (
-      <CachedImage
-        key={source.uri}
-        source={source}
-        size={size}
-        onError={() => setFailure({ uris: [...failedUris.slice(-1), source.uri], retryKey })}
-      />
+    const address = getAddress(source);
+    const onError = () => setFailure({ uris: [...failedUris.slice(-1), address], retryKey });
+    return 'uri' in source ? (
+      <CachedImage key={address} source={source} size={size} onError={onError} />
+    ) : (
+      <DeferredImage key={address} source={source} size={size} onError={onError} />
     );
   }
 

@@ -20,6 +20,7 @@ import {
 import { AccountField } from './AccountField';
 import { DiscoveredServers } from './DiscoveredServers';
 import { MoreOptionsFields, RemoteAccessFields } from './OptionalFields';
+import { RemoteIdField } from './RemoteIdField';
 import { METHOD_OPTIONS, SIGN_IN_METHODS } from './sign-in-methods';
 import { useAccountSubmission } from './use-account-submission';
 
@@ -118,7 +119,9 @@ export function AccountForm({ saved, header, children }: AccountFormProps) {
         <Fields form={form} account={saved?.account} onSubmit={submitForm} />
       </View>
 
-      <RemoteAccessFields control={control} />
+      <RemoteAccessFields control={control}>
+        <RemoteIdField form={form} accountId={saved?.account.id} />
+      </RemoteAccessFields>
       <MoreOptionsFields control={control} />
       {children}
     </FormLayout>

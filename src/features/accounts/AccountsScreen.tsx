@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSession } from '../../connection/session-context';
 import { BackButton } from '../../navigation/BackButton';
 import { useNavigator } from '../../navigation/navigator';
+import { formatRemoteId } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -26,8 +27,9 @@ function AccountRow({ account }: { account: Account }) {
   const navigator = useNavigator();
   const confirmDeletion = useDeleteConfirmation();
   const isActive = useSession().id === account.id;
-  const { id, label, username, needsSignIn, serverUrl } = account;
-  const detail = needsSignIn ? t('accounts.banner.needsSignIn') : formatAddress(serverUrl);
+  const { id, label, username, needsSignIn, serverUrl, remoteId = '' } = account;
+  const address = serverUrl === undefined ? formatRemoteId(remoteId) : formatAddress(serverUrl);
+  const detail = needsSignIn ? t('accounts.banner.needsSignIn') : address;
 
   return (
     <Row

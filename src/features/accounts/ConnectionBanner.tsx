@@ -7,10 +7,12 @@ import { useConnectionStatus, useSession } from '../../connection/session-contex
 import { HubError } from '../../home-assistant/errors';
 import { HandshakeError } from '../../music-assistant/errors';
 import { useNavigator, type Navigator } from '../../navigation/navigator';
+import { RemoteAccessError } from '../../remote-access/errors';
 import { t } from '../../text/translate';
 import { Banner } from '../../ui/Banner';
 import { usePlatform } from '../../ui/platform-context';
 import { describeHubError } from '../hub';
+import { describeRemoteAccessError } from '../remote-access';
 import { useAccounts } from './accounts-context';
 
 function openEditScreen(navigator: Navigator, accountId: string) {
@@ -36,6 +38,7 @@ function SignInBanner() {
 function describeOutage(error: unknown): string {
   if (error instanceof HandshakeError) return t(`accounts.errors.${error.failure}`);
   if (error instanceof HubError) return describeHubError(error);
+  if (error instanceof RemoteAccessError) return describeRemoteAccessError(error);
   return t('accounts.banner.unreachableDetail');
 }
 

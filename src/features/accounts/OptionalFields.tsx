@@ -2,6 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
 import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
@@ -16,13 +17,16 @@ interface FieldGroupProps {
   control: Control<AccountFormValues>;
 }
 
-export function RemoteAccessFields({ control }: FieldGroupProps) {
+export function RemoteAccessFields({
+  control,
+  children,
+}: FieldGroupProps & { children: ReactNode }) {
   const { errors, defaultValues } = useFormState({ control });
   return (
     <FormDisclosure
       title={t('accounts.form.awayFromHome')}
-      isInitiallyOpen={Boolean(defaultValues?.remoteAddress)}
-      hasError={errors.remoteAddress !== undefined}
+      isInitiallyOpen={Boolean(defaultValues?.remoteAddress) || Boolean(defaultValues?.remoteId)}
+      hasError={errors.remoteAddress !== undefined || errors.remoteId !== undefined}
     >
       <AccountField
         control={control}
@@ -34,6 +38,7 @@ export function RemoteAccessFields({ control }: FieldGroupProps) {
       <Text variant="secondary" color="textSecondary">
         {t('accounts.form.remoteAddressHint')}
       </Text>
+      {children}
     </FormDisclosure>
   );
 }

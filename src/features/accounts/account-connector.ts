@@ -2,7 +2,7 @@ import type { Connection } from '../../connection/connection-machine';
 import { openClient } from '../../music-assistant/client';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
 import { getAccountRoutes, type AccountRoute, type RouteContext } from './account-routes';
-import { raceAttempts, ROUTE_DELAY_MS } from './race-attempts';
+import { LAST_RESORT_DELAY_MS, raceAttempts, ROUTE_DELAY_MS } from './race-attempts';
 
 async function openRoute(route: AccountRoute, serverId: string, signal: AbortSignal) {
   if (signal.aborted) throw new ConnectionClosedError();
@@ -13,14 +13,25 @@ async function openRoute(route: AccountRoute, serverId: string, signal: AbortSig
   throw new HandshakeError('differentServer');
 }
 
+function raceRoutes(routes: AccountRoute[], serverId: string, signal: AbortSignal) {
+  return raceAttempts(
+    routes.map((route) => (attemptSignal) => openRoute(route, serverId, attemptSignal)),
+    { delayMs: ROUTE_DELAY_MS, signal },
+  );
+}
+
 async function connectRoutes(
   routes: AccountRoute[],
   serverId: string,
   signal: AbortSignal,
 ): Promise<Connection> {
+  const routeGroups = [
+    routes.filter(({ isLastResort }) => !isLastResort),
+    routes.filter(({ isLastResort }) => isLastResort),
+  ].filter((group) => group.length > 0);
   const { route, client } = await raceAttempts(
-    routes.map((candidate) => (attemptSignal) => openRoute(candidate, serverId, attemptSignal)),
-    { delayMs: ROUTE_DELAY_MS, signal },
+    routeGroups.map((group) => (groupSignal) => raceRoutes(group, serverId, groupSignal)),
+    { delayMs: LAST_RESORT_DELAY_MS, signal },
   );
   const preferredRoutes = routes.slice(0, routes.indexOf(route));
   return {

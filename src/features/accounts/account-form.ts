@@ -1,6 +1,12 @@
 import * as v from 'valibot';
+import {
+  formatRemoteId,
+  normalizeRemoteId,
+  resemblesRemoteId,
+} from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
-import { accountSchema, type Account, type AccountWithSecrets } from './account';
+import { optionalRemoteIdSchema } from '../remote-access';
+import { accountSchema, supportsRemoteId, type Account, type AccountWithSecrets } from './account';
 import { getCandidateUrls } from './address';
 import { cleanPastedText } from './pasted-text';
 
@@ -92,8 +98,9 @@ const headersSchema = v.pipe(
 
 const fieldsSchema = v.object({
   method: accountSchema.entries.authMethod,
-  address: v.pipe(optionalAddressSchema, v.nonEmpty(t('accounts.errors.addressRequired'))),
+  address: optionalAddressSchema,
   remoteAddress: optionalAddressSchema,
+  remoteId: optionalRemoteIdSchema,
   username: v.pipe(v.string(), v.trim()),
   password: v.string(),
   token: v.pipe(v.string(), v.transform(normalizeToken)),
@@ -120,6 +127,14 @@ export function canKeepCredentials(
   return method !== 'server' || username.trim().toLowerCase() === account.username.toLowerCase();
 }
 
+/** A Remote ID that was pasted as an address belongs in its own field. */
+function relocateRemoteId(values: AccountFormValues): AccountFormValues {
+  const field = (['address', 'remoteAddress'] as const).find((name) =>
+    resemblesRemoteId(values[name]),
+  );
+  return field ? { ...values, [field]: '', remoteId: normalizeRemoteId(values[field]) } : values;
+}
+
 /** `account` is the one that the form edits. */
 export function createAccountFormSchema(account?: Account) {
   function requireCredential(
@@ -136,9 +151,24 @@ export function createAccountFormSchema(account?: Account) {
 
   return v.pipe(
     fieldsSchema,
+    v.forward(
+      v.check(
+        ({ address, remoteId }) => address !== '' || remoteId !== '',
+        t('accounts.errors.addressRequired'),
+      ),
+      ['address'],
+    ),
+    v.forward(
+      v.check(
+        (values) => supportsRemoteId(values.method) || relocateRemoteId(values).remoteId === '',
+        t('remoteAccess.errors.unsupportedMethod'),
+      ),
+      ['remoteId'],
+    ),
     requireCredential('server', 'username'),
     requireCredential('server', 'password'),
     requireCredential('token', 'token'),
+    v.transform(relocateRemoteId),
   );
 }
 
@@ -150,6 +180,7 @@ export function getInitialFormValues(saved?: AccountWithSecrets): AccountFormVal
     method: account?.authMethod ?? 'server',
     address: account?.serverUrl ?? '',
     remoteAddress: account?.remoteUrl ?? '',
+    remoteId: formatRemoteId(account?.remoteId ?? ''),
     username: account?.username ?? '',
     password: '',
     token: '',

@@ -5,7 +5,7 @@ import { clearSessionCache } from '../../connection/session-cache';
 import type { PlatformServices } from '../../platform/platform-services';
 import { t } from '../../text/translate';
 import type { ToastStore } from '../../ui/toast-store';
-import type { Account, SignInResult } from './account';
+import { supportsRemoteId, type Account, type SignInResult } from './account';
 import { createAccountRepository } from './account-repository';
 import { openAccountSession } from './account-session';
 import { revokeCreatedToken } from './account-tokens';
@@ -109,16 +109,19 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
 
   /**
    * Saves and activates the account. Signing in again as the same user keeps that account's data
-   * and, where the form left them empty, its remote address and headers.
+   * and, where the form left them empty, its addresses, Remote ID and headers.
    */
   async function addAccount(result: SignInResult) {
     const existing = store.getState().accounts.find((account) => isSameUser(account, result));
     const id = existing?.id ?? uuid.v4();
     const remoteUrl = result.remoteUrl ?? existing?.remoteUrl;
+    const previousRemoteId = supportsRemoteId(result.authMethod) ? existing?.remoteId : undefined;
     const { headersByUrl, ...secrets } = result.secrets;
     const account = await storeSignIn(id, {
       ...result,
+      serverUrl: result.serverUrl ?? (existing?.usesIngress ? undefined : existing?.serverUrl),
       remoteUrl,
+      remoteId: result.remoteId ?? previousRemoteId,
       secrets: headersByUrl ? result.secrets : secrets,
     });
     if (store.getState().session?.id !== account.id) activateAccount(account);

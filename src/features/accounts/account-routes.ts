@@ -5,13 +5,17 @@ import { createHttpEndpoint, type Endpoint } from '../../music-assistant/endpoin
 import { HandshakeError } from '../../music-assistant/errors';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { RequestHeaders } from '../../platform/socket';
+import { formatRemoteId } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
-import type { AccountWithSecrets } from './account';
+import { openEndpointById } from '../remote-access';
+import type { AccountSecrets, AccountWithSecrets } from './account';
 import { formatAddress } from './address';
 import { getIngressRoutes, isIngressAccount } from './hub/hub-connection';
 
 /** One way to reach an account's server. */
 export interface AccountRoute extends RouteDescription {
+  /** True for a route through a third party, which is tried only when the others have failed. */
+  isLastResort?: boolean;
   /** Aborting `signal` releases whatever the endpoint holds. */
   openEndpoint: (signal: AbortSignal) => Endpoint | Promise<Endpoint>;
   /** Runs only after the server has shown the account's server id. */
@@ -30,6 +34,11 @@ export function createUrlEndpoint(
   return createHttpEndpoint(url, platform.openSocket, headers, platform.sendHttpRequest);
 }
 
+async function authenticateWithToken(client: Client, { token }: AccountSecrets) {
+  if (token === undefined) throw new HandshakeError('invalidToken');
+  return { user: await authenticate(client, token), token };
+}
+
 function createUrlRoutes(
   { platform, secrets }: RouteContext,
   url: string | undefined,
@@ -41,10 +50,21 @@ function createUrlRoutes(
       title,
       address: formatAddress(url),
       openEndpoint: () => createUrlEndpoint(platform, url, secrets.headersByUrl?.[url]),
-      async authenticate(client) {
-        if (secrets.token === undefined) throw new HandshakeError('invalidToken');
-        return { user: await authenticate(client, secrets.token), token: secrets.token };
-      },
+      authenticate: (client) => authenticateWithToken(client, secrets),
+    },
+  ];
+}
+
+function createRemoteIdRoutes({ platform, account, secrets }: RouteContext): AccountRoute[] {
+  const { remoteId, confirmedRemoteId } = account;
+  if (remoteId === undefined) return [];
+  return [
+    {
+      title: t('remoteAccess.route'),
+      address: formatRemoteId(remoteId),
+      isLastResort: true,
+      openEndpoint: (signal) => openEndpointById(platform, { remoteId, confirmedRemoteId }, signal),
+      authenticate: (client) => authenticateWithToken(client, secrets),
     },
   ];
 }
@@ -55,5 +75,6 @@ export function getAccountRoutes(context: RouteContext): AccountRoute[] {
   return [
     ...createUrlRoutes(context, context.account.serverUrl, t('accounts.routes.direct')),
     ...createUrlRoutes(context, context.account.remoteUrl, t('accounts.routes.remote')),
+    ...createRemoteIdRoutes(context),
   ];
 }

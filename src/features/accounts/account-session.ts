@@ -3,6 +3,7 @@ import { getConnectionStatus } from '../../connection/connection-machine';
 import { createSession, type Session } from '../../connection/session';
 import { attachSessionCache } from '../../connection/session-cache';
 import { superviseConnection } from '../../connection/supervise-connection';
+import { CLOSED_ENDPOINT } from '../../music-assistant/endpoint';
 import { APP_VERSION } from '../../platform/app-version';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { ToastStore } from '../../ui/toast-store';
@@ -55,7 +56,10 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
       return connectAccount({ platform, account: currentAccount, secrets }, signal);
     },
     hub: createAccountHub(id, dependencies),
-    initialEndpoint: createUrlEndpoint(platform, account.serverUrl),
+    initialEndpoint:
+      account.serverUrl === undefined
+        ? CLOSED_ENDPOINT
+        : createUrlEndpoint(platform, account.serverUrl),
     storage: repository.openAccountStorage(id),
     toasts,
   });
@@ -69,10 +73,12 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
   trackCloudUrl(session, dependencies);
 
   session.onConnection(({ client }) => {
+    const { remoteId } = client.endpoint;
     updateAccount(id, {
       needsSignIn: false,
       lastConnectedAt: Date.now(),
       serverVersion: client.serverInfo.version,
+      ...(remoteId !== undefined && { confirmedRemoteId: remoteId }),
     });
     // After a failure the old token still works, and the next connection tries again.
     renewTokenIfDue(session, dependencies).catch(() => undefined);

@@ -8,9 +8,14 @@ export const accountSchema = v.object({
   label: v.string(),
   /** Compared with the server's own before a token is sent. */
   serverId: v.string(),
-  serverUrl: v.string(),
+  /** Absent from an account that was added with its Remote ID alone. */
+  serverUrl: v.optional(v.string()),
   /** Tried when `serverUrl` fails. */
   remoteUrl: v.optional(v.string()),
+  /** Tried when both URLs fail. */
+  remoteId: v.optional(v.string()),
+  /** The last Remote ID by which the server was reached. */
+  confirmedRemoteId: v.optional(v.string()),
   authMethod: v.picklist(['server', 'token', 'hub', 'relay']),
   username: v.string(),
   /** With the method `hub` or `relay`: the server is an add-on, and `serverUrl` is the hub's. */
@@ -25,6 +30,11 @@ export const accountSchema = v.object({
 });
 
 export type Account = v.InferOutput<typeof accountSchema>;
+
+/** The gateway needs a server token, which a sign-in through Home Assistant may not yield. */
+export function supportsRemoteId(method: Account['authMethod']): boolean {
+  return method === 'server' || method === 'token';
+}
 
 /** Everything of an account that belongs in the secure store. Every field is optional. */
 export const secretsSchema = v.object({

@@ -3,6 +3,7 @@ import { openClient, type Client } from '../../music-assistant/client';
 import { HandshakeError } from '../../music-assistant/errors';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { RequestHeaders } from '../../platform/socket';
+import { openEndpointById } from '../remote-access';
 import type { AccountWithSecrets } from './account';
 import type { AccountFormValues } from './account-form';
 import { createUrlEndpoint } from './account-routes';
@@ -28,8 +29,9 @@ export interface SignInContext {
 export interface FoundServer {
   /** Open and not authenticated. */
   client: Client;
-  serverUrl: string;
+  serverUrl: string | undefined;
   remoteUrl: string | undefined;
+  remoteId: string | undefined;
   headersByUrl: Record<string, RequestHeaders> | undefined;
   /** The address that did not answer from this network, if only the other one did. */
   uncheckedField: AddressField | undefined;
@@ -68,6 +70,11 @@ async function openAddress(
   }
 }
 
+async function openRemoteId({ platform, saved, signal }: SignInContext, remoteId: string) {
+  const target = { remoteId, confirmedRemoteId: saved?.account.confirmedRemoteId };
+  return openClient(await openEndpointById(platform, target, signal), signal);
+}
+
 type Outcome = PromiseSettledResult<{ url: string; client: Client } | undefined>;
 
 /** Returns undefined for an address that did not answer, and throws any other failure. */
@@ -80,24 +87,28 @@ function getAnswer(outcome: Outcome) {
 
 /**
  * Opens the form's addresses. One of two may be silent, because a home address is out of reach
- * elsewhere and many routers do not serve the remote one at home.
+ * elsewhere and many routers do not serve the remote one at home. The Remote ID is opened only when
+ * neither answers.
  */
 export async function findServer(
   context: SignInContext,
-  { address, remoteAddress, headers }: AccountFormValues,
+  { address, remoteAddress, remoteId, headers }: AccountFormValues,
 ): Promise<FoundServer> {
   const proxyHeaders =
     headers.length > 0
       ? Object.fromEntries(headers.map(({ name, value }) => [name, value]))
       : undefined;
   const [directOutcome, remoteOutcome] = await Promise.allSettled([
-    openAddress(context, 'address', address, remoteAddress ? undefined : proxyHeaders),
+    address
+      ? openAddress(context, 'address', address, remoteAddress ? undefined : proxyHeaders)
+      : undefined,
     remoteAddress ? openAddress(context, 'remoteAddress', remoteAddress, proxyHeaders) : undefined,
   ]);
 
   const direct = getAnswer(directOutcome);
   const remote = getAnswer(remoteOutcome);
-  const client = (direct ?? remote)?.client;
+  const client =
+    (direct ?? remote)?.client ?? (remoteId ? await openRemoteId(context, remoteId) : undefined);
   if (!client) throw (directOutcome as PromiseRejectedResult).reason;
   if (remote && remote.client.serverInfo.serverId !== client.serverInfo.serverId) {
     throw new AddressError('remoteAddress', 'differentServer');
@@ -106,14 +117,16 @@ export async function findServer(
   // A saved URL that was not edited stays as it is, whatever its likeliest reading would be.
   const guessUrl = (text: string, savedUrl?: string) =>
     text === savedUrl ? savedUrl : getCandidateUrls(text)[0];
-  const serverUrl = direct?.url ?? guessUrl(address, context.saved?.account.serverUrl) ?? address;
+  const serverUrl = direct?.url ?? guessUrl(address, context.saved?.account.serverUrl);
   const remoteUrl = remote?.url ?? guessUrl(remoteAddress, context.saved?.account.remoteUrl);
+  const proxiedUrl = remoteUrl ?? serverUrl;
   const uncheckedRemoteField = remoteAddress && !remote ? 'remoteAddress' : undefined;
   return {
     client,
     serverUrl,
     remoteUrl,
-    headersByUrl: proxyHeaders && { [remoteUrl ?? serverUrl]: proxyHeaders },
-    uncheckedField: direct ? uncheckedRemoteField : 'address',
+    remoteId: remoteId || undefined,
+    headersByUrl: proxyHeaders && proxiedUrl ? { [proxiedUrl]: proxyHeaders } : undefined,
+    uncheckedField: address && !direct ? 'address' : uncheckedRemoteField,
   };
 }

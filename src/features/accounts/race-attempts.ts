@@ -1,8 +1,11 @@
 import { HubError } from '../../home-assistant/errors';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
+import { RemoteAccessError } from '../../remote-access/errors';
 
 /** How long a silent route delays the next one. */
 export const ROUTE_DELAY_MS = 500;
+/** Addresses that stay silent for this long count as failed, and the Remote ID is tried. */
+export const LAST_RESORT_DELAY_MS = 2000;
 
 /** Returns a controller that also aborts when `signal` does. */
 export function createChildController(signal: AbortSignal): AbortController {
@@ -49,6 +52,7 @@ export async function raceAttempts<Result>(
     throw (
       errors.find((cause) => cause instanceof HandshakeError) ??
       errors.find((cause) => cause instanceof HubError) ??
+      errors.find((cause) => cause instanceof RemoteAccessError) ??
       errors[0] ??
       new ConnectionClosedError()
     );

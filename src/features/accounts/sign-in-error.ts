@@ -6,8 +6,10 @@ import {
   TimeoutError,
   type HandshakeFailure,
 } from '../../music-assistant/errors';
+import { RemoteAccessError } from '../../remote-access/errors';
 import { t } from '../../text/translate';
 import { describeHubError } from '../hub';
+import { describeRemoteAccessError, REMOTE_ACCESS_HINTS } from '../remote-access';
 
 export type SignInFailure =
   | HandshakeFailure
@@ -34,7 +36,7 @@ export class AddressError extends Error {
 }
 
 interface FieldFailure {
-  field: AddressField | 'password' | 'token' | 'hubToken';
+  field: AddressField | 'remoteId' | 'password' | 'token' | 'hubToken';
   type: string;
   message: string;
 }
@@ -48,6 +50,7 @@ const CREDENTIAL_FIELDS: Partial<Record<SignInFailure, FieldFailure['field']>> =
 };
 
 const HINTS: Partial<Record<string, string>> = {
+  ...REMOTE_ACCESS_HINTS,
   unreachable: t('accounts.hints.unreachable'),
   unreachableOverHttps: t('accounts.hints.unreachableOverHttps'),
   localNetworkDenied: t('accounts.hints.localNetworkDenied'),
@@ -73,6 +76,9 @@ export function describeSignInFailure(error: unknown): FieldFailure {
   if (error instanceof HubError) {
     const field = error.failure === 'tokenRejected' ? 'hubToken' : 'address';
     return { field, type: 'hub', message: describeHubError(error) };
+  }
+  if (error instanceof RemoteAccessError) {
+    return { field: 'remoteId', type: error.failure, message: describeRemoteAccessError(error) };
   }
   if (error instanceof HandshakeError) {
     return describeFailure(CREDENTIAL_FIELDS[error.failure] ?? 'address', error.failure);

@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import type { Session } from '../../connection/session';
 import { getImageSource, type ImageReference } from '../../music-assistant/images';
-import type { ImageSource } from '../../platform/image';
+import { resolveImageSource, type ImageSource } from '../../platform/image';
 import type { ArtworkStore } from '../../platform/surfaces';
 
 const ARTWORK_PIXEL_SIZE = 300;
@@ -20,7 +20,7 @@ export function createArtworkFiles(session: Session, store: ArtworkStore, onSave
 
   async function saveFile(source: ImageSource, file: ArtworkFile) {
     try {
-      await store.save(source, file.fileName);
+      await store.save(await resolveImageSource(source), file.fileName);
     } catch {
       file.status = 'failed';
       return;

@@ -23,7 +23,7 @@ function getDeviceName(): string {
   return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
 }
 
-export function createNativeServices(): PlatformServices {
+export function createNativeServices({ signalingUrl }: { signalingUrl: string }): PlatformServices {
   return {
     deviceName: getDeviceName(),
     keyValueStore: createKeyValueStore(),
@@ -40,6 +40,8 @@ export function createNativeServices(): PlatformServices {
     deepLinks,
     loadAudio: async () => (await import('./audio-services')).audioServices,
     loadCryptography: async () => (await import('./cryptography')).cryptography,
+    signalingUrl,
+    loadWebRtc: async () => (await import('./peer-connection')).createPeerConnection,
     routePicker,
     crashReporter: createCrashReporter(),
     shareText: async (message) => void (await Share.share({ message })),

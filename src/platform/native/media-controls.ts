@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { PlaybackNotificationManager as notification } from 'react-native-audio-api';
 import type { MediaControls } from '../audio';
-import type { ImageSource } from '../image';
+import { resolveImageSource, type ImageSource } from '../image';
 import NativeAudioRoute from '../specs/NativeAudioRoute';
 import NativeSurfaces from '../specs/NativeSurfaces';
 import { saveArtwork } from './surfaces';
@@ -21,7 +21,7 @@ const ARTWORK_FILE_COUNT = 4;
 async function getArtworkLocation(artwork: ImageSource, sequenceNumber: number): Promise<string> {
   if ('uri' in artwork && artwork.uri.startsWith('http') && !artwork.headers) return artwork.uri;
   const fileName = `phone-playback-${sequenceNumber % ARTWORK_FILE_COUNT}.jpg`;
-  await saveArtwork(artwork, fileName);
+  await saveArtwork(await resolveImageSource(artwork), fileName);
   return NativeSurfaces.getArtworkPath(fileName);
 }
 

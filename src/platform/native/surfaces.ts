@@ -1,12 +1,12 @@
 import { AppRegistry, Image, Platform } from 'react-native';
-import type { ImageSource } from '../image';
+import type { ResolvedImageSource } from '../image';
 import NativeSurfaces from '../specs/NativeSurfaces';
 import type { Surfaces } from '../surfaces';
 
 /** Android runs timers in the background only during a headless task. SurfacesModule.kt ends it. */
 const NOTIFICATION_TASK_NAME = 'RoomNotification';
 
-export function saveArtwork(source: ImageSource, fileName: string): Promise<void> {
+export function saveArtwork(source: ResolvedImageSource, fileName: string): Promise<void> {
   return 'asset' in source
     ? NativeSurfaces.saveArtwork(Image.resolveAssetSource(source.asset)?.uri ?? '', {}, fileName)
     : NativeSurfaces.saveArtwork(source.uri, source.headers ?? {}, fileName);

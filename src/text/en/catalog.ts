@@ -9,6 +9,7 @@ import { phone } from './phone';
 import { playlists } from './playlists';
 import { player } from './player';
 import { queue } from './queue';
+import { remoteAccess } from './remote-access';
 import { reorder } from './reorder';
 import { rooms } from './rooms';
 import { scenes } from './scenes';
@@ -29,6 +30,7 @@ export const catalog = {
   phone,
   player,
   queue,
+  remoteAccess,
   reorder,
   rooms,
   scenes,

@@ -36,6 +36,7 @@ async function signInThroughIngress(
     label: values.label || client.serverInfo.name,
     serverId: client.serverInfo.serverId,
     serverUrl: link.url,
+    remoteId: undefined,
     authMethod: values.method,
     username: user.username,
     usesIngress: true,
@@ -133,7 +134,7 @@ async function findHubForAddress(context: SignInContext, values: AccountFormValu
   const hubUrl = await findHub(context, values.address);
   if (hubUrl !== null) return hubUrl;
 
-  const { client, serverUrl } = await serverSearch;
+  const { client, serverUrl = values.address } = await serverSearch;
   return client.serverInfo.isHubAddOn ? findHub(context, getHostname(serverUrl)) : null;
 }
 

@@ -1,0 +1,82 @@
+import { base64 } from '@scure/base';
+import type { ProxyResponse } from './http-proxy';
+
+/** The total length of the cached data URIs. */
+export const MAXIMUM_CACHE_LENGTH = 16 * 1024 * 1024;
+
+interface PendingImage {
+  result: Promise<string>;
+  /** One for each caller. Undefined for a caller that cannot abort. */
+  signals: (AbortSignal | undefined)[];
+}
+
+function createDataUri({ status, contentType = '', body }: ProxyResponse): string {
+  if (status !== 200) throw new Error(`The image request failed with status ${status}.`);
+  const mediaType = /^image\/[\w.+-]+/.exec(contentType)?.[0] ?? 'image/jpeg';
+  return `data:${mediaType};base64,${base64.encode(body)}`;
+}
+
+/**
+ * Returns a function that loads the image at a path as a data URI. All channels share one
+ * congestion window, so `concurrency` bounds the image data that can precede a command's reply.
+ * A queued request is dropped when all of its callers have aborted.
+ */
+export function createImageLoader(
+  sendRequest: (path: string) => Promise<ProxyResponse>,
+  concurrency: number,
+) {
+  /** By path, least recently used first. */
+  const cache = new Map<string, string>();
+  const pendingImages = new Map<string, PendingImage>();
+  const queue: (() => void)[] = [];
+  let cacheLength = 0;
+  let activeCount = 0;
+
+  function addToCache(path: string, uri: string) {
+    cache.set(path, uri);
+    cacheLength += uri.length;
+    for (const [oldestPath, oldestUri] of cache) {
+      if (cacheLength <= MAXIMUM_CACHE_LENGTH) break;
+      cache.delete(oldestPath);
+      cacheLength -= oldestUri.length;
+    }
+  }
+
+  function startQueuedRequest() {
+    const start = activeCount < concurrency ? queue.shift() : undefined;
+    if (!start) return;
+    activeCount += 1;
+    start();
+  }
+
+  async function requestImage(path: string, signals: PendingImage['signals']) {
+    await new Promise<void>((resolve) => {
+      queue.push(resolve);
+      startQueuedRequest();
+    });
+    try {
+      if (signals.every((signal) => signal?.aborted)) throw new Error('The request was aborted.');
+      const uri = createDataUri(await sendRequest(path));
+      addToCache(path, uri);
+      return uri;
+    } finally {
+      pendingImages.delete(path);
+      activeCount -= 1;
+      startQueuedRequest();
+    }
+  }
+
+  return function loadImage(path: string, signal?: AbortSignal): Promise<string> {
+    const cachedUri = cache.get(path);
+    if (cachedUri !== undefined) {
+      cache.delete(path);
+      cache.set(path, cachedUri);
+      return Promise.resolve(cachedUri);
+    }
+    const signals = pendingImages.get(path)?.signals ?? [];
+    signals.push(signal);
+    const result = pendingImages.get(path)?.result ?? requestImage(path, signals);
+    pendingImages.set(path, { result, signals });
+    return result;
+  };
+}
