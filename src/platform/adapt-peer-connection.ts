@@ -67,7 +67,7 @@ export function adaptPeerConnection(
   };
   connection.onconnectionstatechange = () => {
     // The state `disconnected` is transient.
-    if (connection.connectionState === 'failed') listener.onFailure();
+    if (['failed', 'closed'].includes(connection.connectionState)) listener.onFailure();
   };
 
   return {

@@ -1,5 +1,9 @@
-import type { IceCandidate, IceServer, PeerConnection } from '../platform/peer-connection';
-import type { PeerConnectionFactory } from '../platform/peer-connection';
+import type {
+  IceCandidate,
+  IceServer,
+  PeerConnection,
+  PeerConnectionFactory,
+} from '../platform/peer-connection';
 import type { Socket, SocketFactory, SocketListener } from '../platform/socket';
 import { pinCertificate } from './certificate-pinning';
 import { RemoteAccessError, type RemoteAccessFailure } from './errors';

@@ -31,3 +31,7 @@ export function resemblesRemoteId(input: string): boolean {
 export function formatRemoteId(remoteId: string): string {
   return remoteId.replace(/^(.{8})(.{5})(.{5})(.{8})$/, '$1-$2-$3-$4');
 }
+
+export function abbreviateRemoteId(remoteId: string): string {
+  return `${remoteId.slice(0, 4)}…${remoteId.slice(-4)}`;
+}

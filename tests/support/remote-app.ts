@@ -15,6 +15,9 @@ import { addServer, launchApp, press, SERVER_URL, typeText } from './render-app'
 const POLL_INTERVAL_MS = 10;
 const MAXIMUM_POLL_COUNT = 1400;
 
+// Data channels deliver events at any moment, also between two `act` calls.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 /** Data channels run in real time, so this advances the real and the fake clock together. */
 export async function waitUntil(isSatisfied: () => unknown, fakeStepMs = POLL_INTERVAL_MS) {
   for (let pollCount = 0; !isSatisfied(); pollCount += 1) {

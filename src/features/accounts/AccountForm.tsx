@@ -21,6 +21,7 @@ import { AccountField } from './AccountField';
 import { DiscoveredServers } from './DiscoveredServers';
 import { MoreOptionsFields, RemoteAccessFields } from './OptionalFields';
 import { RemoteIdField } from './RemoteIdField';
+import { getFailureHint } from './sign-in-error';
 import { METHOD_OPTIONS, SIGN_IN_METHODS } from './sign-in-methods';
 import { useAccountSubmission } from './use-account-submission';
 
@@ -81,7 +82,12 @@ export function AccountForm({ saved, header, children }: AccountFormProps) {
     <FormLayout
       footer={
         <>
-          {errors.root?.message !== undefined && <InlineError message={errors.root.message} />}
+          {errors.root?.message !== undefined && (
+            <InlineError
+              message={errors.root.message}
+              hint={getFailureHint(String(errors.root.type))}
+            />
+          )}
           <Button
             label={isOnlyRenamed ? t('accounts.form.save') : t('accounts.form.test')}
             isBusy={isSubmitting}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSession } from '../../connection/session-context';
 import { BackButton } from '../../navigation/BackButton';
 import { useNavigator } from '../../navigation/navigator';
-import { formatRemoteId } from '../../remote-access/remote-id';
+import { abbreviateRemoteId } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -28,7 +28,7 @@ function AccountRow({ account }: { account: Account }) {
   const confirmDeletion = useDeleteConfirmation();
   const isActive = useSession().id === account.id;
   const { id, label, username, needsSignIn, serverUrl, remoteId = '' } = account;
-  const address = serverUrl === undefined ? formatRemoteId(remoteId) : formatAddress(serverUrl);
+  const address = serverUrl === undefined ? abbreviateRemoteId(remoteId) : formatAddress(serverUrl);
   const detail = needsSignIn ? t('accounts.banner.needsSignIn') : address;
 
   return (

@@ -5,7 +5,7 @@ import { createHttpEndpoint, type Endpoint } from '../../music-assistant/endpoin
 import { HandshakeError } from '../../music-assistant/errors';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { RequestHeaders } from '../../platform/socket';
-import { formatRemoteId } from '../../remote-access/remote-id';
+import { abbreviateRemoteId } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
 import { openEndpointById } from '../remote-access';
 import type { AccountSecrets, AccountWithSecrets } from './account';
@@ -61,7 +61,7 @@ function createRemoteIdRoutes({ platform, account, secrets }: RouteContext): Acc
   return [
     {
       title: t('remoteAccess.route'),
-      address: formatRemoteId(remoteId),
+      address: abbreviateRemoteId(remoteId),
       isLastResort: true,
       openEndpoint: (signal) => openEndpointById(platform, { remoteId, confirmedRemoteId }, signal),
       authenticate: (client) => authenticateWithToken(client, secrets),

@@ -36,7 +36,8 @@ export class AddressError extends Error {
 }
 
 interface FieldFailure {
-  field: AddressField | 'remoteId' | 'password' | 'token' | 'hubToken';
+  /** `root` is shown above the form's button. */
+  field: AddressField | 'root' | 'password' | 'token' | 'hubToken';
   type: string;
   message: string;
 }
@@ -78,7 +79,7 @@ export function describeSignInFailure(error: unknown): FieldFailure {
     return { field, type: 'hub', message: describeHubError(error) };
   }
   if (error instanceof RemoteAccessError) {
-    return { field: 'remoteId', type: error.failure, message: describeRemoteAccessError(error) };
+    return { field: 'root', type: error.failure, message: describeRemoteAccessError(error) };
   }
   if (error instanceof HandshakeError) {
     return describeFailure(CREDENTIAL_FIELDS[error.failure] ?? 'address', error.failure);

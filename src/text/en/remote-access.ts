@@ -1,7 +1,7 @@
 export const remoteAccess = {
   remoteId: 'Remote ID',
   route: 'Connected by Remote ID',
-  hint: 'No remote address? Enter the ID from Music Assistant, under Settings › Remote access. It also works on its own. When no address answers, the app finds your server through Music Assistant’s public service.',
+  hint: 'Reaches your server without an address, through Music Assistant’s public service. Find it on the server, under Settings › Remote access.',
   fetch: 'Get ID from server',
   oversizedCommand: 'That’s too much to send by Remote ID. Try fewer items at a time.',
   errors: {
