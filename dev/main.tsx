@@ -1,7 +1,9 @@
 import '@fontsource-variable/inter/index.css';
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../src/app/create-app';
+import { TextSystemContext } from '../src/ui/text-system';
 import { createBrowserServices } from './stand-ins/browser-services';
+import { browserTextSystem } from './stand-ins/browser-text-system';
 import { mountSurfacePanel } from './surface-panel/mount-surface-panel';
 
 // `?fullscreen` fills a wide window, for tablet and landscape layouts.
@@ -27,7 +29,11 @@ const app = createApp(services);
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with the id "root".');
 
-createRoot(container).render(<app.Root />);
+createRoot(container).render(
+  <TextSystemContext value={browserTextSystem}>
+    <app.Root />
+  </TextSystemContext>,
+);
 if (!isFullscreen) {
   mountSurfacePanel({ surfaces: services.surfaces, openLink: services.deepLinks.openLink });
 }

@@ -1,64 +1,63 @@
-import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import type { BrowserContextOptions, Page } from 'playwright-core';
-import { openApp } from './support/app-driver';
-import { launchPreview, type Preview } from './support/browser';
-import type { Scenario } from './support/scenario';
+import type { Page } from 'playwright-core';
+import { runScenarios } from './support/run-scenarios';
+import { applyVariant, getVariant, PHONE, VARIANT_NAMES } from './support/variants';
 
-const SCENARIO_DIRECTORY = 'e2e/screenshots';
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const ANIMATION_TIMEOUT_MS = 700;
+const LAYOUT_TIMEOUT_MS = 350;
 
-const VARIANTS: Record<string, BrowserContextOptions> = {
-  dark: {},
-  light: { colorScheme: 'light' },
-  narrow: { viewport: { width: 320, height: 640 } },
-  tablet: { viewport: { width: 820, height: 1180 }, colorScheme: 'light' },
-  landscape: { viewport: { width: 852, height: 393 } },
-};
+/** Waits for the layout passes that measured views need after a change of size. */
+async function waitForLayout(page: Page) {
+  await page.waitForTimeout(LAYOUT_TIMEOUT_MS);
+  await page.evaluate('new Promise(requestAnimationFrame)');
+}
 
-async function capturePage(page: Page, path: string) {
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+async function saveScreenshot(page: Page, fileName: string) {
+  const path = `${OUTPUT_DIRECTORY}/${fileName}.png`;
   await page.screenshot({ path });
   console.log(path);
 }
 
-async function runScenario(preview: Preview, scenario: Scenario, variant: string) {
-  const options = VARIANTS[variant];
-  if (!options)
-    throw new Error(
-      `Unknown variant "${variant}". Expected one of: ${Object.keys(VARIANTS).join(', ')}.`,
-    );
-  const app = await openApp(preview, { deviceScaleFactor: 2, ...options });
-  try {
-    await scenario(app, (name) =>
-      capturePage(app.page, `${OUTPUT_DIRECTORY}/${name}.${variant}.png`),
-    );
-  } finally {
-    await app.close();
-  }
+/** The field that the keyboard would be open for, or null on a screen without fields. */
+async function findEditedField(page: Page) {
+  const fields = page.getByRole('textbox');
+  const focusedField = fields.and(page.locator(':focus'));
+  if ((await focusedField.count()) > 0) return focusedField;
+  return (await fields.count()) > 0 ? fields.first() : null;
 }
 
-/** Usage: capture-screenshots [--variants dark,light] [name of a scenario file]... */
+async function captureVariants(page: Page, stateName: string, variantNames: string[]) {
+  // The panel of system surfaces has a window size of its own.
+  if (!page.url().includes('fullscreen')) return saveScreenshot(page, `${stateName}.dark`);
+
+  for (const variantName of variantNames) {
+    const field = variantName === 'keyboard' ? await findEditedField(page) : undefined;
+    if (field === null) continue;
+    await applyVariant(page, getVariant(variantName));
+    await waitForLayout(page);
+    await field?.scrollIntoViewIfNeeded();
+    await saveScreenshot(page, `${stateName}.${variantName}`);
+  }
+  await applyVariant(page, PHONE);
+  await waitForLayout(page);
+}
+
+/** Usage: capture-screenshots [--variants dark,light] [--scale 2] [name of a scenario file]... */
 async function captureScreenshots() {
   const { values, positionals } = parseArgs({
-    options: { variants: { type: 'string', default: 'dark,light' } },
+    options: {
+      variants: { type: 'string', default: VARIANT_NAMES.join(',') },
+      scale: { type: 'string', default: '1' },
+    },
     allowPositionals: true,
   });
-  const allNames = readdirSync(SCENARIO_DIRECTORY).map((fileName) => fileName.replace(/\.ts$/, ''));
-  const preview = await launchPreview();
-  try {
-    for (const name of positionals.length > 0 ? positionals : allNames) {
-      const { scenarios } = (await import(`./screenshots/${name}.ts`)) as { scenarios: Scenario[] };
-      for (const scenario of scenarios) {
-        await Promise.all(
-          values.variants.split(',').map((variant) => runScenario(preview, scenario, variant)),
-        );
-      }
-    }
-  } finally {
-    await preview.close();
-  }
+  const variantNames = values.variants.split(',');
+  variantNames.forEach(getVariant);
+  await runScenarios({
+    fileNames: positionals,
+    contextOptions: { deviceScaleFactor: Number(values.scale) },
+    onState: (page, stateName) => captureVariants(page, stateName, variantNames),
+  });
 }
 
 void captureScreenshots();

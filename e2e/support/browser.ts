@@ -1,8 +1,7 @@
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { preview } from 'vite';
 import { launchChromium } from './chromium';
-
-const PHONE_INSETS = { top: 54, bottom: 28 };
+import { applyVariant, PHONE } from './variants';
 
 /** Starts Chromium and serves `build/preview`, or uses the running preview at `PREVIEW_URL`. */
 export async function launchPreview() {
@@ -15,14 +14,9 @@ export async function launchPreview() {
   return {
     /** Opens the app as a fresh install, on a phone-sized screen with safe areas. */
     async openPage(options: BrowserContextOptions = {}): Promise<Page> {
-      const context = await browser.newContext({
-        viewport: { width: 393, height: 852 },
-        colorScheme: 'dark',
-        ...options,
-      });
+      const context = await browser.newContext(options);
       const page = await context.newPage();
-      const devTools = await context.newCDPSession(page);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+      await applyVariant(page, PHONE);
       await page.goto(`${previewUrl}?fullscreen`, { timeout: 120_000 });
       return page;
     },

@@ -1,4 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { use } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { MAXIMUM_FONT_SCALE, TextSystemContext } from './text-system';
 import { useColors } from './theme';
 import { typography, type ColorName } from './tokens';
 
@@ -10,8 +12,6 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const MAXIMUM_FONT_SCALE = 2;
-
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -21,8 +21,9 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
+  const { Text: SystemText } = use(TextSystemContext);
   return (
-    <NativeText
+    <SystemText
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       {...props}
       style={[

@@ -1,7 +1,8 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { use, useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { InlineError } from './InlineError';
+import { MAXIMUM_FONT_SCALE, TextSystemContext } from './text-system';
 import { useTheme } from './theme';
 import { radii, sizes, spacing, typography } from './tokens';
 
@@ -25,6 +26,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
+  const { TextInput: SystemTextInput } = use(TextSystemContext);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.textSecondary : colors.border;
 
@@ -40,13 +42,13 @@ export function TextField({
         ]}
       >
         {icon && <Icon icon={icon} size={18} color="textSecondary" />}
-        <TextInput
+        <SystemTextInput
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PlaybackData } from '../../connection/playback-state';
 import { getNowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands, usePlayback } from '../../connection/session-context';
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
+import { useFontScale } from '../../ui/text-system';
 import { DISABLED_OPACITY, spacing } from '../../ui/tokens';
 import { SpeakerVolume } from '../volume';
 import { CheckMark } from './CheckMark';
@@ -32,7 +33,7 @@ function describeSpeakerStatus(data: PlaybackData, roomId: string, playerId: str
 
 export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }: SpeakerRowProps) {
   const canSendCommands = useCanSendCommands();
-  const isStacked = useWindowDimensions().fontScale > STACKING_FONT_SCALE;
+  const isStacked = useFontScale() > STACKING_FONT_SCALE;
   const name = usePlayback((data) => data.players[playerId]?.name ?? '');
   const status = usePlayback((data) => describeSpeakerStatus(data, roomId, playerId));
   // A pending row passes through groups in which it would be locked.

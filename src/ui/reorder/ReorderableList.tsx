@@ -1,8 +1,9 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { t } from '../../text/translate';
+import { useFontScale } from '../text-system';
 import { useColors } from '../theme';
 import { radii, shadows, sizes, spacing } from '../tokens';
 import { getRowShift, type Move } from './drag-geometry';
@@ -42,7 +43,7 @@ interface ReorderableListProps<Item> extends ForwardedProps<Item> {
 
 /** The height of a row with artwork, which grows with the font scale. */
 function useRowHeight(): number {
-  const fontScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const fontScale = useFontScale();
   return sizes.rowWithArtwork + Math.round(TEXT_HEIGHT * (fontScale - 1));
 }
 
