@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { sizes, spacing, type ColorName } from './tokens';
+import { DISABLED_OPACITY, sizes, spacing, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowProps extends Omit<TouchableProps, 'children'> {
@@ -16,7 +16,10 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
   accessory?: ReactNode;
 }
 
-/** A list row. It is a button when it has `onPress`. The parent supplies the horizontal margin. */
+/**
+ * A list row. It is a button when it has `onPress`. The parent supplies the horizontal margin.
+ * The text of a disabled row stays legible, because the subtitle then gives the reason.
+ */
 export function Row({
   title,
   titleColor,
@@ -29,11 +32,12 @@ export function Row({
   ...props
 }: RowProps) {
   const mainStyle = [styles.main, { minHeight: subtitle ? sizes.rowWithArtwork : sizes.row }];
+  const dimmedStyle = props.disabled && styles.dimmed;
   const content = (
     <>
-      {leading}
+      {leading && <View style={dimmedStyle}>{leading}</View>}
       <View style={styles.text}>
-        <Text variant="row" color={titleColor} numberOfLines={1}>
+        <Text variant="row" color={props.disabled ? 'textSecondary' : titleColor} numberOfLines={1}>
           {title}
         </Text>
         {subtitle ? (
@@ -42,7 +46,7 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {trailing && <View style={[styles.row, styles.trailing, dimmedStyle]}>{trailing}</View>}
     </>
   );
 
@@ -70,6 +74,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: 7,
+    // Replaces the opacity of a disabled `Touchable`.
+    opacity: 1,
   },
+  trailing: { gap: spacing.md },
+  dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1, gap: 1 },
 });

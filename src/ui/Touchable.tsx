@@ -1,23 +1,30 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { t } from '../text/translate';
 import { DISABLED_OPACITY } from './tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onLongPress'> {
   style?: StyleProp<ViewStyle>;
+  /** Opens a menu. A screen reader offers it as the action "More options". */
+  onLongPress?: () => void;
 }
 
 export const PRESSED_OPACITY = 0.6;
+
+const MENU_ACTIONS = [{ name: 'longpress', label: t('common.moreOptions') }];
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ style, disabled, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      accessibilityActions={props.onLongPress && MENU_ACTIONS}
+      onAccessibilityAction={props.onLongPress}
       {...props}
       disabled={disabled}
       style={({ pressed }) => [
+        disabled && { opacity: DISABLED_OPACITY },
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        disabled && { opacity: DISABLED_OPACITY },
       ]}
     />
   );

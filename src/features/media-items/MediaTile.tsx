@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../music-assistant/media-item';
-import { t } from '../../text/translate';
 import { SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { radii, spacing, typography } from '../../ui/tokens';
@@ -25,15 +24,13 @@ interface MediaTileProps {
 /** Any item as a cover with a caption. A long press opens its menu. */
 export function MediaTile({ item, size, subtitle }: MediaTileProps) {
   const openItem = useOpenItem();
-  const { openMenu, onLongPress } = useItemMenu({ item });
+  const { onLongPress } = useItemMenu({ item });
   const isCentered = item.mediaType === 'artist';
   return (
     <Touchable
       style={[styles.tile, { width: size }]}
       onPress={() => openItem(item)}
       onLongPress={onLongPress}
-      accessibilityActions={[{ name: 'openMenu', label: t('mediaItems.moreOptions') }]}
-      onAccessibilityAction={openMenu}
     >
       <ItemArtwork item={item} size={size} radius={radii.cover} />
       <Text variant="row" numberOfLines={1} isCentered={isCentered} style={styles.title}>

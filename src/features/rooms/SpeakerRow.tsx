@@ -5,7 +5,7 @@ import { useCanSendCommands, usePlayback } from '../../connection/session-contex
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
 import { useFontScale } from '../../ui/text-system';
-import { DISABLED_OPACITY, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { SpeakerVolume } from '../volume';
 import { CheckMark } from './CheckMark';
 import { describeRoomStatus } from './room-selectors';
@@ -50,16 +50,10 @@ export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }:
         aria-busy={isPending}
         title={name}
         subtitle={isPending ? t('rooms.picker.pending') : (lockReason ?? status)}
-        titleColor={isDisabled ? 'textSecondary' : 'textPrimary'}
         subtitleLineCount={lockReason === null ? 1 : 2}
-        leading={
-          <View style={isDisabled && styles.disabled}>
-            <CheckMark isChecked={isChecked} isPending={isPending} />
-          </View>
-        }
-        // `disabled` would dim the whole row and make the reason hard to read.
-        aria-disabled={isDisabled}
-        onPress={() => !isDisabled && onToggle()}
+        leading={<CheckMark isChecked={isChecked} isPending={isPending} />}
+        disabled={isDisabled}
+        onPress={onToggle}
         style={!isStacked && styles.inlineRow}
       />
       {(lockReason === null || isChecked) && (
@@ -71,7 +65,6 @@ export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }:
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  disabled: { opacity: DISABLED_OPACITY },
   inlineRow: { flex: 1 },
   inlineVolume: { width: '44%' },
 });

@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   retry: 'Retry',
   loading: 'Loading',
+  moreOptions: 'More options',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   roomWithOthers: '{{name}} + {{otherCount}}',
