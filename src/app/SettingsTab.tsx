@@ -1,26 +1,26 @@
-import type { ComponentType } from 'react';
 import { LiveActivitySection } from '../features/live-activity';
-import { SceneSyncSection } from '../features/scenes';
 import { PhoneSection } from '../features/phone-playback';
-import {
-  AppearanceSection,
-  ServerSection,
-  SettingsScreen,
-  SupportSection,
-} from '../features/settings';
-import { WidgetSection } from '../features/widget';
+import { SceneSyncSection } from '../features/scenes';
+import { AppearanceSection, ServerSection, SupportSection } from '../features/settings';
+import { WidgetRoomRow } from '../features/widget';
+import { t } from '../text/translate';
+import { Screen } from '../ui/Screen';
+import { ScrollingContent } from '../ui/ScrollingContent';
 
-/** The sections of Settings, from top to bottom. */
-const SECTIONS: ComponentType[] = [
-  ServerSection,
-  PhoneSection,
-  AppearanceSection,
-  SceneSyncSection,
-  LiveActivitySection,
-  WidgetSection,
-  SupportSection,
-];
-
+/** From the most used to the least: the account, playback, display, synchronization, help. */
 export function SettingsTab() {
-  return <SettingsScreen sections={SECTIONS} />;
+  return (
+    <Screen title={t('common.tabs.settings')}>
+      <ScrollingContent>
+        <ServerSection />
+        <PhoneSection />
+        <LiveActivitySection>
+          <WidgetRoomRow />
+        </LiveActivitySection>
+        <AppearanceSection />
+        <SceneSyncSection />
+        <SupportSection />
+      </ScrollingContent>
+    </Screen>
+  );
 }

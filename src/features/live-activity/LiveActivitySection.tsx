@@ -1,5 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppSettings } from '../../storage/app-settings';
 import { t } from '../../text/translate';
@@ -9,7 +10,8 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useSaveSetting } from '../settings';
 
-export function LiveActivitySection() {
+/** `children` are the rows of the other system surfaces, which share the card. */
+export function LiveActivitySection({ children }: { children: ReactNode }) {
   const { kind } = usePlatform().surfaces.liveActivity;
   const settings = useAppSettings();
   const isEnabled = useStore(settings.isLiveActivityEnabled);
@@ -19,7 +21,7 @@ export function LiveActivitySection() {
 
   return (
     <>
-      <SectionLabel>{t('surfaces.lockScreen')}</SectionLabel>
+      <SectionLabel>{t('surfaces.section')}</SectionLabel>
       <Card>
         <SwitchRow
           icon={AudioLines}
@@ -38,6 +40,7 @@ export function LiveActivitySection() {
             onChange={saveVolumeKeysEnabled}
           />
         )}
+        {children}
       </Card>
     </>
   );

@@ -5,6 +5,5 @@ export { DiagnosticsScreen } from './DiagnosticsScreen';
 export { LicensesScreen } from './LicensesScreen';
 export { RecoveryBoundary } from './RecoveryBoundary';
 export { ServerSection } from './ServerSection';
-export { SettingsScreen } from './SettingsScreen';
 export { SupportSection } from './SupportSection';
 export { useSaveSetting } from './use-save-setting';

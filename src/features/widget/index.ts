@@ -1,4 +1,4 @@
 export { getWidgetRoomId, getWidgetRoomSetting } from './widget-room';
 export { startWidgetUpdates } from './widget-updates';
 export { WidgetRoomSheet } from './WidgetRoomSheet';
-export { WidgetSection } from './WidgetSection';
+export { WidgetRoomRow } from './WidgetRoomRow';

@@ -1,5 +1,5 @@
 export const surfaces = {
-  lockScreen: 'Lock screen',
+  section: 'Lock and home screen',
   liveActivity: {
     label: 'Live activity',
     description: 'Shows what’s playing. It can fall behind while the app is closed.',
@@ -13,7 +13,6 @@ export const surfaces = {
     description: 'Your phone’s buttons change the volume of the room in the notification.',
   },
   widget: {
-    section: 'Home screen',
     room: 'Widget room',
     sheetHint: 'A tap on the widget opens it.',
     followApp: 'Same as the app',
