@@ -1,8 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { relative } from 'node:path';
+import {
+  BUNDLE_DIRECTORY,
+  BUNDLE_PLATFORMS,
+  getPackageDirectories,
+  LICENSES_PATH,
+  readBundledPaths,
+} from './bundle-contents';
 
-const OUTPUT_DIRECTORY = 'build/bundles';
 const HERMES_DIRECTORIES: Record<string, string> = {
   linux: 'linux64-bin',
   darwin: 'osx-bin',
@@ -11,23 +16,26 @@ const HERMES_DIRECTORIES: Record<string, string> = {
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform] ?? ''}/hermesc`;
 const DEVELOPMENT_PATH_PATTERN = /^(dev|tests|e2e|scripts|benchmarks)\/|^src\/.*\.test\./;
 
-interface IndexedSourceMap {
-  sections: { map: { sources: string[] } }[];
+function assertLicensesListed(paths: string[]) {
+  const licenses = JSON.parse(readFileSync(LICENSES_PATH, 'utf8')) as { name: string }[];
+  const missingNames = [...getPackageDirectories(paths).keys()].filter(
+    (name) => !licenses.some((license) => license.name === name),
+  );
+  if (missingNames.length === 0) return;
+  throw new Error(
+    `${LICENSES_PATH} lacks ${missingNames.join(', ')}. Run "npm run generate:licenses".`,
+  );
 }
 
-function assertNoDevelopmentCode(sourceMapPath: string) {
-  const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexedSourceMap;
-  const paths = sourceMap.sections
-    .flatMap(({ map }) => map.sources)
-    .map((source) => relative('.', source));
-  if (!paths.includes('index.js')) throw new Error(`${sourceMapPath} does not list index.js.`);
+function assertNoDevelopmentCode(paths: string[]) {
+  if (!paths.includes('index.js')) throw new Error('The source map does not list index.js.');
   const developmentPaths = paths.filter((path) => DEVELOPMENT_PATH_PATTERN.test(path));
   if (developmentPaths.length > 0)
     throw new Error(`The bundle contains ${developmentPaths.join(', ')}.`);
 }
 
 function buildBundle(platform: string) {
-  const basePath = `${OUTPUT_DIRECTORY}/${platform}`;
+  const basePath = `${BUNDLE_DIRECTORY}/${platform}`;
   execFileSync(
     'node_modules/.bin/react-native',
     [
@@ -41,7 +49,7 @@ function buildBundle(platform: string) {
     ],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
-  assertNoDevelopmentCode(`${basePath}.js.map`);
+  assertNoDevelopmentCode(readBundledPaths(platform));
   execFileSync(
     HERMES_COMPILER,
     ['-O', '-w', '-emit-binary', '-out', `${basePath}.hbc`, `${basePath}.js`],
@@ -52,6 +60,6 @@ function buildBundle(platform: string) {
   );
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-buildBundle('ios');
-buildBundle('android');
+mkdirSync(BUNDLE_DIRECTORY, { recursive: true });
+for (const platform of BUNDLE_PLATFORMS) buildBundle(platform);
+assertLicensesListed(BUNDLE_PLATFORMS.flatMap(readBundledPaths));

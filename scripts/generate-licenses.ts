@@ -1,6 +1,10 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-
-const OUTPUT_PATH = 'src/features/settings/licenses.json';
+import {
+  BUNDLE_PLATFORMS,
+  getPackageDirectories,
+  LICENSES_PATH,
+  readBundledPaths,
+} from './bundle-contents';
 
 interface PackageDescription {
   license: string;
@@ -22,11 +26,18 @@ function readLicenseText(directory: string): string {
     .join('\n\n');
 }
 
-const licenses = Object.keys(readPackage('.').dependencies).map((name) => ({
-  name,
-  license: readPackage(`node_modules/${name}`).license,
-  text: readLicenseText(`node_modules/${name}`),
-}));
+// A direct dependency can consist of native code only, and is then in no bundle.
+const directories = getPackageDirectories([
+  ...BUNDLE_PLATFORMS.flatMap(readBundledPaths),
+  ...Object.keys(readPackage('.').dependencies).map((name) => `node_modules/${name}/package.json`),
+]);
+const licenses = [...directories]
+  .sort(([firstName], [secondName]) => firstName.localeCompare(secondName, 'en'))
+  .map(([name, directory]) => ({
+    name,
+    license: readPackage(directory).license,
+    text: readLicenseText(directory),
+  }));
 
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`);
-console.log(`${OUTPUT_PATH}: ${licenses.length} packages`);
+writeFileSync(LICENSES_PATH, `${JSON.stringify(licenses, null, 2)}\n`);
+console.log(`${LICENSES_PATH}: ${licenses.length} packages`);
