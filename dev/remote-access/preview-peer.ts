@@ -30,7 +30,10 @@ export function createPreviewPeerFactory(
         };
       },
       createOffer: () => Promise.resolve(peerId),
-      applyAnswer: () => Promise.resolve(answer.resolve(undefined)),
+      applyAnswer() {
+        answer.resolve(undefined);
+        return answer.promise;
+      },
       addCandidate: () => Promise.resolve(),
       close: () => undefined,
     };

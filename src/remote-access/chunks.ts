@@ -1,6 +1,5 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { base64, utf8 } from '@scure/base';
 import * as v from 'valibot';
+import { decodeBase64, decodeUtf8, encodeBase64 } from './binary-string';
 
 export const MAXIMUM_CHUNK_COUNT = 1024;
 /** For all incomplete messages together. */
@@ -27,7 +26,8 @@ const chunkSchema = v.pipe(
 
 interface IncompleteMessage {
   chunkCount: number;
-  payloads: Uint8Array[];
+  /** Binary strings. */
+  payloads: string[];
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -35,7 +35,7 @@ export function splitIntoChunks(bytes: Uint8Array, id: number): string[] {
   const count = Math.ceil(bytes.length / OUTGOING_CHUNK_BYTES);
   return Array.from({ length: count }, (_value, seq) => {
     const payload = bytes.subarray(seq * OUTGOING_CHUNK_BYTES, (seq + 1) * OUTGOING_CHUNK_BYTES);
-    return JSON.stringify({ type: '__chunk__', id, seq, count, b64: base64.encode(payload) });
+    return JSON.stringify({ type: '__chunk__', id, seq, count, b64: encodeBase64(payload) });
   });
 }
 
@@ -66,7 +66,7 @@ export function createChunkAssembler(
     if (seq !== message.payloads.length || count !== message.chunkCount) {
       throw new Error(`Chunk ${seq} of ${count} in message ${id} is out of sequence.`);
     }
-    const payload = base64.decode(b64);
+    const payload = decodeBase64(b64);
     bufferedByteCount += payload.length;
     if (bufferedByteCount > MAXIMUM_BUFFERED_BYTES) {
       throw new Error(`Chunks exceed the limit of ${MAXIMUM_BUFFERED_BYTES} bytes.`);
@@ -79,10 +79,10 @@ export function createChunkAssembler(
       message.timer = setTimeout(() => fail(new Error(reason)), CHUNK_TIMEOUT_MS);
       return null;
     }
-    const bytes = concatBytes(...message.payloads);
+    const binary = message.payloads.join('');
     messages.delete(id);
-    bufferedByteCount -= bytes.length;
-    return utf8.encode(bytes);
+    bufferedByteCount -= binary.length;
+    return decodeUtf8(binary);
   }
 
   function dispose() {

@@ -109,12 +109,14 @@ export function createHttpProxy(sendText: (text: string) => void) {
     });
   }
 
+  function receiveFrame(data: string | ArrayBuffer) {
+    if (typeof data === 'string') receiveHeader(data);
+    else receiveBytes(new Uint8Array(data));
+  }
+
   return {
     sendRequest,
-    receiveFrame(data: string | ArrayBuffer) {
-      if (typeof data === 'string') receiveHeader(data);
-      else receiveBytes(new Uint8Array(data));
-    },
+    receiveFrame,
     rejectAll() {
       for (const settleRequest of [...requests.values()])
         settleRequest(new ConnectionClosedError());

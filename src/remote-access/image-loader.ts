@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { encodeBase64 } from './binary-string';
 import type { ProxyResponse } from './http-proxy';
 
 /** The total length of the cached data URIs. */
@@ -13,7 +13,7 @@ interface PendingImage {
 function createDataUri({ status, contentType = '', body }: ProxyResponse): string {
   if (status !== 200) throw new Error(`The image request failed with status ${status}.`);
   const mediaType = /^image\/[\w.+-]+/.exec(contentType)?.[0] ?? 'image/jpeg';
-  return `data:${mediaType};base64,${base64.encode(body)}`;
+  return `data:${mediaType};base64,${encodeBase64(body)}`;
 }
 
 /**

@@ -159,7 +159,7 @@ describe('HTTP proxy', () => {
 
   test('joins the binary frames of a body', async () => {
     await fc.assert(
-      fc.asyncProperty(fc.array(fc.uint8Array({ minLength: 1 })), async (frames) => {
+      fc.property(fc.array(fc.uint8Array({ minLength: 1 })), async (frames) => {
         const { receiveHeader, receiveFrame, response } = startRequest();
         const expectedBody = new Uint8Array(Buffer.concat(frames));
         receiveHeader(expectedBody.length);

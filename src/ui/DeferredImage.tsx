@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Image } from 'react-native';
+import { Animated } from 'react-native';
 import type { DeferredImageSource } from '../platform/image';
+
+const FADE_DURATION_MS = 180;
 
 interface DeferredImageProps {
   source: DeferredImageSource;
@@ -11,6 +13,7 @@ interface DeferredImageProps {
 /** Uses `Image`, because the Android loader behind `CachedImage` (Coil 2) reads no data URI. */
 export function DeferredImage({ source, size, onError }: DeferredImageProps) {
   const [uri, setUri] = useState<string>();
+  const [opacity] = useState(() => new Animated.Value(0));
   const reportError = useEffectEvent(onError);
   const { loadDataUri } = source;
 
@@ -23,12 +26,22 @@ export function DeferredImage({ source, size, onError }: DeferredImageProps) {
     return () => controller.abort();
   }, [loadDataUri, uri]);
 
+  function fadeIn() {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: FADE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }
+
   if (uri === undefined) return null;
   return (
-    <Image
+    <Animated.Image
       testID="deferred-image"
       source={{ uri }}
-      style={{ width: size, height: size }}
+      style={{ width: size, height: size, opacity }}
+      fadeDuration={0}
+      onLoad={fadeIn}
       onError={onError}
     />
   );

@@ -1,5 +1,6 @@
 import type { OpenAuthorizationPage } from '../../home-assistant/oauth';
 import { openClient, type Client } from '../../music-assistant/client';
+import type { Endpoint } from '../../music-assistant/endpoint';
 import { HandshakeError } from '../../music-assistant/errors';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { RequestHeaders } from '../../platform/socket';
@@ -73,6 +74,12 @@ async function openAddress(
 async function openRemoteId({ platform, saved, signal }: SignInContext, remoteId: string) {
   const target = { remoteId, confirmedRemoteId: saved?.account.confirmedRemoteId };
   return openClient(await openEndpointById(platform, target, signal), signal);
+}
+
+/** Opens another client on the route of `endpoint`. A WebRTC endpoint has only one API socket. */
+export function reopenClient(context: SignInContext, endpoint: Endpoint): Promise<Client> {
+  const { remoteId } = endpoint;
+  return remoteId ? openRemoteId(context, remoteId) : openClient(endpoint, context.signal);
 }
 
 type Outcome = PromiseSettledResult<{ url: string; client: Client } | undefined>;

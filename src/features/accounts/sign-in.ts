@@ -1,12 +1,12 @@
 import { authenticate, logIn, logOut, type User } from '../../music-assistant/authentication';
-import { openClient, type Client } from '../../music-assistant/client';
+import type { Client } from '../../music-assistant/client';
 import type { Endpoint } from '../../music-assistant/endpoint';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
 import { isSetupRequired } from '../../music-assistant/probe';
 import type { SignInResult } from './account';
 import type { AccountFormValues } from './account-form';
 import { exchangeLoginToken } from './account-tokens';
-import { findServer, type SignInContext } from './find-server';
+import { findServer, reopenClient, type SignInContext } from './find-server';
 import type { AddressField } from './sign-in-error';
 
 export type TestResult = SignInResult & { uncheckedField?: AddressField };
@@ -25,10 +25,10 @@ interface Grant {
 async function discardGrant(
   { token, tokenCreatedAt }: Grant,
   endpoint: Endpoint,
-  { saved, signal }: SignInContext,
+  context: SignInContext,
 ) {
-  if (tokenCreatedAt === undefined || token === saved?.secrets.token) return;
-  const client = await openClient(endpoint, signal);
+  if (tokenCreatedAt === undefined || token === context.saved?.secrets.token) return;
+  const client = await reopenClient(context, endpoint);
   await authenticate(client, token);
   await logOut(client);
 }

@@ -334,6 +334,21 @@ describe('the account form', () => {
     expect(app.getAccount().serverUrl).toBeUndefined();
   });
 
+  test('leaving the form revokes the token that its Test has created', async () => {
+    const app = await launchAppWithGateway();
+    const initialTokens = [...app.server.state.tokens];
+    const resumeCreation = app.server.suspendCommand('auth/token/create');
+    await submitRemoteId(app.identity.remoteId);
+    await waitUntil(() => app.server.getReceivedArguments('auth/token/create').length > 0);
+    await press('Back');
+    await press('Discard');
+
+    resumeCreation();
+    await waitUntil(() => app.server.getReceivedArguments('auth/logout').length === 2);
+
+    expect(app.server.state.tokens).toEqual(initialTokens);
+  });
+
   test('signing in again with the ID alone keeps the saved address', async () => {
     const app = await launchAppWithGateway();
     await app.saveAccount({ serverUrl: SERVER_URL, remoteId: undefined });
