@@ -33,5 +33,5 @@ export function formatRemoteId(remoteId: string): string {
 }
 
 export function abbreviateRemoteId(remoteId: string): string {
-  return `${remoteId.slice(0, 4)}…${remoteId.slice(-4)}`;
+  return `${remoteId.slice(0, 4)}…`;
 }
