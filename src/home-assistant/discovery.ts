@@ -4,18 +4,21 @@ import type { DiscoveredService, LocalNetwork } from '../platform/local-network'
 /** Hubs advertise `_home-assistant._tcp`, with their instance id in the attribute `uuid`. */
 export const HUB_SERVICE_TYPE = 'home-assistant';
 const DISCOVERY_TIMEOUT_MS = 2500;
+/** A single label, or a name in a domain that each network resolves for itself. */
+const LOCAL_NAME_PATTERN =
+  /^[^.:]+$|\.(local|lan|home|internal|localdomain|home\.arpa|fritz\.box)\.?$/;
 
 function getHostname(url = ''): string | undefined {
   return URL.parse(url)?.hostname.replace(/^\[|\]$/g, '');
 }
 
-/** A hub does not advertise its host's `.local` name, so any hub on this network can have that one. */
+/** A hub does not advertise its host's local names, so any hub on this network can have one. */
 function canServeUrl({ addresses, attributes }: DiscoveredService, url: string): boolean {
   const hostname = getHostname(url) ?? '';
   return (
     addresses.includes(hostname) ||
     getHostname(attributes.internal_url) === hostname ||
-    hostname.endsWith('.local')
+    LOCAL_NAME_PATTERN.test(hostname)
   );
 }
 
