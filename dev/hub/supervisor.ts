@@ -6,6 +6,7 @@ import type { SocketHost } from '../stand-ins/memory-network';
 
 export const INGRESS_PATH = '/api/hassio_ingress/ingress-token';
 const SESSION_LIFETIME_MS = 15 * 60_000;
+const SESSION_COOKIE_PATTERN = /(?:^|; )ingress_session=([\w-]+)/;
 
 const callSchema = v.object({
   endpoint: v.string(),
@@ -42,7 +43,7 @@ export function createSupervisor(server: TestServer) {
     return { session };
   }
 
-  const acceptCookie = (cookie = '') => renewSession(/ingress_session=([\w-]+)/.exec(cookie)?.[1]);
+  const acceptCookie = (cookie = '') => renewSession(SESSION_COOKIE_PATTERN.exec(cookie)?.[1]);
 
   /** Like the real proxy, it opens the socket also for a refused cookie, and then closes it. */
   function requireSession(openSocket: SocketHost['openSocket']): SocketHost {

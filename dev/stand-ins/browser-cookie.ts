@@ -5,5 +5,5 @@ import type { RequestHeaders } from '../../src/platform/socket';
  * enough for the simulated hub's ingress proxy.
  */
 export function storeCookieHeader(headers: RequestHeaders | undefined) {
-  if (headers?.Cookie) document.cookie = `${headers.Cookie}; path=/`;
+  for (const cookie of headers?.Cookie?.split('; ') ?? []) document.cookie = `${cookie}; path=/`;
 }

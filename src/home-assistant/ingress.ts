@@ -57,6 +57,14 @@ async function openIngressSession(hub: HubClient): Promise<string> {
   return session;
 }
 
+/**
+ * On iOS, React Native appends this header to a socket's stored cookies with a comma. A proxy can
+ * store one with an image, and the first pair here then becomes part of its value.
+ */
+function createCookieHeader(session: string): string {
+  return `separator=1; ingress_session=${session}`;
+}
+
 /** The socket also closes when `hub` does, since nothing renews its session after that. */
 function openDependentSocket(
   hub: HubClient,
@@ -84,7 +92,7 @@ function openDependentSocket(
  */
 export async function openIngressEndpoint(network: HubNetwork, hub: HubClient): Promise<Endpoint> {
   const ingressUrl = await findIngressUrl(hub);
-  const cookie = `ingress_session=${await openIngressSession(hub)}`;
+  const cookie = createCookieHeader(await openIngressSession(hub));
   const ingressClientKey = uuid.v4();
   const openedAt = Date.now();
 
