@@ -67,6 +67,20 @@ describe('visibility', () => {
     expect(screen.queryByText(/alarm|Home Assistant/i)).toBeNull();
   });
 
+  test('an account that needs sign-in does not send its rejected credential', async () => {
+    const { platform, hub } = await launchHubApp();
+    hub.authorization.usersByRefreshToken.clear();
+    hub.state.usersByAccessToken.clear();
+    await act(hub.closeConnections);
+    await advanceTime(2000);
+    platform.network.httpRequests.length = 0;
+
+    const { services } = await launchApp({ ...platform });
+    await act(() => services.navigator.selectTab('scenes'));
+    await advanceTime(500);
+    expect(platform.network.httpRequests).toEqual([]);
+  });
+
   test('the demo has alarms', async () => {
     await launchApp();
     await press('Try demo');

@@ -121,6 +121,8 @@ export function createAccountHub(accountId: string, dependencies: HubDependencie
       const secrets = await repository.readSecrets(accountId);
       const account = repository.readAccount(accountId);
       if (!account?.hub) throw new HubError('notLinked');
+      if (isIngressAccount(account) && account.needsSignIn)
+        throw new HubError('credentialRejected');
       try {
         return await openAccountHubClient({ platform, account, secrets }, signal);
       } catch (error) {
