@@ -1,10 +1,11 @@
 import * as v from 'valibot';
-import { HubError } from './errors';
+import { HubError, type HubFailure } from './errors';
 import type { HubNetwork } from './network';
 import { refreshAccessToken } from './oauth';
 
 /** An access token is replaced this long before it expires, because the hub counts an expired one as a failed login. */
 const EXPIRY_MARGIN_MS = 60_000;
+const REFUSALS: HubFailure[] = ['credentialRejected', 'accessDenied'];
 
 export const hubCredentialSchema = v.object({
   type: v.picklist(['refreshToken', 'longLivedToken']),
@@ -22,26 +23,27 @@ export function createAccessTokens(network: HubNetwork, credential: HubCredentia
   const refreshesByUrl = new Map<string, Promise<string>>();
   let accessToken: { value: string; expiresAt: number } | null = null;
 
-  async function refresh(baseUrl: string) {
+  function assertNotRefused(baseUrl: string) {
+    const refusal = refusalsByUrl.get(baseUrl);
+    if (refusal) throw refusal;
+  }
+
+  async function refreshToken(baseUrl: string) {
     try {
       accessToken = await refreshAccessToken(network, baseUrl, credential.token);
       return accessToken.value;
-    } catch (error) {
-      if (error instanceof HubError) refusalsByUrl.set(baseUrl, error);
-      throw error;
     } finally {
       refreshesByUrl.delete(baseUrl);
     }
   }
 
   async function getAccessToken(baseUrl: string): Promise<string> {
-    const refusal = refusalsByUrl.get(baseUrl);
-    if (refusal) throw refusal;
+    assertNotRefused(baseUrl);
     if (credential.type === 'longLivedToken') return credential.token;
     if (accessToken && Date.now() < accessToken.expiresAt - EXPIRY_MARGIN_MS)
       return accessToken.value;
 
-    const pendingRefresh = refreshesByUrl.get(baseUrl) ?? refresh(baseUrl);
+    const pendingRefresh = refreshesByUrl.get(baseUrl) ?? refreshToken(baseUrl);
     refreshesByUrl.set(baseUrl, pendingRefresh);
     return pendingRefresh;
   }
@@ -52,23 +54,23 @@ export function createAccessTokens(network: HubNetwork, credential: HubCredentia
       baseUrl: string,
       send: (token: string) => Promise<Result | null>,
     ): Promise<Result> {
-      let result = await send(await getAccessToken(baseUrl));
-      if (result === null && credential.type === 'refreshToken') {
-        accessToken = null;
-        result = await send(await getAccessToken(baseUrl));
+      try {
+        let result = await send(await getAccessToken(baseUrl));
+        if (result === null && credential.type === 'refreshToken') {
+          accessToken = null;
+          result = await send(await getAccessToken(baseUrl));
+        }
+        if (result === null) throw new HubError('credentialRejected');
+        return result;
+      } catch (error) {
+        if (error instanceof HubError && REFUSALS.includes(error.failure))
+          refusalsByUrl.set(baseUrl, error);
+        throw error;
       }
-      if (result !== null) return result;
-
-      const refusal = new HubError('credentialRejected');
-      refusalsByUrl.set(baseUrl, refusal);
-      throw refusal;
     },
 
     /** Throws the refusal of `baseUrl`, if there was one, so that the caller opens no socket. */
-    assertNotRefused(baseUrl: string) {
-      const refusal = refusalsByUrl.get(baseUrl);
-      if (refusal) throw refusal;
-    },
+    assertNotRefused,
   };
 }
 

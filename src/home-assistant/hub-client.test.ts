@@ -7,6 +7,7 @@ import { encodeAutomation } from './alarm-automation';
 import { getAlarmOverview } from './alarm-overview';
 import { createAlarmId, deleteAlarm, saveAlarm, setAlarmEnabled } from './alarm-store';
 import { openHubClient } from './hub-client';
+import { openIngressEndpoint } from './ingress';
 import { readAuthorizationCode } from './oauth';
 
 const HUB_URL = 'http://192.168.1.10:8123';
@@ -83,6 +84,45 @@ describe('access tokens', () => {
     await expect(connect()).resolves.toMatchObject({ baseUrl: HUB_URL });
   });
 
+  describe('of a user who is restricted to the local network', () => {
+    const CLOUD_URL = 'https://hub.example.test';
+
+    function setUpLocalOnlyUser() {
+      const { hub, network } = setUpHub();
+      network.hosts.set('wss://hub.example.test/api/websocket', {
+        openSocket(listener) {
+          const sendFrame = (frame) =>
+            void Promise.resolve().then(() => listener.onMessage(JSON.stringify(frame)));
+          sendFrame({ type: 'auth_required' });
+          const send = () => sendFrame({ type: 'auth_invalid', message: 'User is local only' });
+          return { send, close: () => undefined };
+        },
+      });
+      const token = hub.authorization.issueLongLivedToken('member');
+      const tokens = createAccessTokens(network, { type: 'longLivedToken', token });
+      const connectAt = (url) => openHubClient(network, url, tokens, new AbortController().signal);
+      return { network, connectAt };
+    }
+
+    test('are denied at the cloud address, and not rejected', async () => {
+      const { connectAt } = setUpLocalOnlyUser();
+      await expect(connectAt(CLOUD_URL)).rejects.toMatchObject({ failure: 'accessDenied' });
+    });
+
+    test('are sent to the cloud address once', async () => {
+      const { network, connectAt } = setUpLocalOnlyUser();
+      await expect(connectAt(CLOUD_URL)).rejects.toThrow();
+      await expect(connectAt(CLOUD_URL)).rejects.toThrow();
+      expect(network.attempts).toHaveLength(1);
+    });
+
+    test('stay valid at the local address', async () => {
+      const { connectAt } = setUpLocalOnlyUser();
+      await expect(connectAt(CLOUD_URL)).rejects.toThrow();
+      await expect(connectAt(HUB_URL)).resolves.toMatchObject({ baseUrl: HUB_URL });
+    });
+  });
+
   test('a peer that does not greet as a hub gets no credential', async () => {
     const { network, connect } = setUpHub();
     network.hosts.set('ws://192.168.1.10:8123/api/websocket', createTestServer());
@@ -97,6 +137,15 @@ test.each(['https://a.invalid/?code=c&state=other', 'https://a.invalid/?state=s'
     expect(() => readAuthorizationCode(redirectUrl, 's')).toThrow('authorizationFailed');
   },
 );
+
+test('the ingress session survives a cookie that iOS prepends with a comma', async () => {
+  const { hub, network, connect } = setUpHub();
+  const endpoint = await openIngressEndpoint(network, await connect());
+  endpoint.openSocket('/ws', { onMessage: () => undefined, onClose: () => undefined });
+
+  const cookieHeader = network.attempts.at(-1)?.headers?.Cookie;
+  expect(hub.supervisor.acceptCookie(`proxy=stored,${cookieHeader}`)).toBe(true);
+});
 
 describe('ownership', () => {
   test("a copy of an alarm under the hub's own id is neither listed nor deleted", async () => {

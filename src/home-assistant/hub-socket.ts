@@ -6,12 +6,16 @@ import { createRequestTracker } from '../music-assistant/request-tracker';
 import { HubError } from './errors';
 import { jsonSchema, type HubNetwork } from './network';
 
+/** The `auth_invalid` messages for a valid token whose user may not connect from this address. */
+const ACCESS_DENIED_MESSAGES = ['User is local only', 'User cannot authenticate remotely'];
+
 const frameSchema = v.pipe(
   jsonSchema,
   v.object({
     type: v.string(),
     id: optionalNumber,
     ha_version: optionalString,
+    message: optionalString,
     result: v.optional(v.unknown()),
     error: allowMissing(v.object({ message: optionalString })),
   }),
@@ -23,7 +27,10 @@ type Frame = v.InferOutput<typeof frameSchema>;
 export interface HubSocket {
   baseUrl: string;
   version: string;
-  /** Resolves to false when the hub refuses the token, after which it closes the socket. */
+  /**
+   * Resolves to false when the token is invalid, and rejects with `accessDenied` when its user is
+   * restricted to the local network. The hub then closes the socket.
+   */
   authenticate: (accessToken: string) => Promise<boolean>;
   sendCommand: (type: string, fields?: object, timeoutMs?: number) => Promise<unknown>;
   closed: Promise<Error>;
@@ -102,7 +109,9 @@ export async function openHubSocket(
     async authenticate(accessToken) {
       const reply = receiveHandshakeFrame();
       if (!closeCause) socket.send(JSON.stringify({ type: 'auth', access_token: accessToken }));
-      return (await reply)?.type === 'auth_ok';
+      const frame = await reply;
+      if (ACCESS_DENIED_MESSAGES.includes(frame?.message ?? '')) throw new HubError('accessDenied');
+      return frame?.type === 'auth_ok';
     },
     async sendCommand(type, fields, timeoutMs = DEFAULT_TIMEOUT_MS) {
       if (closeCause) throw closeCause;
