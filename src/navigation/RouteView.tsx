@@ -1,7 +1,8 @@
-import type { ComponentType } from 'react';
+import { createElement, type ComponentType } from 'react';
 import type { Route } from './routes';
 
-export type RouteTable<Params> = { [Name in keyof Params]: ComponentType<Params[Name]> };
+/** Entries are functions, so that Metro's inline requires evaluate a screen when it first opens. */
+export type RouteTable<Params> = { [Name in keyof Params]: () => ComponentType<Params[Name]> };
 
 export function RouteView<Params>({
   table,
@@ -11,6 +12,5 @@ export function RouteView<Params>({
   route: Route<Params>;
 }) {
   // TypeScript cannot correlate the two members of the union; `RouteTable` guarantees the match.
-  const Component = table[route.name] as ComponentType<object>;
-  return <Component {...(route.params as object)} />;
+  return createElement(table[route.name]() as ComponentType<object>, route.params as object);
 }

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { createElement, type ComponentType } from 'react';
 import { TabView } from 'react-native-tab-view';
 import { useViewport } from '../ui/viewport';
 import { Layer } from './Layer';
@@ -10,18 +10,17 @@ import { StackView } from './StackView';
 const TAB_ROUTES = TABS.map((key) => ({ key }));
 
 interface TabStacksProps {
-  rootScreens: Record<Tab, ComponentType>;
+  rootScreens: Record<Tab, () => ComponentType>;
   screens: RouteTable<ScreenParams>;
 }
 
 function TabStack({ tab, rootScreens, screens }: TabStacksProps & { tab: Tab }) {
   const entries = useNavigationState((state) => state.stacks[tab]);
   const isActive = useNavigationState((state) => state.activeTab === tab);
-  const RootScreen = rootScreens[tab];
   return (
     <Layer isActive={isActive}>
       <StackView entries={entries} table={screens}>
-        <RootScreen />
+        {createElement(rootScreens[tab]())}
       </StackView>
     </Layer>
   );
