@@ -3,8 +3,8 @@ import { getLocalTimeUs } from './monotonic-clock';
 import { createTimeFilter, type TimeSample } from './time-filter';
 
 const PROBES_PER_BURST = 8;
-/** Ends a burst early on a slow link: the server waits only 5 s for the state that follows it. */
-const MAXIMUM_BURST_DURATION_US = 1_500_000;
+/** Ends the first burst early on a slow link: the server waits only 5 s for the state after it. */
+const MAXIMUM_FIRST_BURST_DURATION_US = 1_500_000;
 const REPLY_TIMEOUT_MS = 3000;
 const INITIAL_BURST_COUNT = 15;
 const INITIAL_BURST_INTERVAL_MS = 2000;
@@ -63,11 +63,10 @@ export function createClockSynchronizer(listener: ClockListener) {
       samples.reduce((best, sample) => (sample.errorBoundUs < best.errorBoundUs ? sample : best)),
     );
     burstCount += 1;
-    const isInitial = burstCount < INITIAL_BURST_COUNT;
-    timer = setTimeout(
-      startBurst,
-      isInitial ? INITIAL_BURST_INTERVAL_MS : STEADY_BURST_INTERVAL_MS,
-    );
+    const intervalMs =
+      burstCount < INITIAL_BURST_COUNT ? INITIAL_BURST_INTERVAL_MS : STEADY_BURST_INTERVAL_MS;
+    const elapsedMs = (getLocalTimeUs() - burstStartedAtUs) / 1000;
+    timer = setTimeout(startBurst, Math.max(0, intervalMs - elapsedMs));
     listener.onBurstCompleted();
   }
 
@@ -79,7 +78,8 @@ export function createClockSynchronizer(listener: ClockListener) {
     handleReply(reply: Payload<'server/time'>, receivedAtUs: number) {
       if (reply.client_transmitted !== pendingProbeTimeUs) return;
       samples.push(measureSample(reply, receivedAtUs));
-      const hasTimeLeft = receivedAtUs - burstStartedAtUs < MAXIMUM_BURST_DURATION_US;
+      const hasTimeLeft =
+        filter.hasEstimate() || receivedAtUs - burstStartedAtUs < MAXIMUM_FIRST_BURST_DURATION_US;
       if (samples.length < PROBES_PER_BURST && hasTimeLeft) sendProbe();
       else completeBurst();
     },
