@@ -1,5 +1,5 @@
 import { AudioContext, AudioManager } from 'react-native-audio-api';
-import { adaptAudioContext } from '../adapt-audio-context';
+import { adaptAudioContext, waitUntilRendering } from '../adapt-audio-context';
 import { SAMPLE_RATE, type AudioSession } from '../audio';
 import NativeAudioRoute from '../specs/NativeAudioRoute';
 
@@ -10,10 +10,12 @@ export const audioSession: AudioSession = {
     // On Android this call requests audio focus.
     AudioManager.observeAudioInterruptions(true);
     const context = new AudioContext({ sampleRate: SAMPLE_RATE });
-    await context.resume();
-    if (context.state !== 'running') {
+    try {
+      await context.resume();
+      await waitUntilRendering(context);
+    } catch (error) {
       await context.close();
-      throw new Error('The audio context did not start.');
+      throw error;
     }
     return adaptAudioContext(context, initialGain, {
       getLatencySeconds: () => NativeAudioRoute.getOutputLatencySeconds(),
