@@ -1,12 +1,15 @@
 import { AppRegistry } from 'react-native';
 import { PlaybackNotificationManager as notification } from 'react-native-audio-api';
-import type { MediaControls } from '../audio';
+import type { MediaControls, MediaControlsState } from '../audio';
 import { resolveImageSource, type ImageSource } from '../image';
 import NativeAudioRoute from '../specs/NativeAudioRoute';
 import NativeSurfaces from '../specs/NativeSurfaces';
+import placeholderImage from './artwork-placeholder.jpg';
 import { saveArtwork } from './surfaces';
 
-const CONTROL_NAMES = ['play', 'pause', 'nextTrack', 'previousTrack', 'seekTo'] as const;
+const ENABLED_CONTROLS = ['play', 'pause', 'nextTrack', 'previousTrack', 'seekTo'] as const;
+/** The library enables these on iOS, where they replace Previous and Next on the lock screen. */
+const DISABLED_CONTROLS = ['skipForward', 'skipBackward'] as const;
 const COMMANDS_BY_EVENT = [
   ['playbackNotificationPlay', 'play'],
   ['playbackNotificationPause', 'pause'],
@@ -16,6 +19,13 @@ const COMMANDS_BY_EVENT = [
 ] as const;
 /** The library does not reload a path that it already shows, so the file names rotate. */
 const ARTWORK_FILE_COUNT = 4;
+/** The library cannot remove artwork, so a track without any would show the previous track's. */
+const PLACEHOLDER_ARTWORK: ImageSource = { asset: placeholderImage, cacheKey: 'placeholder' };
+
+async function configureControls() {
+  for (const name of ENABLED_CONTROLS) await notification.enableControl(name, true);
+  for (const name of DISABLED_CONTROLS) await notification.enableControl(name, false);
+}
 
 /** The library loads only a plain URL or a file, so any other image is saved to a file first. */
 async function getArtworkLocation(artwork: ImageSource, sequenceNumber: number): Promise<string> {
@@ -26,7 +36,7 @@ async function getArtworkLocation(artwork: ImageSource, sequenceNumber: number):
 }
 
 export function createMediaControls(): MediaControls {
-  let isShown = false;
+  let shownState: MediaControlsState | null = null;
   let artworkKey: string | undefined;
   let artworkCount = 0;
   // Android runs timers in the background only during a headless task. AudioRouteModule.kt ends it.
@@ -34,12 +44,16 @@ export function createMediaControls(): MediaControls {
 
   async function showArtwork(artwork: ImageSource) {
     artworkCount += 1;
-    const uri = await getArtworkLocation(artwork, artworkCount);
+    const sequenceNumber = artworkCount;
+    const uri = await getArtworkLocation(artwork, sequenceNumber).catch(() =>
+      getArtworkLocation(PLACEHOLDER_ARTWORK, sequenceNumber),
+    );
     if (artwork.cacheKey === artworkKey) await notification.show({ artwork: { uri } });
   }
 
   return {
-    async show({ title, artist, artwork, isPlaying, elapsedSeconds, durationSeconds }) {
+    async show(state) {
+      const { title, artist, isPlaying, elapsedSeconds, durationSeconds } = state;
       NativeAudioRoute.setPlaybackActive(true);
       await notification.show({
         title,
@@ -49,16 +63,17 @@ export function createMediaControls(): MediaControls {
         elapsedTime: elapsedSeconds,
         duration: durationSeconds ?? 0,
       });
-      if (!isShown) for (const name of CONTROL_NAMES) await notification.enableControl(name, true);
-      isShown = true;
-      if (artwork?.cacheKey === artworkKey) return;
-      artworkKey = artwork?.cacheKey;
+      if (!shownState) await configureControls();
+      shownState = state;
+      const artwork = state.artwork ?? PLACEHOLDER_ARTWORK;
+      if (artwork.cacheKey === artworkKey) return;
+      artworkKey = artwork.cacheKey;
       // The controls neither wait for the image nor depend on it.
-      if (artwork) showArtwork(artwork).catch(() => undefined);
+      showArtwork(artwork).catch(() => undefined);
     },
 
     async hide() {
-      isShown = false;
+      shownState = null;
       artworkKey = undefined;
       NativeAudioRoute.setPlaybackActive(false);
       await notification.hide();
@@ -71,6 +86,9 @@ export function createMediaControls(): MediaControls {
         ),
         notification.addEventListener('playbackNotificationSeekTo', ({ value }) =>
           listener({ type: 'seek', positionSeconds: value }),
+        ),
+        NativeAudioRoute.onTogglePlayPause(() =>
+          listener({ type: shownState?.isPlaying ? 'pause' : 'play' }),
         ),
       ];
       return () => subscriptions.forEach((subscription) => subscription.remove());

@@ -6,9 +6,14 @@ export interface Spec extends TurboModule {
   getOutputLatencySeconds(): number;
   /** Android. */
   showOutputSwitcher(): void;
-  /** Android: runs the headless task `PhonePlayback` and emits `onBecomingNoisy` while active. */
+  /**
+   * While active, Android runs the headless task `PhonePlayback` and emits `onBecomingNoisy`, and
+   * iOS emits `onTogglePlayPause`.
+   */
   setPlaybackActive(isActive: boolean): void;
   readonly onBecomingNoisy: CodegenTypes.EventEmitter<void>;
+  /** iOS: the single button of a headset. */
+  readonly onTogglePlayPause: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('AudioRoute');
