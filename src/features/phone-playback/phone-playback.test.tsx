@@ -1,4 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { INGRESS_PATH } from '../../../dev/hub/supervisor';
+import { HUB_HOST, launchHubApp } from '../../../tests/support/hub-driver';
+import { nodeCryptography } from '../../../tests/support/node-cryptography';
 import {
   launchAppWithPhone,
   launchAppWithSendspin,
@@ -15,6 +18,7 @@ import {
 import { getRoomSelection } from '../../connection/selected-room';
 import { startAlbum } from '../../simulated-server/demo/demo-server';
 import { encodeAudioFrame, getServerTimeUs } from '../../simulated-server/sendspin/queue-streamer';
+import { addSendspinHost } from '../../simulated-server/sendspin/sendspin-host';
 import { getPhoneStatusStore } from './phone-status';
 
 async function emitSessionEvent({ audio }, event) {
@@ -44,6 +48,20 @@ async function launchGroupedPhone() {
   app.server.state.players.get('kitchen')!.group_members = ['kitchen', app.phone.player_id];
   app.phone.synced_to = 'kitchen';
   startAlbum(app.server, 'kitchen', 'library://album/1');
+  await advanceTime(600);
+  return app;
+}
+
+async function launchPlayingPhoneThroughIngress() {
+  const app = await launchHubApp();
+  const { platform, server, hub } = app;
+  platform.loadCryptography = () => Promise.resolve(nodeCryptography);
+  platform.network.hosts.set(
+    `ws://${HUB_HOST}:8123${INGRESS_PATH}/sendspin`,
+    hub.supervisor.createSendspinProxy(addSendspinHost(server, platform.loadCryptography)),
+  );
+  await advanceTime(600);
+  startAlbum(server, getPhoneStatusStore(app.session).getState().playerId!, 'library://album/1');
   await advanceTime(600);
   return app;
 }
@@ -250,6 +268,32 @@ describe('playing', () => {
 
     expect(app.getPhoneQueue().playbackState).toBe('paused');
     expect(screen.getByText('Couldn’t play on this phone')).toBeOnTheScreen();
+  });
+});
+
+describe('through ingress', () => {
+  test('music for the phone is audible', async () => {
+    const { platform } = await launchPlayingPhoneThroughIngress();
+
+    expect(platform.audio.isAudible()).toBe(true);
+  });
+
+  test('the lock screen’s artwork carries the ingress cookie', async () => {
+    const { platform } = await launchPlayingPhoneThroughIngress();
+
+    expect(platform.audio.state.controls!.artwork).toMatchObject({
+      headers: { Cookie: expect.stringContaining('ingress_session=') },
+    });
+  });
+
+  test('playback continues after the hub drops its connections and sessions', async () => {
+    const { platform, hub } = await launchPlayingPhoneThroughIngress();
+
+    hub.supervisor.expireSessions();
+    await act(hub.closeConnections);
+    await advanceTime(20_000);
+
+    expect(platform.audio.isAudible()).toBe(true);
   });
 });
 
