@@ -1,6 +1,6 @@
 import { createMemoryOutput } from '../../dev/stand-ins/memory-audio';
 import { SAMPLE_RATE } from '../../src/platform/audio';
-import { createAudioScheduler, UPDATE_INTERVAL_MS } from '../../src/sendspin/audio/audio-scheduler';
+import { createAudioScheduler } from '../../src/sendspin/audio/audio-scheduler';
 import { createChunk } from '../../src/sendspin/audio/stream-format';
 import { createTimeFilter } from '../../src/sendspin/time-filter';
 
@@ -10,6 +10,9 @@ const RENDER_BLOCK_FRAME_COUNT = 480;
 const SERVER_ORIGIN_US = 5e9;
 const SEND_AHEAD_US = 10e6;
 const BURST_INTERVAL_US = 8e6;
+
+/** Later than the end of any splice's crossfade. */
+const AFTER_SPLICE_INDEX = 1500;
 
 /** A linear congruential generator of numbers from 0 to 1. */
 export function createRandom(seed: number) {
@@ -47,7 +50,8 @@ export function createSimulatedPlayback({
   const getRandom = createRandom(seed);
   const filter = createTimeFilter();
   const format = createIndexedFormat();
-  const silence = new Float32Array(SAMPLE_RATE);
+  /** Each sample is its index in the decoded batch, so the output shows which frame plays when. */
+  const ramp = new Float32Array(SAMPLE_RATE).map((_zero, index) => index);
   const outputRate = (SAMPLE_RATE * (1 + outputDrift)) / 1e6;
   const firstTimestampUs = SERVER_ORIGIN_US + 500_000;
   let nowUs = 0;
@@ -64,7 +68,8 @@ export function createSimulatedPlayback({
     timeUs: number;
     startFrame: number;
     endFrame: number;
-    /** From the filter's prediction at the time of scheduling. */
+    isSpliced: boolean;
+    /** From the filter's prediction at the time of scheduling: the larger of the batch's two ends. */
     schedulingErrorUs: number;
     /** Of that prediction, from the true time. */
     filterErrorUs: number;
@@ -82,17 +87,26 @@ export function createSimulatedPlayback({
     decodeFile(file) {
       const indexBytes = new DataView(file, format.header.length);
       decodedTimestampUs = firstTimestampUs + indexBytes.getUint32(0, true) * CHUNK_DURATION_US;
-      return Promise.resolve([
-        silence.subarray(0, (indexBytes.byteLength / 4) * CHUNK_FRAME_COUNT),
-      ]);
+      return Promise.resolve([ramp.subarray(0, (indexBytes.byteLength / 4) * CHUNK_FRAME_COUNT)]);
     },
     scheduleAudio([samples], startFrame) {
       const predictedUs = filter.convertToLocalTime(decodedTimestampUs);
+      const getErrorUs = (index: number) => {
+        const timestampUs = decodedTimestampUs + (samples![index]! * 1e6) / SAMPLE_RATE;
+        return abs((startFrame + index) / outputRate - filter.convertToLocalTime(timestampUs));
+      };
+      // Until its crossfade ends, a splice still contains the audio at the previous position.
+      const speed = (samples![AFTER_SPLICE_INDEX]! - samples![0]!) / AFTER_SPLICE_INDEX;
+      const isSpliced = abs(speed - 1) > 0.005;
       batches.push({
         timeUs: predictedUs,
         startFrame,
         endFrame: startFrame + samples!.length,
-        schedulingErrorUs: abs(startFrame / outputRate - predictedUs),
+        isSpliced,
+        schedulingErrorUs: Math.max(
+          getErrorUs(isSpliced ? AFTER_SPLICE_INDEX : 0),
+          getErrorUs(samples!.length - 1),
+        ),
         filterErrorUs: abs(predictedUs - getTrueLocalTime(decodedTimestampUs)),
       });
       return { stopAt: () => undefined, cancel: () => undefined };
@@ -130,12 +144,14 @@ export function createSimulatedPlayback({
         if (nowUs >= nextBurstUs) runBurst();
         sendChunks();
         await scheduler.update();
-        nowUs += UPDATE_INTERVAL_MS * 1000 + getRandom() * 4000;
+        nowUs += scheduler.getUpdateIntervalMs() * 1000 + getRandom() * 4000;
       }
     },
 
     /** Time passes and the audio device runs, but no JavaScript does. */
     stallFor: (durationSeconds: number) => void (nowUs += durationSeconds * 1e6),
+
+    countSplices: () => batches.filter((batch) => batch.isSpliced).length,
 
     countDiscontinuities: () =>
       batches.filter(

@@ -1,4 +1,4 @@
-import { createAudioScheduler, UPDATE_INTERVAL_MS } from '../../sendspin/audio/audio-scheduler';
+import { createAudioScheduler } from '../../sendspin/audio/audio-scheduler';
 import type { AudioChunk } from '../../sendspin/audio/stream-format';
 import { getLocalTimeUs } from '../../sendspin/monotonic-clock';
 import type { Codec } from '../../sendspin/player-state';
@@ -22,7 +22,7 @@ export function createAudioPipeline(
 ) {
   let source: AudioSource | null = null;
   let isAwaitingFirstChunk = false;
-  let updateTimer: ReturnType<typeof setInterval> | undefined;
+  let updateTimer: ReturnType<typeof setTimeout> | undefined;
 
   const scheduler = createAudioScheduler({
     bufferCapacityBytes: LOSSLESS_BUFFER_CAPACITY_BYTES,
@@ -33,15 +33,20 @@ export function createAudioPipeline(
     onDecodeFailure: (codec) => source?.onDecodeFailure(codec),
   });
 
+  function scheduleUpdate() {
+    updateTimer = setTimeout(updateScheduler, scheduler.getUpdateIntervalMs());
+  }
+
   function updateScheduler() {
+    scheduleUpdate();
     scheduler.setOutput(output.getOutput());
     scheduler.update().catch((error: unknown) => source?.onOutputFailure(error));
   }
 
   playback.activity.subscribe(({ isStreaming }, previous) => {
     if (isStreaming === previous.isStreaming) return;
-    clearInterval(updateTimer);
-    if (isStreaming) updateTimer = setInterval(updateScheduler, UPDATE_INTERVAL_MS);
+    clearTimeout(updateTimer);
+    if (isStreaming) scheduleUpdate();
     else scheduler.clearAudio();
   });
 

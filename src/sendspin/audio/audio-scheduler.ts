@@ -6,7 +6,9 @@ import { createOutputTimeline, type OutputTimeline } from './output-timeline';
 import { getEndTimestampUs } from './stream-format';
 
 /** Not a multiple of any common block duration, so that clock readings cover the whole block. */
-export const UPDATE_INTERVAL_MS = 47;
+const UPDATE_INTERVAL_MS = 47;
+/** In a group, until the output's clock has settled. React Native runs timers once a display frame. */
+const SETTLING_UPDATE_INTERVAL_MS = 15;
 
 /** Audio is handed to the output this early, so a busy JavaScript thread causes no dropout. */
 const SCHEDULE_AHEAD_US = 2_000_000;
@@ -26,7 +28,7 @@ export interface SchedulerOptions {
   onDecodeFailure: (codec: Codec) => void;
 }
 
-/** Buffers audio and plays it on time. Call `update` every `UPDATE_INTERVAL_MS`. */
+/** Buffers audio and plays it on time. Call `update` at the interval from `getUpdateIntervalMs`. */
 export function createAudioScheduler(options: SchedulerOptions) {
   const { getLocalTimeUs, getDueTimeUs } = options;
   // The server counts audio as played at its timestamp, which late playback has not yet reached.
@@ -83,6 +85,11 @@ export function createAudioScheduler(options: SchedulerOptions) {
   return {
     update,
     addChunk: buffer.addChunk,
+
+    getUpdateIntervalMs: () =>
+      timeline && !timeline.isClockSettled() && options.isGrouped()
+        ? SETTLING_UPDATE_INTERVAL_MS
+        : UPDATE_INTERVAL_MS,
 
     clearAudio: (fromTimestampUs = -Infinity) => {
       generation += 1;

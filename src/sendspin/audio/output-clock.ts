@@ -2,6 +2,8 @@ import type { AudioOutput } from '../../platform/audio';
 import { FRAMES_PER_MICROSECOND } from './stream-format';
 
 const HISTORY_DURATION_US = 30_000_000;
+/** A shorter history estimates the drift well only from frequent readings. */
+const SETTLING_DURATION_US = 20_000_000;
 /** Long enough to contain a reading that was taken just after a render callback. */
 const RECENT_DURATION_US = 3_000_000;
 const MINIMUM_DRIFT_INTERVAL_US = 5_000_000;
@@ -36,6 +38,9 @@ export function createOutputClock(output: AudioOutput, getLocalTimeUs: () => num
   let readings: Reading[] = [];
   let drift = 0;
 
+  const getHistoryDurationUs = () =>
+    (readings.at(-1)?.localTimeUs ?? 0) - (readings[0]?.localTimeUs ?? 0);
+
   function discardOutdatedReadings(nowUs: number) {
     const recent = readings.filter(({ localTimeUs }) => nowUs - localTimeUs < RECENT_DURATION_US);
     if (recent.length === readings.length) return;
@@ -58,6 +63,7 @@ export function createOutputClock(output: AudioOutput, getLocalTimeUs: () => num
   return {
     /** False until the output has rendered its first block. */
     isRunning: () => readings.length > 0,
+    isSettled: () => getHistoryDurationUs() >= SETTLING_DURATION_US,
 
     takeReading() {
       const frame = output.getCurrentFrame();
@@ -67,8 +73,7 @@ export function createOutputClock(output: AudioOutput, getLocalTimeUs: () => num
       const previousOffsetUs = readings.at(-1)?.offsetUs ?? offsetUs;
       if (previousOffsetUs - offsetUs > STALL_THRESHOLD_US) readings = [];
       readings.push({ localTimeUs, offsetUs });
-      if (readings[0] && localTimeUs - readings[0].localTimeUs > HISTORY_DURATION_US)
-        readings.shift();
+      while (getHistoryDurationUs() > HISTORY_DURATION_US) readings.shift();
     },
 
     /** The frame that the output renders at `localTimeUs`. The clock must be running. */

@@ -43,6 +43,7 @@ export function createOutputTimeline(output: AudioOutput, getLocalTimeUs: () => 
   return {
     output,
     isRunning: clock.isRunning,
+    isClockSettled: clock.isSettled,
 
     /** Reads the output's clock and releases the audio that has played. */
     advance() {

@@ -1,7 +1,13 @@
 import type { AudioChannels } from '../../platform/audio';
 import { FRAMES_PER_MICROSECOND } from './stream-format';
 
-/** An error this far beyond the tolerance is removed by one jump, not by a change of speed. */
+/**
+ * An error this far beyond the tolerance is removed by one splice, not by a change of speed. The
+ * rest of the protocol's 1 ms is for the tolerance and for the error of the output's clock.
+ */
+const SPLICE_THRESHOLD_FRAMES = 500 * FRAMES_PER_MICROSECOND;
+const CROSSFADE_FRAME_COUNT = 240;
+/** An error this far beyond the tolerance is removed by silence or by skipping frames. */
 const JUMP_THRESHOLD_FRAMES = 25_000 * FRAMES_PER_MICROSECOND;
 /** The protocol allows 0.5%. */
 const MAXIMUM_SPEED_DEVIATION = 0.004;
@@ -22,12 +28,22 @@ export interface Placement {
   startFrame: number;
   /** Leading frames that are too late to play. It can exceed the batch. */
   skippedFrameCount: number;
-  /** Single frames to repeat, or to drop when negative. */
+  /** Frames to repeat, or to drop when negative. */
   addedFrameCount: number;
+  /** Whether they are one crossfaded block at the start, or single frames throughout. */
+  isSpliced: boolean;
 }
 
 function clampMagnitude(value: number, limit: number): number {
   return Math.max(-limit, Math.min(limit, value));
+}
+
+function shouldSplice(excessFrameCount: number, playedFrameCount: number): boolean {
+  const splicedFrameCount = Math.abs(excessFrameCount);
+  return (
+    splicedFrameCount > SPLICE_THRESHOLD_FRAMES &&
+    splicedFrameCount + CROSSFADE_FRAME_COUNT <= playedFrameCount
+  );
 }
 
 /** Decides where a batch plays: seamlessly after the previous one whenever that is close enough. */
@@ -40,16 +56,18 @@ export function placeBatch(request: PlacementRequest): Placement {
     const startFrame = Math.max(continuationFrame, earliestFrame);
     const skippedFrameCount = startFrame - continuationFrame;
     const playedFrameCount = Math.max(0, request.frameCount - skippedFrameCount);
+    const excessFrameCount = Math.round(excessFrames);
+    const isSpliced = shouldSplice(excessFrameCount, playedFrameCount);
     const limit = Math.floor(playedFrameCount * MAXIMUM_SPEED_DEVIATION);
-    const addedFrameCount = clampMagnitude(Math.round(excessFrames), limit);
-    return { startFrame, skippedFrameCount, addedFrameCount };
+    const addedFrameCount = isSpliced ? excessFrameCount : clampMagnitude(excessFrameCount, limit);
+    return { startFrame, skippedFrameCount, addedFrameCount, isSpliced };
   }
 
   // Starting late within the tolerance keeps the first notes of a track.
   const startFrame = Math.max(targetFrame, earliestFrame);
   const lateFrameCount = startFrame - targetFrame;
   const skippedFrameCount = lateFrameCount <= toleranceFrames ? 0 : lateFrameCount;
-  return { startFrame, skippedFrameCount, addedFrameCount: 0 };
+  return { startFrame, skippedFrameCount, addedFrameCount: 0, isSpliced: false };
 }
 
 /** Repeats or drops single frames, evenly spaced and away from both ends. */
@@ -69,8 +87,23 @@ function stretchSamples(samples: Float32Array, addedFrameCount: number): Float32
   return stretched;
 }
 
+/** Shifts `samples` by `addedFrameCount`, and crossfades from the unshifted ones to avoid a click. */
+function spliceSamples(samples: Float32Array, addedFrameCount: number): Float32Array {
+  const spliced = new Float32Array(samples.length + addedFrameCount);
+  const fadeStartIndex = Math.max(0, addedFrameCount);
+  spliced.set(samples.subarray(0, fadeStartIndex));
+  spliced.set(samples.subarray(fadeStartIndex - addedFrameCount), fadeStartIndex);
+  for (let step = 0; step < CROSSFADE_FRAME_COUNT; step += 1) {
+    const index = fadeStartIndex + step;
+    const weight = step / CROSSFADE_FRAME_COUNT;
+    spliced[index] = weight * (spliced[index] ?? 0) + (1 - weight) * (samples[index] ?? 0);
+  }
+  return spliced;
+}
+
 export function applyPlacement(channels: AudioChannels, placement: Placement): AudioChannels {
+  const correctSamples = placement.isSpliced ? spliceSamples : stretchSamples;
   return channels.map((samples) =>
-    stretchSamples(samples.subarray(placement.skippedFrameCount), placement.addedFrameCount),
+    correctSamples(samples.subarray(placement.skippedFrameCount), placement.addedFrameCount),
   );
 }
