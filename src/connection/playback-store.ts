@@ -20,12 +20,30 @@ interface PendingChange extends OptimisticChange {
   timer?: ReturnType<typeof setTimeout>;
 }
 
+/**
+ * Replaces each entity that is identical in `previousInput` with its published copy, so that
+ * `replaceEqualDeep` compares only the entities that changed.
+ */
+function reuseEntities<Entity>(
+  input: Readonly<Record<string, Entity>>,
+  previousInput: Readonly<Record<string, Entity>>,
+  published: Readonly<Record<string, Entity>>,
+): Record<string, Entity> {
+  return Object.fromEntries(
+    Object.entries(input).map(([id, entity]) => [
+      id,
+      entity === previousInput[id] ? (published[id] ?? entity) : entity,
+    ]),
+  );
+}
+
 /** Publishes the server's players and queues with the user's unconfirmed changes applied on top. */
 export function createPlaybackStore() {
   const store = createStore<PlaybackData>(() => EMPTY_PLAYBACK_DATA);
   const pendingChanges = new Map<string, PendingChange>();
   const playerOverrides = new Map<string, Partial<Player>>();
   let serverData = EMPTY_PLAYBACK_DATA;
+  let previousData = EMPTY_PLAYBACK_DATA;
   let publishTimer: ReturnType<typeof setTimeout> | undefined;
 
   function removeChange(change: PendingChange) {
@@ -42,7 +60,11 @@ export function createPlaybackStore() {
       if (change.isAccepted && change.isConfirmed(serverData)) removeChange(change);
       else data = change.apply(data);
     }
-    store.setState(replaceEqualDeep(store.getState(), data), true);
+    const published = store.getState();
+    const players = reuseEntities(data.players, previousData.players, published.players);
+    const queues = reuseEntities(data.queues, previousData.queues, published.queues);
+    previousData = data;
+    store.setState(replaceEqualDeep(published, { ...data, players, queues }), true);
   }
 
   /** Changes the server's data and publishes it at once. */
