@@ -27,7 +27,8 @@ export interface HandshakeOptions {
 }
 
 export function createKeyPair(privateKey: Uint8Array): KeyPair {
-  return { privateKey, publicKey: x25519.getPublicKey(privateKey) };
+  // `getPublicKey` gives the same key, but first builds a table that costs 25 such multiplications.
+  return { privateKey, publicKey: x25519.scalarMult(privateKey, x25519.GuBytes) };
 }
 
 /** The steps that both roles of `KKpsk2` share. The server is the initiator. */
