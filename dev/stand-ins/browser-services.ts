@@ -22,10 +22,15 @@ function adaptWebStorage(storage: Storage): KeyValueStore {
   };
 }
 
-/** A browser has no multicast DNS. With `?advertise=<port>`, it finds a server on that local port. */
+/**
+ * A browser has no multicast DNS. With `?advertise=<port>`, it finds a server on that local port.
+ * `?denyLocalNetwork` denies the permission.
+ */
 function createBrowserLocalNetwork() {
   const localNetwork = createMemoryLocalNetwork();
-  const port = Number(new URLSearchParams(location.search).get('advertise'));
+  const parameters = new URLSearchParams(location.search);
+  if (parameters.has('denyLocalNetwork')) localNetwork.state.access = 'denied';
+  const port = Number(parameters.get('advertise'));
   const attributes = { server_version: '2.11.3' };
   const service = { name: 'simulated', addresses: ['127.0.0.1'], port, attributes };
   if (port) localNetwork.advertiseServices(SERVICE_TYPE, [service]);

@@ -2,12 +2,12 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 import { useFontScale, type TextSystem } from '../../src/ui/text-system';
 
-type ScalingProps = Pick<TextProps, 'style' | 'maxFontSizeMultiplier'>;
+type ScalingProps = Pick<TextProps, 'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'>;
 
 /** Scales the font size and line height as a phone does. react-native-web scales neither. */
-function useScaledStyle({ style, maxFontSizeMultiplier }: ScalingProps) {
+function useScaledStyle({ style, allowFontScaling = true, maxFontSizeMultiplier }: ScalingProps) {
   const scale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
-  if (scale === 1) return null;
+  if (scale === 1 || !allowFontScaling) return null;
   const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
   return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
 }

@@ -2,12 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../connection/session-context';
 import { useAccountState, WelcomeScreen } from '../features/accounts';
-import { MINI_PLAYER_HEIGHT } from '../features/now-playing';
+import { useDockHeight } from '../features/now-playing';
 import { Layer } from '../navigation/Layer';
 import { useNavigationState } from '../navigation/navigator';
 import { SheetHost } from '../navigation/SheetHost';
 import { StackView } from '../navigation/StackView';
-import { TAB_BAR_HEIGHT } from '../navigation/TabBar';
 import type { ToastStore } from '../ui/toast-store';
 import { ToastHost } from '../ui/ToastHost';
 import { spacing } from '../ui/tokens';
@@ -15,14 +14,15 @@ import { useViewport } from '../ui/viewport';
 import { Home } from './Home';
 import { MODALS, SHEETS } from './route-tables';
 
-/** In the player, a toast is over the artwork, at this fraction of the height, and covers no control. */
+/** In the portrait player, a toast at this fraction of the height covers only the artwork. */
 const PLAYER_TOAST_OFFSET = 0.47;
 
 function useToastOffset(): number {
   const topSheetName = useNavigationState((state) => state.sheets.at(-1)?.name);
-  const { height } = useViewport();
-  if (topSheetName === undefined) return TAB_BAR_HEIGHT + MINI_PLAYER_HEIGHT;
-  return topSheetName === 'player' ? height * PLAYER_TOAST_OFFSET : 0;
+  const { width, height } = useViewport();
+  const dockHeight = useDockHeight();
+  if (topSheetName === undefined) return dockHeight;
+  return topSheetName === 'player' && height > width ? height * PLAYER_TOAST_OFFSET : 0;
 }
 
 /** From back to front: Welcome or Home, modals, sheets, the toast. */

@@ -1,8 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +8,10 @@ import { t } from '../text/translate';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../ui/tokens';
+import { sizes, spacing, TRANSITION_DURATION_MS } from '../ui/tokens';
 import { useViewport } from '../ui/viewport';
 import { useEntry } from './navigator';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetFooter, SheetFooterContext } from './SheetFooter';
 
 const ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -29,18 +26,6 @@ interface SheetProps {
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
-}
-
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-    />
-  );
 }
 
 /** The frame of a sheet route. It is as tall as its content, which scrolls when it does not fit. */
@@ -83,10 +68,10 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
         footerComponent={footer ? SheetFooter : undefined}
         topInset={insets.top + spacing.sm}
         animationConfigs={ANIMATION}
-        backdropComponent={Backdrop}
+        backdropComponent={SheetBackdrop}
         style={{ marginHorizontal }}
-        backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
-        handleIndicatorStyle={{ backgroundColor: colors.border, width: 38, height: 5 }}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         onClose={close}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -94,11 +79,16 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
             <View style={styles.header}>
               {leading}
               <View style={styles.titles}>
-                <Text role="heading" variant="section" numberOfLines={2}>
+                <Text
+                  role="heading"
+                  variant="section"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={1.6}
+                >
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+                  <Text variant="secondary" color="textSecondary" numberOfLines={2}>
                     {subtitle}
                   </Text>
                 ) : null}

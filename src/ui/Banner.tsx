@@ -5,6 +5,9 @@ import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
+/** The banner does not scroll away, so it must leave room for the screen below it. */
+const MAXIMUM_TEXT_SCALE = 1.35;
+
 interface BannerProps {
   icon: IconShape;
   title: string;
@@ -19,15 +22,19 @@ export function Banner({ icon, title, detail, action }: BannerProps) {
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} size={20} color="onWarningSurface" />
       <View role="alert" accessible aria-live="polite" style={styles.text}>
-        <Text variant="label" color="onWarningSurface">
+        <Text variant="label" color="onWarningSurface" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
           {title}
         </Text>
-        <Text variant="secondary" color="onWarningSurface">
+        <Text
+          variant="secondary"
+          color="onWarningSurface"
+          maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+        >
           {detail}
         </Text>
       </View>
       <Touchable onPress={action.onPress} style={styles.action}>
-        <Text variant="label" color="onWarningSurface">
+        <Text variant="label" color="onWarningSurface" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
           {action.label}
         </Text>
       </Touchable>

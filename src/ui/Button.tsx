@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './text-system';
 import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -32,6 +33,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const lineCount = useHasLargeText() ? 2 : 1;
   const { background, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -43,7 +45,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} size={18} />}
       {!isBusy && icon && <Icon icon={icon} size={18} color={content} isFilled={isIconFilled} />}
-      <Text variant="button" color={content} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="button"
+        color={content}
+        isCentered
+        numberOfLines={lineCount}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

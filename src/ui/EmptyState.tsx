@@ -3,7 +3,9 @@ import { Button } from './Button';
 import type { IconShape } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+import { useHasLargeText } from './text-system';
 import { spacing } from './tokens';
+import { useIsShortViewport } from './viewport';
 
 interface EmptyStateProps {
   icon: IconShape;
@@ -14,9 +16,11 @@ interface EmptyStateProps {
 
 /** Says why an area has no content and what to do next. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsShortViewport() || hasLargeText;
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} diameter={64} color="textSecondary" />
+    <View style={[styles.container, !isCompact && styles.spacious]}>
+      {!isCompact && <IconBadge icon={icon} diameter={64} color="textSecondary" />}
       <Text role="heading" variant="section" isCentered style={styles.title}>
         {title}
       </Text>
@@ -36,7 +40,8 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: spacing.xxl, paddingVertical: 48 },
+  container: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  spacious: { paddingHorizontal: spacing.xxl, paddingVertical: 48 },
   title: { marginTop: spacing.lg },
   message: { marginTop: spacing.sm, maxWidth: 340 },
   action: { marginTop: spacing.screen, minWidth: 140 },

@@ -3,13 +3,15 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './text-system';
 import { spacing } from './tokens';
 
 export function InlineError({ message, hint }: { message: string; hint?: string }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const fontScale = useFontScale();
   return (
     <View role="alert" accessible style={styles.row}>
-      <Icon icon={CircleAlert} size={17} color="danger" />
+      <Icon icon={CircleAlert} size={17 * fontScale} color="danger" />
       <View style={styles.text}>
         <Text variant="secondary" color="danger">
           {message}

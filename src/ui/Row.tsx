@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
+import { useHasLargeText } from './text-system';
 import { DISABLED_OPACITY, sizes, spacing, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -9,6 +10,8 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleLineCount?: number;
+  /** Large text doubles the line counts, unless a list fixes the row's height. */
+  isFixedHeight?: boolean;
   leading?: ReactNode;
   /** Text or an icon at the end of the row's own touch target. */
   trailing?: ReactNode;
@@ -25,23 +28,33 @@ export function Row({
   titleColor,
   subtitle,
   subtitleLineCount = 1,
+  isFixedHeight = false,
   leading,
   trailing,
   accessory,
   style,
   ...props
 }: RowProps) {
+  const lineFactor = useHasLargeText() && !isFixedHeight ? 2 : 1;
   const mainStyle = [styles.main, { minHeight: subtitle ? sizes.rowWithArtwork : sizes.row }];
   const dimmedStyle = props.disabled && styles.dimmed;
   const content = (
     <>
       {leading && <View style={dimmedStyle}>{leading}</View>}
       <View style={styles.text}>
-        <Text variant="row" color={props.disabled ? 'textSecondary' : titleColor} numberOfLines={1}>
+        <Text
+          variant="row"
+          color={props.disabled ? 'textSecondary' : titleColor}
+          numberOfLines={lineFactor}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={subtitleLineCount * lineFactor}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -53,7 +66,7 @@ export function Row({
   return (
     <View style={[styles.row, style]}>
       {props.onPress ? (
-        <Touchable {...props} style={mainStyle}>
+        <Touchable accessibilityHint={props['aria-label'] && subtitle} {...props} style={mainStyle}>
           {content}
         </Touchable>
       ) : (

@@ -4,20 +4,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
+import { useIsShortViewport } from './viewport';
 
 interface ScreenProps {
   title: string;
-  /** A row above the title, for the back button of a pushed screen. */
+  /** A row above the title, for the back button of a pushed screen and at most one action. */
   topBar?: ReactNode;
   /** Buttons beside the title. */
   actions?: ReactNode;
+  /** For a list or a grid. Otherwise the header aligns with a centered column of content. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** A screen with a large title, clear of the status bar and of a notch at either side. */
-export function Screen({ title, topBar, actions, children }: ScreenProps) {
+export function Screen({ title, topBar, actions, isFullWidth = false, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const backgroundColor = useColors().background;
+  const isTitleInTopBar = useIsShortViewport() && topBar !== undefined;
   return (
     <View
       style={[
@@ -30,18 +34,22 @@ export function Screen({ title, topBar, actions, children }: ScreenProps) {
         },
       ]}
     >
-      {topBar && <View style={styles.topBar}>{topBar}</View>}
-      <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="largeTitle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {actions}
+      <View style={!isFullWidth && styles.column}>
+        {topBar && (
+          <View style={[styles.topBar, isTitleInTopBar && styles.overlaidTopBar]}>{topBar}</View>
+        )}
+        <View style={[styles.header, isTitleInTopBar && styles.headerBetweenButtons]}>
+          <Text
+            role="heading"
+            variant={isTitleInTopBar ? 'title' : 'largeTitle'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
       </View>
       {children}
     </View>
@@ -50,11 +58,13 @@ export function Screen({ title, topBar, actions, children }: ScreenProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.maximumContentWidth, alignSelf: 'center' },
   topBar: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.screen - 3,
   },
+  overlaidTopBar: { position: 'absolute', top: spacing.xs, left: 0, right: 0 },
   header: {
     minHeight: sizes.touchTarget + spacing.sm,
     flexDirection: 'row',
@@ -62,6 +72,10 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingLeft: spacing.screen,
     paddingRight: spacing.screen - 3,
+  },
+  headerBetweenButtons: {
+    marginHorizontal: sizes.touchTarget + spacing.screen,
+    paddingLeft: spacing.sm,
   },
   title: { flex: 1 },
 });

@@ -12,6 +12,9 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+/** As in the system's own apps, text that is already large grows less. */
+const MAXIMUM_TITLE_SCALE = 1.5;
+
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -24,7 +27,7 @@ export function Text({
   const { Text: SystemText } = use(TextSystemContext);
   return (
     <SystemText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAXIMUM_TITLE_SCALE : MAXIMUM_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

@@ -9,6 +9,7 @@ import { Dimensions, PixelRatio, Text, TextInput, type TextProps } from 'react-n
 
 /** Text stops growing at this multiple of its size, unless a control sets a lower limit. */
 export const MAXIMUM_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.3;
 
 /** The components that follow the system's text size, and that size. */
 export interface TextSystem {
@@ -33,4 +34,9 @@ export function useFontScale(): number {
   const { subscribeToFontScale, getFontScale } = use(TextSystemContext);
   const fontScale = useSyncExternalStore(subscribeToFontScale, getFontScale);
   return Math.min(MAXIMUM_FONT_SCALE, Math.max(1, fontScale));
+}
+
+/** True when the font scale leaves no space for a control beside a name, or for a name in one line. */
+export function useHasLargeText(): boolean {
+  return useFontScale() > LARGE_FONT_SCALE;
 }

@@ -6,6 +6,8 @@ interface Viewport {
   height: number;
 }
 
+const SHORT_VIEWPORT_HEIGHT = 480;
+
 const ViewportContext = createContext<Viewport>({ width: 0, height: 0 });
 
 /** Measures the area that the app draws in. */
@@ -20,6 +22,12 @@ export function ViewportProvider({ children }: { children: ReactNode }) {
 
 export function useViewport(): Viewport {
   return use(ViewportContext);
+}
+
+/** True on a phone in landscape. */
+export function useIsShortViewport(): boolean {
+  const { width, height } = useViewport();
+  return height < SHORT_VIEWPORT_HEIGHT && width > height;
 }
 
 const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

@@ -57,6 +57,9 @@ export function IndexBar({ entries, onSelect }: IndexBarProps) {
         accessible
         role="slider"
         aria-label={t('library.listIndex')}
+        aria-valuemin={0}
+        aria-valuemax={entries.length - 1}
+        aria-valuenow={selectedIndex}
         aria-valuetext={selectedLabel}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>

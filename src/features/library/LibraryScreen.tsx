@@ -61,7 +61,7 @@ export function LibraryScreen() {
   }, [session]);
 
   return (
-    <Screen title={t('common.tabs.library')} actions={<LibraryActions />}>
+    <Screen isFullWidth title={t('common.tabs.library')} actions={<LibraryActions />}>
       <TabView
         lazy
         initialLayout={{ width }}

@@ -25,6 +25,7 @@ export function ListScreen<Row>(props: ListScreenProps<Row>) {
   const refresh = useRefresh(refetch);
   return (
     <Screen
+      isFullWidth
       title={title}
       topBar={
         <>

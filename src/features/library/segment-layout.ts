@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import type { LibraryType } from '../../music-assistant/library';
+import { useFontScale } from '../../ui/text-system';
 import { sizes, spacing } from '../../ui/tokens';
 import { useViewport } from '../../ui/viewport';
 import { getTileCaptionHeight, useGridLayout } from '../media-items';
@@ -29,7 +29,7 @@ export function usePageSize(mediaType: LibraryType): number {
 export function useSegmentLayout(mediaType: LibraryType, hasIndexBar: boolean): SegmentLayout {
   const paddingRight = hasIndexBar ? sizes.touchTarget - spacing.screen : 0;
   const { columnCount, tileSize } = useGridLayout(paddingRight);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return GRID_TYPES.includes(mediaType)
     ? { columnCount, tileSize, rowHeight: tileSize + getTileCaptionHeight(fontScale), paddingRight }
     : { columnCount: 1, tileSize, rowHeight: sizes.rowWithArtwork, paddingRight };

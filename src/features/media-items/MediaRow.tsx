@@ -33,6 +33,7 @@ export function MediaRow({ subtitle, onPress, accessory, style, ...menuParams }:
 
   return (
     <Row
+      isFixedHeight
       title={item.name}
       titleColor={isCurrent ? 'accent' : 'textPrimary'}
       subtitle={subtitle ?? describeItem(item)}

@@ -3,7 +3,12 @@ export { OfflineNotice } from './OfflineNotice';
 export { PlayerPanel } from './PlayerPanel';
 export { PlayerSurface } from './PlayerSurface';
 export { PlayPauseButton } from './PlayPauseButton';
-export { MINI_PLAYER_HEIGHT, PLAYER_TIMING, useExpansionDistance } from './use-expand-gesture';
+export {
+  MINI_PLAYER_HEIGHT,
+  PLAYER_TIMING,
+  useDockHeight,
+  useExpansionDistance,
+} from './use-expand-gesture';
 export { useNowPlaying } from './use-now-playing';
 export { usePlayMedia } from './use-play-media';
 export { useProgress } from './use-progress';

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useNavigator } from '../../navigation/navigator';
 import { TAB_BAR_HEIGHT } from '../../navigation/TabBar';
 import { TRANSITION_DURATION_MS } from '../../ui/tokens';
-import { useViewport } from '../../ui/viewport';
+import { useIsShortViewport, useViewport } from '../../ui/viewport';
 
 export const MINI_PLAYER_HEIGHT = 62;
 export const PLAYER_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -13,9 +13,14 @@ export const PLAYER_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.
 const PROJECTION_SECONDS = 0.2;
 const OPEN_THRESHOLD = 0.25;
 
+/** The distance from the bottom safe area to the top of the mini player. */
+export function useDockHeight(): number {
+  return MINI_PLAYER_HEIGHT + (useIsShortViewport() ? 0 : TAB_BAR_HEIGHT);
+}
+
 /** The distance from the top of the screen to the mini player, over which the player expands. */
 export function useExpansionDistance(): number {
-  return useViewport().height - useSafeAreaInsets().bottom - TAB_BAR_HEIGHT - MINI_PLAYER_HEIGHT;
+  return useViewport().height - useSafeAreaInsets().bottom - useDockHeight();
 }
 
 /** An upward drag that opens the player and keeps its top edge under the finger. */

@@ -43,7 +43,9 @@ export function PlayerContent() {
   return (
     <View style={{ paddingBottom }}>
       <PlayerHeader roomId={roomId} />
-      <View style={styles.notice}>
+      <View
+        style={[styles.notice, { width, paddingRight: isSideBySide ? width - artworkSize : 0 }]}
+      >
         <OfflineNotice />
       </View>
       <View style={[styles.body, isSideBySide && styles.sideBySide, { width, minHeight: height }]}>
@@ -77,7 +79,7 @@ export function PlayerContent() {
 
 const styles = StyleSheet.create({
   // With no height of its own, the notice lies over the artwork and moves no control.
-  notice: { height: 0, top: spacing.md, zIndex: 1 },
+  notice: { alignSelf: 'center', height: 0, top: spacing.md, zIndex: 1 },
   body: { alignSelf: 'center', justifyContent: 'center' },
   sideBySide: { flexDirection: 'row', gap: spacing.xxl },
   grow: { flexGrow: 1 },

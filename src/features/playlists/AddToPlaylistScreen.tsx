@@ -71,7 +71,7 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
   }
 
   return (
-    <Screen title={t('playlists.add.title')} topBar={<BackButton />}>
+    <Screen isFullWidth title={t('playlists.add.title')} topBar={<BackButton />}>
       <Text color="textSecondary" numberOfLines={1} style={styles.itemName}>
         {canSendCommands ? item.name : t('common.errors.unreachable')}
       </Text>

@@ -36,6 +36,7 @@ export function PlaylistTrackRow({
   if (pendingEditType || handle) {
     return (
       <Row
+        isFixedHeight
         title={track.name}
         titleColor={pendingEditType === 'remove' ? 'textSecondary' : 'textPrimary'}
         subtitle={pendingEditType ? t(`playlists.pending.${pendingEditType}`) : describeItem(track)}

@@ -42,6 +42,7 @@ export function QueueRow({ item, status, handle, disabled, onPlay, onRemove }: Q
     >
       {(isSwiping) => (
         <Row
+          isFixedHeight
           title={item.name}
           titleColor={TITLE_COLORS[status]}
           subtitle={item.mediaItem ? joinArtistNames(item.mediaItem) : undefined}

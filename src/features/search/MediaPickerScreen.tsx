@@ -45,7 +45,7 @@ export function MediaPickerScreen({ onSelect }: ModalParams['mediaPicker']) {
   };
 
   return (
-    <Screen title={t('search.picker.title')} topBar={<BackButton />}>
+    <Screen isFullWidth title={t('search.picker.title')} topBar={<BackButton />}>
       <SearchField
         label={t('search.field')}
         placeholder={t('search.placeholder')}

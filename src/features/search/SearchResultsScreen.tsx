@@ -15,7 +15,7 @@ import { SourceResults } from './SourceResults';
 export function SearchResultsScreen({ query, sourceId, ...props }: ScreenParams['searchResults']) {
   const [filter, setFilter] = useState(props.filter);
   return (
-    <Screen title={props.sourceName} topBar={<BackButton />}>
+    <Screen isFullWidth title={props.sourceName} topBar={<BackButton />}>
       <Text color="textSecondary" numberOfLines={1} style={styles.query}>
         {t('search.resultsFor', { query })}
       </Text>

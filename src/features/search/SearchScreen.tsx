@@ -31,7 +31,7 @@ export function SearchScreen() {
   }
 
   return (
-    <Screen title={t('common.tabs.search')}>
+    <Screen isFullWidth title={t('common.tabs.search')}>
       <SearchField
         label={t('search.field')}
         placeholder={t('search.placeholder')}
