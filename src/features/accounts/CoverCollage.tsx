@@ -11,12 +11,12 @@ const COVER_ROWS = [
   ['eclipse', 'doorway', 'signal'],
 ] as const;
 
-/** A tilted grid of covers that fills the free height and fades into the background. */
-export function CoverCollage() {
+/** A tilted grid of covers that fills the free space and fades into the background toward the text. */
+export function CoverCollage({ isBesideText }: { isBesideText: boolean }) {
   const { background } = useColors();
-  const coverSize = useViewport().width * 0.42;
+  const coverSize = useViewport().width * (isBesideText ? 0.21 : 0.42);
   const clear = setAlpha(background, 0);
-  const fade = `linear-gradient(180deg, ${setAlpha(background, 0.75)} 0%, ${clear} 22%, ${clear} 55%, ${background} 97%)`;
+  const fade = `linear-gradient(${isBesideText ? 90 : 180}deg, ${setAlpha(background, 0.75)} 0%, ${clear} 22%, ${clear} 55%, ${background} 97%)`;
 
   return (
     <View aria-hidden style={styles.collage}>

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { useBottomInset } from '../../ui/bottom-inset';
@@ -7,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useIsShortViewport } from '../../ui/viewport';
 import { useAccounts } from './accounts-context';
 import { CoverCollage } from './CoverCollage';
 
@@ -14,11 +16,19 @@ export function WelcomeScreen() {
   const navigator = useNavigator();
   const accounts = useAccounts();
   const paddingBottom = useBottomInset();
+  const paddingRight = useSafeAreaInsets().right;
+  const isSideBySide = useIsShortViewport();
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={[styles.screen, { paddingBottom }]}>
-      <CoverCollage />
-      <View style={styles.content}>
+    <ScrollView
+      bounces={false}
+      contentContainerStyle={[
+        styles.screen,
+        isSideBySide ? [styles.row, { paddingRight }] : { paddingBottom },
+      ]}
+    >
+      <CoverCollage isBesideText={isSideBySide} />
+      <View style={[styles.content, isSideBySide && styles.half]}>
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
           {t('accounts.welcome.title')}
         </Text>
@@ -47,6 +57,8 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  half: { width: '50%', paddingVertical: spacing.xl },
   content: {
     width: '100%',
     maxWidth: 480,
