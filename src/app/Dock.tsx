@@ -8,43 +8,38 @@ import { useIsShortViewport } from '../ui/viewport';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** The mini player floats above the tab bar. The screens scroll beneath it. */
-function StackedDock() {
+/**
+ * The mini player floats above the tab bar, and the screens scroll beneath it. Where height is
+ * scarce they share one row. Only styles differ, so a rotation remounts neither.
+ */
+export function Dock() {
+  const insets = useSafeAreaInsets();
+  const isRow = useIsShortViewport();
   const { background } = useColors();
   const fade = `linear-gradient(180deg, ${setAlpha(background, 0)}, ${background} 70%)`;
-  return (
-    <>
-      <View style={[styles.floating, { backgroundImage: fade }]}>
-        <MiniPlayer />
-      </View>
-      <TabBar />
-    </>
-  );
-}
+  const rowPadding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
 
-function SideBySideDock() {
-  const { left, right, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.row, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
-      <SafeAreaInsetsContext value={NO_INSETS}>
-        <View style={styles.half}>
-          <TabBar />
-        </View>
-        <View style={styles.half}>
+    <View style={isRow ? [styles.row, rowPadding] : styles.column}>
+      <SafeAreaInsetsContext value={isRow ? NO_INSETS : insets}>
+        <View style={isRow ? styles.half : [styles.floating, { backgroundImage: fade }]}>
           <MiniPlayer />
+        </View>
+        <View style={isRow && styles.half}>
+          <TabBar />
         </View>
       </SafeAreaInsetsContext>
     </View>
   );
 }
 
-/** The tab bar and the mini player. They share one row where height is scarce. */
-export function Dock() {
-  return useIsShortViewport() ? <SideBySideDock /> : <StackedDock />;
-}
-
 const styles = StyleSheet.create({
-  floating: { marginTop: -MINI_PLAYER_HEIGHT, zIndex: 1, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { marginTop: -MINI_PLAYER_HEIGHT, zIndex: 1, pointerEvents: 'box-none' },
+  floating: { pointerEvents: 'box-none' },
+  row: { flexDirection: 'row-reverse', alignItems: 'center' },
   half: { flex: 1 },
 });

@@ -33,7 +33,8 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
   const { isOpen, close } = useEntry();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useViewport().width - sizes.maximumContentWidth) / 2);
+  const { width } = useViewport();
+  const marginHorizontal = Math.max(0, (width - sizes.maximumContentWidth) / 2);
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -57,6 +58,8 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
   return (
     <SheetFooterContext value={footerView}>
       <BottomSheet
+        // After a rotation the library leaves a sheet with dynamic sizing at its earlier position.
+        key={width}
         ref={sheetRef}
         // As one accessible element, the sheet would hide its controls from VoiceOver.
         accessible={false}
