@@ -4,12 +4,23 @@ import { runScenarios } from './support/run-scenarios';
 import { applyVariant, getVariant, PHONE, VARIANT_NAMES } from './support/variants';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const LAYOUT_TIMEOUT_MS = 350;
+const LAYOUT_POLL_INTERVAL_MS = 150;
+const MAXIMUM_POLL_COUNT = 12;
 
-/** Waits for the layout passes that measured views need after a change of size. */
+/** Runs in the page, and resolves after the next frame. */
+const measureControls = `new Promise(requestAnimationFrame).then(() =>
+  JSON.stringify([...document.querySelectorAll('button')].map((button) => button.getBoundingClientRect())),
+)`;
+
+/** After a change of size, measured views lay out again and a sheet slides to its new position. */
 async function waitForLayout(page: Page) {
-  await page.waitForTimeout(LAYOUT_TIMEOUT_MS);
-  await page.evaluate('new Promise(requestAnimationFrame)');
+  let previousLayout: unknown;
+  for (let pollCount = 0; pollCount < MAXIMUM_POLL_COUNT; pollCount += 1) {
+    await page.waitForTimeout(LAYOUT_POLL_INTERVAL_MS);
+    const layout = await page.evaluate(measureControls);
+    if (layout === previousLayout) return;
+    previousLayout = layout;
+  }
 }
 
 async function saveScreenshot(page: Page, fileName: string) {

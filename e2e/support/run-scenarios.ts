@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { openApp } from './app-driver';
 import { launchPreview, type Preview } from './browser';
+import { holdTimers, installTimerHold } from './hold-timers';
 import type { Scenario } from './scenario';
 
 const SCENARIO_DIRECTORY = 'e2e/screenshots';
@@ -29,10 +30,13 @@ async function loadScenarios(fileNames: string[]) {
 async function runScenario(preview: Preview, scenario: Scenario, options: RunOptions) {
   const app = await openApp(preview, options.contextOptions);
   try {
-    await scenario(app, async (stateName) => {
-      await app.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-      await options.onState(app.page, stateName);
-    });
+    await installTimerHold(app.page);
+    await scenario(app, (stateName) =>
+      holdTimers(app.page, async () => {
+        await app.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+        await options.onState(app.page, stateName);
+      }),
+    );
   } finally {
     await app.close();
   }
