@@ -17,11 +17,21 @@ async function dropRow(app: AppDriver) {
   }
 }
 
+/** The player must reach the screen by itself, because a Playwright action would scroll it there. */
+async function waitUntilPlayerIsOpen(app: AppDriver) {
+  const deadline = Date.now() + 10_000;
+  while (((await app.findControl('Close player').boundingBox())?.y ?? Infinity) > 100) {
+    assert.ok(Date.now() < deadline, 'The player did not reach the top within 10 s.');
+    await setTimeout(50);
+  }
+}
+
 testFlow('the player opens and closes under the pointer', async (app) => {
   startQueue(app.server);
   await app.signIn();
   await startDrag(app.findControl('Open player'), { y: -400 });
   await app.page.mouse.up();
+  await waitUntilPlayerIsOpen(app);
   await startDrag(app.page.getByTestId('player-artwork'), { y: 520 });
   await app.page.mouse.up();
   await app.findControl('Open player').waitFor();

@@ -37,7 +37,8 @@ export function PlayerSheet({ dragExpansion }: SheetParams['player']) {
         accessibilityRole="none"
         accessibilityLabel={t('player.title')}
         snapPoints={SNAP_POINTS}
-        animateOnMount={false}
+        // Without it the library places the sheet with `setToPosition`, which ignores position 0.
+        animateOnMount
         animationConfigs={PLAYER_TIMING}
         enableDynamicSizing={false}
         enableOverDrag={false}
