@@ -6,20 +6,27 @@ import { getPlayerVolume } from '../../connection/volume';
 import { t } from '../../text/translate';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/text-system';
 import { GroupVolume, SpeakerVolume } from '../volume';
 
 function MemberRow({ playerId }: { playerId: string }) {
   const name = usePlayback((data) => data.players[playerId]?.name);
   const hasVolume = usePlayback((data) => getPlayerVolume(data.players[playerId]) !== null);
+  const isStacked = useHasLargeText();
+  const volumeStyle = !isStacked && styles.volume;
   return (
-    <View style={styles.row}>
-      <Text variant="label" numberOfLines={2} style={styles.name}>
+    <View style={!isStacked && styles.row}>
+      <Text
+        variant="label"
+        numberOfLines={2}
+        style={[styles.name, !isStacked && styles.inlineName]}
+      >
         {name}
       </Text>
       {hasVolume ? (
-        <SpeakerVolume playerId={playerId} style={styles.volume} />
+        <SpeakerVolume playerId={playerId} style={volumeStyle} />
       ) : (
-        <Text variant="secondary" color="textSecondary" style={styles.volume}>
+        <Text variant="secondary" color="textSecondary" style={volumeStyle}>
           {t('rooms.fixedVolume')}
         </Text>
       )}
@@ -52,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  name: { width: '28%', fontWeight: '500' },
+  name: { fontWeight: '500' },
+  inlineName: { width: '28%' },
   volume: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { createTint } from '../../ui/tint';
 import { TintedCard } from '../../ui/TintedCard';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/text-system';
 import { useViewport } from '../../ui/viewport';
 import { resolveRooms } from './plan-scene';
 import type { Scene } from './scene';
@@ -40,14 +41,15 @@ export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene })
   const roomDescription = usePlayback((data) => describeRooms(data, scene));
   const { name, media } = scene;
   const tint = useImageTint(media.image) ?? createTint(null);
+  const isStacked = useHasLargeText();
   const artworkSize = useViewport().width < NARROW_WIDTH ? NARROW_ARTWORK_SIZE : ARTWORK_SIZE;
 
   return (
-    <TintedCard tint={tint} style={styles.card}>
+    <TintedCard tint={tint} style={[styles.card, isStacked ? styles.stacked : styles.inline]}>
       <Touchable
         accessibilityHint={t('scenes.editHint')}
         onPress={() => navigator.openModal({ name: 'sceneEditor', params: { sceneId } })}
-        style={styles.summary}
+        style={[styles.summary, isStacked ? styles.stackedSummary : styles.inlineSummary]}
       >
         <ServerArtwork
           image={media.image}
@@ -80,9 +82,12 @@ export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene })
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: 10, marginBottom: spacing.md },
+  card: { paddingRight: 10, marginBottom: spacing.md },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { alignItems: 'flex-end', paddingBottom: 10 },
+  inlineSummary: { flex: 1 },
+  stackedSummary: { alignSelf: 'stretch', paddingBottom: spacing.xs },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
