@@ -95,7 +95,10 @@ export function SeekBar({ anchor, isEnabled, onScrub, onSeek }: SeekBarProps) {
         <Animated.View
           style={[styles.track, { backgroundColor: setAlpha(textPrimary, 0.18) }, trackStyle]}
         >
-          <Animated.View style={[styles.fill, { backgroundColor: textPrimary }, fillStyle]} />
+          <Animated.View
+            testID="seek-fill"
+            style={[styles.fill, { backgroundColor: textPrimary }, fillStyle]}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { startExternalSource, startQueue } from '../../../dev/server/playback-scenarios';
 import { drag, launchPlayer } from '../../../tests/support/player';
 import { advanceTime, launchSignedInApp, press } from '../../../tests/support/render-app';
@@ -61,6 +62,16 @@ describe('music', () => {
     await advanceTime(1000);
     await advanceTime(1000);
     expect(screen.getByText('1:40')).toBeOnTheScreen();
+  });
+
+  test('the seek bar catches up after the device has slept', async () => {
+    const { platform } = await launchWithQueue({ elapsedSeconds: 0 });
+    await act(() => platform.appLifecycle.setActive(false));
+    jest.setSystemTime(Date.now() + 111_000);
+    await act(() => platform.appLifecycle.setActive(true));
+    await advanceTime();
+    const { transform } = getAnimatedStyle(screen.getByTestId('seek-fill'));
+    expect(transform).toEqual([{ scaleX: expect.closeTo(0.5, 1) }]);
   });
 
   test('a drag on the seek bar seeks once, relative to its start', async () => {
