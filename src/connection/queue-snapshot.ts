@@ -1,9 +1,11 @@
 import type { Client } from '../music-assistant/client';
-import { sendTransportCommand } from '../music-assistant/player-commands';
+import { sendMuted, sendTransportCommand } from '../music-assistant/player-commands';
 import { clearQueue, playMedia } from '../music-assistant/queue-commands';
 import { getQueueItems, playQueueItem } from '../music-assistant/queue-item-commands';
 import { getPositionSeconds, getQueueAnchor } from './now-playing';
 import type { PlaybackData } from './playback-state';
+import type { PlaybackStore } from './playback-store';
+import { getMutableSpeakers } from './volume';
 
 /** The longest queue that Undo restores. */
 export const MAXIMUM_SNAPSHOT_ITEM_COUNT = 200;
@@ -32,16 +34,41 @@ export async function readQueueSnapshot(
   const positionSeconds = anchor.durationSeconds ? getPositionSeconds(anchor, Date.now()) : 0;
   const currentIndex = queue.currentIndex ?? 0;
   const items = await getQueueItems(client, queueId, { offset: 0, limit: queue.itemCount + 1 });
-  const uris = items.flatMap((item) => item.mediaItem?.uri ?? []);
-  if (uris.length !== queue.itemCount) return null;
+  if (items.length !== queue.itemCount) return null;
   if (queue.currentItem && items[currentIndex]?.id !== queue.currentItem.id) return null;
+
+  // Restored items count as the user's, so later additions would play after autoplay's whole batch.
+  const keptItems = items.filter((item, index) => index <= currentIndex || !item.isAddedByAutoplay);
+  const uris = keptItems.flatMap((item) => item.mediaItem?.uri ?? []);
+  if (uris.length !== keptItems.length) return null;
 
   const wasPlaying = queue.playbackState === 'playing';
   return { queueId, uris, currentIndex, positionSeconds, wasPlaying };
 }
 
+/** Runs `action` with the group's speakers muted. A speaker that refuses to mute does not prevent it. */
+async function runMuted(
+  client: Client,
+  data: PlaybackData,
+  queueId: string,
+  action: () => Promise<void>,
+) {
+  const speakers = getMutableSpeakers(data, queueId).filter((speaker) => !speaker.isMuted);
+  const results = await Promise.allSettled(speakers.map(({ id }) => sendMuted(client, id, true)));
+  const mutedSpeakers = speakers.filter((_, index) => results[index]?.status === 'fulfilled');
+  try {
+    await action();
+  } finally {
+    await Promise.all(mutedSpeakers.map(({ id }) => sendMuted(client, id, false)));
+  }
+}
+
 /** Shuffle stays off, because turning it on would reorder the restored items. */
-export async function restoreQueueSnapshot(client: Client, snapshot: QueueSnapshot): Promise<void> {
+export async function restoreQueueSnapshot(
+  client: Client,
+  playback: PlaybackStore,
+  snapshot: QueueSnapshot,
+): Promise<void> {
   const { queueId, uris, currentIndex, positionSeconds, wasPlaying } = snapshot;
   // `replace` would start the first item before the current one.
   await clearQueue(client, queueId);
@@ -51,8 +78,13 @@ export async function restoreQueueSnapshot(client: Client, snapshot: QueueSnapsh
   // The server skips items that have become unavailable, which lowers the later indexes.
   const items = await getQueueItems(client, queueId, { offset: 0, limit: currentIndex + 1 });
   const currentItem = items.filter((item) => item.mediaItem?.uri === uris[currentIndex]).at(-1);
-  if (currentItem) await playQueueItem(client, queueId, currentItem.id, positionSeconds);
-  else await playQueueItem(client, queueId, 0);
+  const playCurrentItem = () =>
+    playQueueItem(client, queueId, currentItem?.id ?? 0, currentItem ? positionSeconds : 0);
+  if (wasPlaying) return playCurrentItem();
+
   // The protocol cannot set the index or the position without playing.
-  if (!wasPlaying) await sendTransportCommand(client, queueId, 'pause');
+  await runMuted(client, playback.getState(), queueId, async () => {
+    await playCurrentItem();
+    await sendTransportCommand(client, queueId, 'pause');
+  });
 }

@@ -132,7 +132,7 @@ export async function setGroupVolume(
   return results.every(Boolean);
 }
 
-function getMutableSpeakers(data: PlaybackData, roomId: string | null): Player[] {
+export function getMutableSpeakers(data: PlaybackData, roomId: string | null): Player[] {
   return getGroupSpeakers(data, roomId).filter((speaker) => speaker.canMute && speaker.isAvailable);
 }
 

@@ -12,6 +12,7 @@ import {
 } from '../../src/features/queue/queue-actions';
 import { authenticate } from '../../src/music-assistant/authentication';
 import { getLibraryPage } from '../../src/music-assistant/library';
+import { subscribeToPlaybackEvents } from '../../src/music-assistant/playback-events';
 import { clearQueue, setAutoplay, setRepeatMode } from '../../src/music-assistant/queue-commands';
 import { getQueueItems } from '../../src/music-assistant/queue-item-commands';
 import { sendSleepTimer } from '../../src/music-assistant/sleep-timer';
@@ -104,6 +105,16 @@ describeWithPlayers('the queue', () => {
     await expect(waitUntil(() => !getQueue().isAutoplayEnabled)).resolves.toBe(true);
   });
 
+  test('autoplay appends tracks, which additions precede and turning it off removes', async () => {
+    await playTracks([0, 1]);
+    await setAutoplay(target.client, roomId, true);
+    await waitUntil(() => getQueue().itemCount > 5);
+    await playInRoom(session, roomId, { uris: [tracks[5].uri], option: 'add' });
+    expect((await getNames()).slice(0, 3)).toEqual(getTrackNames(0, 1, 5));
+    await setAutoplay(target.client, roomId, false);
+    expect(await getNames()).toEqual(getTrackNames(0, 1, 5));
+  });
+
   test('Previous restarts the track after 3 s', async () => {
     await playSecondTrackAt(4);
     await skipToPrevious(session, roomId);
@@ -154,6 +165,23 @@ describeWithPlayers('the queue', () => {
     getToast().action.onPress();
     await waitForTrack(1, roomId, 'paused');
     expect(getPosition()).toBeCloseTo(41, -1);
+  });
+
+  test('Undo of a paused queue mutes the room only while it plays', async () => {
+    await playSecondTrackAt(40);
+    await setPlaying(session, roomId, false);
+    await clearItems(session, roomId);
+    await waitUntil(() => getQueue().itemCount === 0);
+    const isMuted = () => session.playback.getState().players[roomId].isMuted;
+    const mutedStates: boolean[] = [];
+    subscribeToPlaybackEvents(target.client, (event) => {
+      if (event.type !== 'playerUpdated' || event.player.id !== roomId) return;
+      if (event.player.playbackState === 'playing') mutedStates.push(event.player.isMuted);
+    });
+    getToast().action.onPress();
+    await waitForTrack(1, roomId, 'paused');
+    await waitUntil(() => !isMuted());
+    expect(new Set(mutedStates)).toEqual(new Set([true]));
   });
 
   test('a transfer continues at the same position in the other room', async () => {

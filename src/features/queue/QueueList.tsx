@@ -25,7 +25,11 @@ export function QueueList({ queueId, itemCount, currentIndex, lastLockedIndex }:
   const canSendCommands = useCanSendCommands();
   const paddingBottom = useBottomInset();
   const [initialIndex] = useState(Math.max(0, currentIndex));
-  const { list, rows, handleMove, handleRemove } = useQueueRows(queueId, itemCount, initialIndex);
+  const { list, rows, getMovableItem, handleDragChange, handleMove, handleRemove } = useQueueRows(
+    queueId,
+    itemCount,
+    initialIndex,
+  );
   const rowIndexes = useRowIndexes(0, rows.rowCount);
 
   function getRowStatus(index: number): RowStatus {
@@ -36,7 +40,7 @@ export function QueueList({ queueId, itemCount, currentIndex, lastLockedIndex }:
 
   function getMovableName(index: number): string | null {
     const isMovable = canSendCommands && index > lastLockedIndex;
-    return isMovable ? (rows.getItem(index)?.name ?? null) : null;
+    return isMovable ? (getMovableItem(index)?.name ?? null) : null;
   }
 
   function renderRow(index: number, _listIndex: number, handle: ReactNode) {
@@ -79,6 +83,7 @@ export function QueueList({ queueId, itemCount, currentIndex, lastLockedIndex }:
           getMovableName={getMovableName}
           renderRow={renderRow}
           onMove={handleMove}
+          onDragChange={handleDragChange}
           firstMovableIndex={lastLockedIndex + 1}
           initialScrollIndex={Math.min(initialIndex, rows.rowCount - 1)}
           onFirstVisibleItemChanged={({ index }) => list.setFirstVisibleIndex(index)}

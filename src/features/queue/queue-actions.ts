@@ -87,7 +87,7 @@ export function clearItems(session: Session, queueId: string): Promise<boolean> 
       offerUndo(session, client, {
         title: t('queue.cleared'),
         queueIds: [queueId],
-        undo: (undoClient) => restoreQueueSnapshot(undoClient, snapshot),
+        undo: (undoClient) => restoreQueueSnapshot(undoClient, session.playback, snapshot),
       });
     },
   });
@@ -116,7 +116,8 @@ export function transferPlayback(
         async undo(undoClient) {
           await transferQueue(undoClient, targetQueueId, sourceQueueId);
           selectRoom(sourceRoomId);
-          if (targetSnapshot) await restoreQueueSnapshot(undoClient, targetSnapshot);
+          if (targetSnapshot)
+            await restoreQueueSnapshot(undoClient, session.playback, targetSnapshot);
         },
       });
     },

@@ -8,6 +8,19 @@ export interface QueueRows {
   getItem: (index: number) => QueueItem | null | undefined;
 }
 
+export interface DraggedRow {
+  index: number;
+  item: QueueItem;
+}
+
+/** Keeps the dragged row's item after its page has left the loaded window. */
+export function retainRow({ rowCount, getItem }: QueueRows, row: DraggedRow): QueueRows {
+  return {
+    rowCount,
+    getItem: (index) => (index === row.index ? (getItem(index) ?? row.item) : getItem(index)),
+  };
+}
+
 export function removeRow({ rowCount, getItem }: QueueRows, removedIndex: number): QueueRows {
   return {
     rowCount: rowCount - 1,

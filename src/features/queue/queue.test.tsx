@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { startQueue } from '../../../dev/server/playback-scenarios';
 import { drag, launchPlayer } from '../../../tests/support/player';
 import { advanceTime, launchSignedInApp, press, typeText } from '../../../tests/support/render-app';
-import { publishQueueItems } from '../../simulated-server/playback';
+import { playIndex, publishQueueItems, setPlaybackState } from '../../simulated-server/playback';
 import { createQueueItem } from '../../simulated-server/queue-state';
 
 const ROW_HEIGHT = 62;
@@ -36,6 +37,18 @@ async function launchAlbum(options = {}) {
   const app = await launchSignedInApp(createOptions(options));
   await press(/Cold Current/);
   return { ...app, queue: app.server.state.queues.get('kitchen')! };
+}
+
+async function scrollToRow(index) {
+  const list = screen.container.queryAll(({ type }) => type === 'RCTScrollView').at(-1)!;
+  await fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: index * ROW_HEIGHT },
+      contentSize: { width: 393, height: 300 * ROW_HEIGHT },
+      layoutMeasurement: { width: 393, height: 600 },
+    },
+  });
+  await advanceTime(500);
 }
 
 describe('enqueuing', () => {
@@ -135,6 +148,13 @@ describe('editing', () => {
     expect(queue.isAutoplayEnabled).toBe(true);
   });
 
+  test('Autoplay appends tracks to a queue that is about to end', async () => {
+    await launchQueue({ itemCount: 14, currentIndex: 10 });
+    await press('Autoplay');
+    await advanceTime(6000);
+    expect(screen.getByText(/^28 tracks/)).toBeOnTheScreen();
+  });
+
   test('Save as playlist stores the items', async () => {
     const { server, queue } = await launchQueue();
     await press('Save as playlist');
@@ -152,6 +172,49 @@ describe('editing', () => {
     await press('Retry');
     await advanceTime(500);
     expect(getMovableNames()).toEqual(['T2', 'T3', 'T4']);
+  });
+});
+
+describe('during a drag', () => {
+  async function startRowDrag(name) {
+    const gesture = createGestureController(`reorder-${name}`);
+    await act(() => {
+      gesture.begin();
+      gesture.activate();
+      gesture.update({ translationY: 2 * ROW_HEIGHT });
+    });
+    await advanceTime();
+    return gesture;
+  }
+
+  const countRows = (name) => screen.queryAllByText(name, { includeHiddenElements: true }).length;
+
+  test('a row that starts to play returns to the list', async () => {
+    const { server, queue } = await launchQueue();
+    await startRowDrag('T2');
+    await act(() => playIndex(server, queue, 2));
+    await advanceTime(500);
+    await advanceTime(500);
+    expect(screen.getAllByTestId('reorderable-row')[2]).toHaveStyle({ opacity: 1 });
+  });
+
+  test("another client's edit cancels the drag", async () => {
+    const { server, queue } = await launchQueue({ itemCount: 8 });
+    await startRowDrag('T3');
+    queue.items.splice(2, 1);
+    await act(() => publishQueueItems(server, queue));
+    await advanceTime(500);
+    await advanceTime(500);
+    expect(countRows('T4')).toBe(1);
+  });
+
+  test('a row can be dropped several pages from its origin', async () => {
+    const { queue } = await launchQueue({ itemCount: 300 });
+    const gesture = await startRowDrag('T2');
+    await scrollToRow(200);
+    await act(() => gesture.end());
+    await advanceTime(500);
+    expect(getServerNames(queue).indexOf('T2')).toBeGreaterThan(200);
   });
 });
 
@@ -180,6 +243,60 @@ describe('Undo', () => {
     await press('Undo');
     expect(getUris(queue)).toEqual(expectedUris);
     expect(queue).toMatchObject({ currentIndex: 1, elapsedSeconds: 40, playbackState: 'playing' });
+  });
+
+  describe('of a paused queue', () => {
+    async function clearPausedQueue() {
+      const { server, queue, session } = await launchQueue();
+      await act(() => setPlaybackState(server, queue, 'paused'));
+      await advanceTime();
+      await press('Clear queue');
+      return { server, queue, session, kitchen: server.state.players.get('kitchen')! };
+    }
+
+    test('is inaudible', async () => {
+      const { session } = await clearPausedQueue();
+      const mutedStates = new Set();
+      session.getClient().subscribeToEvents(({ name, data }) => {
+        const player = data as { playback_state; volume_muted };
+        if (name === 'player_updated' && player.playback_state === 'playing') {
+          mutedStates.add(player.volume_muted);
+        }
+      });
+      await press('Undo');
+      expect([...mutedStates]).toEqual([true]);
+    });
+
+    test('ends paused and unmuted', async () => {
+      const { kitchen } = await clearPausedQueue();
+      await press('Undo');
+      expect(kitchen).toMatchObject({ playback_state: 'paused', volume_muted: false });
+    });
+
+    test('leaves a muted speaker muted', async () => {
+      const { server, kitchen } = await clearPausedQueue();
+      kitchen.volume_muted = true;
+      await act(() => server.emitEvent('player_updated', 'kitchen', kitchen));
+      await advanceTime();
+      await press('Undo');
+      expect(kitchen.volume_muted).toBe(true);
+    });
+
+    test('unmutes after a refusal', async () => {
+      const { server, kitchen } = await clearPausedQueue();
+      server.refuseCommand('player_queues/play_index', 11, 'Refused.');
+      await press('Undo');
+      expect(kitchen.volume_muted).toBe(false);
+    });
+  });
+
+  test("does not turn autoplay's upcoming tracks into the user's", async () => {
+    const { queue } = await launchQueue({ itemCount: 14, currentIndex: 10 });
+    await press('Autoplay');
+    await advanceTime(6000);
+    await press('Clear queue');
+    await press('Undo');
+    expect(queue.items.filter((item) => !item.added_by_autoplay)).toHaveLength(14);
   });
 
   test('restores a cleared queue of 200 items', async () => {

@@ -6,7 +6,7 @@ import { subscribeToPlaybackEvents } from '../../music-assistant/playback-events
 import { getQueuePage } from '../../music-assistant/queue-item-commands';
 import type { Move } from '../../ui/reorder/drag-geometry';
 import { moveItem, removeItem } from './queue-actions';
-import { moveRow, removeRow, type QueueRows } from './queue-rows';
+import { moveRow, removeRow, retainRow, type DraggedRow, type QueueRows } from './queue-rows';
 
 const PAGE_SIZE = 50;
 
@@ -44,7 +44,20 @@ export function useQueueRows(queueId: string, itemCount: number, initialIndex: n
   });
   useQueueInvalidation(queueId);
   const [editedRows, setEditedRows] = useState<QueueRows | null>(null);
-  const rows = editedRows ?? list;
+  const [draggedRow, setDraggedRow] = useState<DraggedRow | null>(null);
+  const loadedRows = editedRows ?? list;
+  const rows = draggedRow ? retainRow(loadedRows, draggedRow) : loadedRows;
+
+  function handleDragChange(index: number | null) {
+    const item = index === null ? null : rows.getItem(index);
+    setDraggedRow(index !== null && item ? { index, item } : null);
+  }
+
+  /** Returns no item for the dragged row's index after an edit has put another item there. */
+  function getMovableItem(index: number) {
+    const item = rows.getItem(index);
+    return index === draggedRow?.index && item?.id !== draggedRow.item.id ? undefined : item;
+  }
 
   async function applyEdit(newRows: QueueRows, command: Promise<boolean>) {
     setEditedRows(newRows);
@@ -65,5 +78,5 @@ export function useQueueRows(queueId: string, itemCount: number, initialIndex: n
     if (item) void applyEdit(removeRow(rows, index), removeItem(session, queueId, item, index));
   }
 
-  return { list, rows, handleMove, handleRemove };
+  return { list, rows, getMovableItem, handleDragChange, handleMove, handleRemove };
 }

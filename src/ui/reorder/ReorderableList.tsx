@@ -1,5 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { t } from '../../text/translate';
@@ -36,6 +36,8 @@ interface ReorderableListProps<Item> extends ForwardedProps<Item> {
   renderRow: (item: Item, index: number, handle: ReactNode) => ReactNode;
   /** `toIndex` is the final index, never `fromIndex`. The row returns unless `data` changes at once. */
   onMove: (move: Move) => void;
+  /** Called with the row's index when a drag starts, and with null after the drop. */
+  onDragChange?: (index: number | null) => void;
   /** The lowest index that a row can be moved to. */
   firstMovableIndex?: number;
   paddingBottom: number;
@@ -64,6 +66,7 @@ export function ReorderableList<Item>({
   getMovableName,
   renderRow,
   onMove,
+  onDragChange,
   firstMovableIndex = 0,
   paddingBottom,
   ...listProps
@@ -79,10 +82,11 @@ export function ReorderableList<Item>({
     AccessibilityInfo.announceForAccessibility(t('reorder.moved', { position: toIndex + 1 }));
   }
 
-  /** Returns undefined when `data` changed during the drag and has another item at its origin. */
+  /** Returns undefined when the drag's origin now has another item, or one that cannot be moved. */
   function getDraggedItem({ fromIndex, itemKey }: Drag): Item | undefined {
     const item = data[fromIndex];
-    return item !== undefined && keyExtractor(item, fromIndex) === itemKey ? item : undefined;
+    if (item === undefined || keyExtractor(item, fromIndex) !== itemKey) return undefined;
+    return getMovableName(item, fromIndex) === null ? undefined : item;
   }
 
   const { drag, startTop, translationY, startDrag, releaseDrag } = useRowDrag({
@@ -93,9 +97,16 @@ export function ReorderableList<Item>({
     lastIndex: data.length - 1,
     onDrop: (droppedDrag) => {
       if (getDraggedItem(droppedDrag) !== undefined) moveRow(droppedDrag);
+      onDragChange?.(null);
     },
   });
   const draggedItem = drag ? getDraggedItem(drag) : undefined;
+  // A handle that unmounts reports no end of its gesture.
+  const mustCancelDrag = drag?.isReleased === false && draggedItem === undefined;
+  useEffect(() => {
+    if (mustCancelDrag) releaseDrag(true);
+  }, [mustCancelDrag, releaseDrag]);
+
   const followStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
 
   function renderItem({ item, index }: { item: Item; index: number }) {
@@ -104,7 +115,10 @@ export function ReorderableList<Item>({
       <ReorderHandle
         name={name}
         translationY={translationY}
-        onDragStart={() => startDrag(index, keyExtractor(item, index))}
+        onDragStart={() => {
+          onDragChange?.(index);
+          startDrag(index, keyExtractor(item, index));
+        }}
         onDragEnd={releaseDrag}
         onStep={(step) => moveRow({ fromIndex: index, toIndex: index + step })}
       />
