@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { startExternalSource, startQueue } from '../../../dev/server/playback-scenarios';
 import { drag, launchPlayer } from '../../../tests/support/player';
 import { advanceTime, launchSignedInApp, press } from '../../../tests/support/render-app';
@@ -70,7 +69,7 @@ describe('music', () => {
     jest.setSystemTime(Date.now() + 111_000);
     await act(() => platform.appLifecycle.setActive(true));
     await advanceTime();
-    const { transform } = getAnimatedStyle(screen.getByTestId('seek-fill'));
+    const { transform } = screen.getByTestId('seek-fill').props.jestAnimatedStyle.value;
     expect(transform).toEqual([{ scaleX: expect.closeTo(0.5, 1) }]);
   });
 
