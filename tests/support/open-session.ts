@@ -5,6 +5,7 @@ import { openClient } from '../../src/music-assistant/client';
 import type { Endpoint } from '../../src/music-assistant/endpoint';
 import { createMemoryStore } from '../../src/storage/memory-store';
 import { createToastStore } from '../../src/ui/toast-store';
+import { createMemoryEndpoint } from './connect-client';
 
 const openSessions: Session[] = [];
 
@@ -40,10 +41,7 @@ export async function openSimulatedSession(
 ) {
   const server = createTestServer(options);
   prepareServer(server);
-  const session = openSession(
-    { openSocket: (_path, listener) => server.openSocket(listener), getImageSource: () => null },
-    server.token,
-  );
+  const session = openSession(createMemoryEndpoint(server), server.token);
   await jest.advanceTimersByTimeAsync(100);
   return { server, session };
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlayback, useSession } from '../../connection/session-context';
 import type { Alarm } from '../../home-assistant/alarm';
 import { useNavigator } from '../../navigation/navigator';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
@@ -36,9 +37,7 @@ export function AlarmRow({ alarm, playerEntityIds, isHubReachable }: AlarmRowPro
       ? t('common.roomWithOthers', { name: firstRoomName, otherCount: rooms.length - 1 })
       : firstRoomName;
   const time = formatAlarmTime(alarm.time);
-  const summary = [formatWeekdays(alarm.weekdays), roomLabel, alarm.media.name]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinDetails([formatWeekdays(alarm.weekdays), roomLabel, alarm.media.name]);
   const warning = getWarning(alarm, playerEntityIds);
 
   return (

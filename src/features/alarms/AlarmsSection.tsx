@@ -11,9 +11,9 @@ import { Card } from '../../ui/Card';
 import { IconBadge } from '../../ui/IconBadge';
 import { PillButton } from '../../ui/PillButton';
 import { Row } from '../../ui/Row';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
-import { sizes, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { spacing } from '../../ui/tokens';
 import { ALARMS_QUERY_KEY, describeHubError } from '../hub';
 import { useAlarmOverview } from './alarm-service';
 import { AlarmRow } from './AlarmRow';
@@ -58,21 +58,16 @@ function AlarmList({
 
   return (
     <View>
-      <View style={styles.header}>
-        <Text role="heading" variant="section" style={styles.fill}>
-          {t('alarms.title')}
-        </Text>
-        <Touchable
-          aria-label={t('alarms.addAlarm')}
-          disabled={!isHubReachable}
-          onPress={openEditor}
-          style={styles.addButton}
-        >
-          <Text variant="label" color="accent">
-            {t('alarms.add')}
-          </Text>
-        </Touchable>
-      </View>
+      <SectionHeader
+        title={t('alarms.title')}
+        action={{
+          label: t('alarms.add'),
+          accessibleName: t('alarms.addAlarm'),
+          disabled: !isHubReachable,
+          onPress: openEditor,
+        }}
+        style={styles.header}
+      />
       <Card>
         {alarms.length === 0 && (
           <Row
@@ -129,13 +124,7 @@ export function AlarmsSection() {
 const styles = StyleSheet.create({
   section: { marginTop: spacing.md, gap: spacing.md },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  addButton: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
+  header: { marginTop: 0, paddingHorizontal: 0 },
   emptyRow: { paddingVertical: spacing.sm },
   note: { marginTop: spacing.sm, marginHorizontal: 2 },
   failure: {

@@ -4,6 +4,7 @@ import { QueryFallback } from '../../connection/QueryFallback';
 import { joinArtistNames, type MediaItem } from '../../music-assistant/media-item';
 import type { ScreenParams } from '../../navigation/routes';
 import { formatTotalDuration } from '../../text/format-duration';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { SectionLabel } from '../../ui/SectionLabel';
@@ -12,7 +13,6 @@ import { spacing } from '../../ui/tokens';
 import { DetailList, PlayButtons, useOpenItem, useWholeItem } from '../media-items';
 import { AlbumTrackRow } from './AlbumTrackRow';
 import { useAlbumTracks, useProviderName } from './detail-queries';
-import { joinDetails } from './join-details';
 
 /** Services number a single disc 0 or 1, or not at all. */
 const getDiscNumber = (track: MediaItem) => Math.max(1, track.discNumber ?? 1);

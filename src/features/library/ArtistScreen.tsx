@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { QueryFallback } from '../../connection/QueryFallback';
 import { useNavigator } from '../../navigation/navigator';
 import type { ScreenParams } from '../../navigation/routes';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { SkeletonRows } from '../../ui/Skeleton';
@@ -15,8 +16,7 @@ import {
   useArtistTopTracks,
   useProviderName,
 } from './detail-queries';
-import { joinDetails } from './join-details';
-import { SectionHeading } from './SectionHeading';
+import { ShelfHeader } from './ShelfHeader';
 import { TileRow } from './TileRow';
 
 export function ArtistFallback({ query }: Pick<ComponentProps<typeof QueryFallback>, 'query'>) {
@@ -51,10 +51,7 @@ export function ArtistScreen(params: ScreenParams['artist']) {
     switch (row.type) {
       case 'heading':
         return (
-          <SectionHeading
-            title={row.title}
-            onSeeAll={row.hasMoreTracks ? openAllTracks : undefined}
-          />
+          <ShelfHeader title={row.title} onSeeAll={row.hasMoreTracks ? openAllTracks : undefined} />
         );
       case 'track':
         return (

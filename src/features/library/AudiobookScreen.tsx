@@ -4,6 +4,7 @@ import type { Chapter } from '../../music-assistant/media-details';
 import { joinArtistNames } from '../../music-assistant/media-item';
 import type { ScreenParams } from '../../navigation/routes';
 import { formatClockTime } from '../../text/format-duration';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
 import { SkeletonRows } from '../../ui/Skeleton';
@@ -14,7 +15,6 @@ import { DetailList, PlayButtons, useWholeItem } from '../media-items';
 import { usePlayMedia } from '../now-playing';
 import { describeProgress, isInProgress } from './describe-progress';
 import { Description } from './Description';
-import { joinDetails } from './join-details';
 
 interface ChapterRowProps {
   audiobookUri: string;

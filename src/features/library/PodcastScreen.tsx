@@ -2,6 +2,7 @@ import Podcast from 'lucide-react-native/icons/podcast';
 import { QueryFallback } from '../../connection/QueryFallback';
 import { joinArtistNames, type MediaItem } from '../../music-assistant/media-item';
 import type { ScreenParams } from '../../navigation/routes';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { SkeletonRows } from '../../ui/Skeleton';
@@ -9,7 +10,6 @@ import { DetailList, MediaRow, PlayButtons, useWholeItem } from '../media-items'
 import { describeProgress, isInProgress } from './describe-progress';
 import { Description } from './Description';
 import { usePodcastEpisodes, useProviderName } from './detail-queries';
-import { joinDetails } from './join-details';
 
 /** Returns 0 for a missing or malformed date. */
 const getReleaseTime = (episode: MediaItem) => Date.parse(episode.releaseDate ?? '') || 0;

@@ -6,7 +6,7 @@ import { getRecommendationItems, type Recommendation } from '../../music-assista
 import { Skeleton } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 import { GRID_GAP, MediaTile, MediaTileSkeleton } from '../media-items';
-import { SectionHeading } from './SectionHeading';
+import { ShelfHeader } from './ShelfHeader';
 import { TileRow } from './TileRow';
 
 const TILE_SIZE = 136;
@@ -23,7 +23,7 @@ export function RecommendationShelf({ recommendation }: { recommendation: Recomm
 
   return (
     <View>
-      <SectionHeading title={recommendation.name} />
+      <ShelfHeader title={recommendation.name} />
       {isPending ? (
         <Skeleton>
           <TileRow>

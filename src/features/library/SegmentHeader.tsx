@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useProviders } from '../../connection/use-providers';
 import type { LibraryQuery } from '../../music-assistant/library';
 import { useNavigator } from '../../navigation/navigator';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { NewPlaylistRow } from '../playlists';
-import { joinDetails } from './join-details';
 import { getSortOrderLabel, isFiltered } from './library-options';
 import { RecentlyPlayed } from './RecentlyPlayed';
 

@@ -9,6 +9,7 @@ import { useSelectedRoomId } from '../../connection/selected-room';
 import { ServerArtwork } from '../../connection/ServerArtwork';
 import { usePlayback } from '../../connection/session-context';
 import { useEntry } from '../../navigation/navigator';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -39,7 +40,7 @@ function PanelHeader() {
           {nowPlaying?.title ?? t('nowPlaying.nothingPlaying')}
         </Text>
         <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {[roomLabel, nowPlaying?.artist].filter(Boolean).join(' · ')}
+          {joinDetails([roomLabel, nowPlaying?.artist])}
         </Text>
       </View>
       <View style={styles.buttons}>

@@ -5,6 +5,7 @@ import type { NowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands, useSession } from '../../connection/session-context';
 import { seekBy, seekTo } from '../../connection/transport';
 import { formatClockTime } from '../../text/format-duration';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -25,7 +26,7 @@ interface PlayerProgressProps {
 
 function describeStream({ kind, sourceName, audioFormat }: NowPlaying): string {
   if (kind === 'external') return sourceName ? t('player.playingFrom', { source: sourceName }) : '';
-  return [sourceName, describeAudioFormat(audioFormat)].filter(Boolean).join(' · ');
+  return joinDetails([sourceName, describeAudioFormat(audioFormat)]);
 }
 
 function StreamLabel({ nowPlaying }: { nowPlaying: NowPlaying }) {

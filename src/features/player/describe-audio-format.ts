@@ -1,4 +1,5 @@
 import type { AudioFormat } from '../../music-assistant/queue';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 
 const LOSSLESS_CODEC = /^(flac|alac|wav|aiff|ape|wavpack|dsf|pcm|[sf]\d+[lb]e)/;
@@ -13,5 +14,5 @@ export function describeAudioFormat(format: AudioFormat | null): string {
         sampleRateHz && t('player.sampleRate', { kilohertz: sampleRateHz / 1000 }),
       ]
     : [bitRateKbps && t('player.bitRate', { kbps: bitRateKbps })];
-  return [codec.toUpperCase(), ...details].filter(Boolean).join(' · ');
+  return joinDetails([codec.toUpperCase(), ...details]);
 }

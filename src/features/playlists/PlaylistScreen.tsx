@@ -8,6 +8,7 @@ import type { PlaylistTrack } from '../../music-assistant/playlists';
 import type { Provider } from '../../music-assistant/providers';
 import type { ScreenParams } from '../../navigation/routes';
 import { formatTotalDuration } from '../../text/format-duration';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { useBottomInset } from '../../ui/bottom-inset';
 import { IconButton } from '../../ui/IconButton';
@@ -41,13 +42,11 @@ import { moveEntry } from './track-edits';
 /** "8 tracks · 32 min · Streamly · Family", with only the parts that are known. */
 function describePlaylist(tracks: PlaylistTrack[], provider: Provider | undefined): string {
   const totalSeconds = tracks.reduce((sum, track) => sum + (track.durationSeconds ?? 0), 0);
-  return [
+  return joinDetails([
     tracks.length > 0 && t('playlists.trackCount', { count: tracks.length }),
     totalSeconds > 0 && formatTotalDuration(totalSeconds),
     provider && describeProvider(provider),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Compares the count too: once one of two copies is gone, the other has the first one's key. */

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { normalizeText } from '../../text/fold-text';
+import { normalizeText } from '../../text/normalize-text';
 import { t } from '../../text/translate';
 
 const MAXIMUM_NAME_LENGTH = 200;

@@ -4,6 +4,7 @@ import { useCanSendCommands, useSession } from '../../connection/session-context
 import { useClient } from '../../connection/use-client';
 import { useNavigator } from '../../navigation/navigator';
 import { formatTotalDuration } from '../../text/format-duration';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
@@ -21,7 +22,7 @@ interface QueueSummaryProps {
 function describeRemaining(count: number, seconds: number | null): string {
   if (count === 0) return t('queue.nothingNext');
   const time = seconds && t('queue.remainingTime', { duration: formatTotalDuration(seconds) });
-  return [t('queue.remainingCount', { count }), time].filter(Boolean).join(' · ');
+  return joinDetails([t('queue.remainingCount', { count }), time]);
 }
 
 function TextButton({

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { joinArtistNames, type MediaItem } from '../../music-assistant/media-item';
+import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
 import { sizes, spacing } from '../../ui/tokens';
@@ -7,9 +8,7 @@ import { ItemArtwork, MediaRow, useOpenItem } from '../media-items';
 
 /** "Album · Marlow Vane". The list mixes types, so each row names its own. */
 function describeHit(hit: MediaItem): string {
-  return [t(`mediaItems.types.${hit.mediaType}`), joinArtistNames(hit) || hit.owner]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([t(`mediaItems.types.${hit.mediaType}`), joinArtistNames(hit) || hit.owner]);
 }
 
 /** A hit that opens or plays, with the item menu. */

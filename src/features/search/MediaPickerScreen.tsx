@@ -7,6 +7,7 @@ import type { ModalParams } from '../../navigation/routes';
 import { t } from '../../text/translate';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { FilterChips } from './FilterChips';
 import { ChoiceRow } from './HitRow';
 import { PICKABLE_TYPES, PickerSuggestions } from './PickerSuggestions';
@@ -14,7 +15,6 @@ import { ResultScrollView } from './ResultScrollView';
 import type { SearchFilter } from './search-filter';
 import { useSearchInput } from './use-search-input';
 import { SearchOverview } from './SearchOverview';
-import { SectionHeader } from './SectionHeader';
 import { SourceResults } from './SourceResults';
 import type { SearchSection } from './use-search-sections';
 

@@ -8,9 +8,9 @@ import type { MediaItem } from '../../music-assistant/media-item';
 import type { SearchableType } from '../../music-assistant/search';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { getFilterTypes, type SearchFilter } from './search-filter';
-import { SectionHeader } from './SectionHeader';
 
 export const PICKABLE_TYPES = ['playlist', 'album', 'artist', 'track', 'radio'] as const;
 

@@ -9,9 +9,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { spacing } from '../../ui/tokens';
 import { getRecentSearches } from './recent-searches';
-import { SectionHeader } from './SectionHeader';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }) {
   const session = useSession();

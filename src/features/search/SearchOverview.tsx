@@ -4,12 +4,12 @@ import { useIsOffline } from '../../connection/session-context';
 import type { MediaItem } from '../../music-assistant/media-item';
 import type { SearchableType } from '../../music-assistant/search';
 import { t } from '../../text/translate';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { getFilterTypes, type SearchFilter } from './search-filter';
 import { selectPreview } from './search-hits';
 import { NoResults, SearchOffline } from './SearchStates';
 import { SectionError } from './SectionError';
-import { SectionHeader } from './SectionHeader';
 import { getSourceName, useSearchSections, type SearchSection } from './use-search-sections';
 
 const HITS_PER_TYPE = 25;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { toMediaItem, type MediaItem } from '../../music-assistant/media-item';
 import type { Provider } from '../../music-assistant/providers';
-import { normalizeText } from '../../text/fold-text';
+import { normalizeText } from '../../text/normalize-text';
 import { isHitOfAccount, mergeAccountHits, rankHits } from './search-hits';
 
 const account = { instanceId: 'streamly--family', domain: 'streamly' } as Provider;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { normalizeText } from '../../text/fold-text';
+import { normalizeText } from '../../text/normalize-text';
 
 const MINIMUM_QUERY_LENGTH = 2;
 const DEBOUNCE_MS = 300;

@@ -1,18 +1,19 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
-import { sizes, spacing, typography } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './Text';
+import { sizes, spacing, typography } from './tokens';
+import { Touchable } from './Touchable';
 
 interface SectionHeaderProps {
   title: string;
   /** Smaller text after the title, such as an account's name. */
   detail?: string | null;
-  action?: { label: string; accessibleName?: string; onPress: () => void };
+  action?: { label: string; accessibleName?: string; disabled?: boolean; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
+export function SectionHeader({ title, detail, action, style }: SectionHeaderProps) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
         {title}
         {detail ? (
@@ -24,6 +25,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
       {action && (
         <Touchable
           aria-label={action.accessibleName}
+          disabled={action.disabled}
           onPress={action.onPress}
           style={styles.action}
         >
