@@ -4,7 +4,7 @@ import type { HubState, HubUser } from '../../src/simulated-server/hub/hub-state
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 1800;
 
-export const HUB_USERS = {
+const HUB_USERS = {
   administrator: { name: 'Administrator', is_admin: true },
   member: { name: 'Member', is_admin: false },
 } satisfies Record<string, HubUser>;

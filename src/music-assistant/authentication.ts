@@ -8,13 +8,11 @@ const userSchema = v.pipe(
     user_id: v.string(),
     username: v.string(),
     role: v.string(),
-    display_name: optionalString,
     player_filter: stringList,
   }),
   v.transform((wire) => ({
     id: wire.user_id,
     username: wire.username,
-    displayName: wire.display_name ?? wire.username,
     /** `admin`, `user`, `guest`, or the id of a custom role. */
     role: wire.role,
     /** Empty when the user may see every player. */

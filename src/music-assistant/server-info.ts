@@ -15,7 +15,6 @@ const serverInfoSchema = v.pipe(
     min_supported_schema_version: optionalNumber,
     name: optionalString,
     homeassistant_addon: optionalBoolean,
-    external_url: optionalString,
   }),
   v.transform((wire) => ({
     serverId: wire.server_id,
@@ -24,7 +23,6 @@ const serverInfoSchema = v.pipe(
     minimumClientSchemaVersion: wire.min_supported_schema_version ?? 0,
     name: wire.name ?? 'Music Assistant',
     isHubAddOn: wire.homeassistant_addon ?? false,
-    externalUrl: wire.external_url,
   })),
 );
 

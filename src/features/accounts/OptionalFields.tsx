@@ -8,10 +8,11 @@ import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { MAXIMUM_HEADER_COUNT, type AccountFormValues } from './account-form';
+import type { AccountFormValues } from './account-form';
 import { AccountField } from './AccountField';
 import { getHostname } from './address';
 import { FormDisclosure } from './FormDisclosure';
+import { MAXIMUM_HEADER_COUNT } from './proxy-headers';
 
 interface FieldGroupProps {
   control: Control<AccountFormValues>;

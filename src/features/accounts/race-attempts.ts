@@ -8,7 +8,7 @@ export const ROUTE_DELAY_MS = 500;
 export const LAST_RESORT_DELAY_MS = 2000;
 
 /** Returns a controller that also aborts when `signal` does. */
-export function createChildController(signal: AbortSignal): AbortController {
+function createChildController(signal: AbortSignal): AbortController {
   const controller = new AbortController();
   if (signal.aborted) controller.abort();
   signal.addEventListener('abort', () => controller.abort());

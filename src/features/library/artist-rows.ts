@@ -19,7 +19,7 @@ interface ArtistContents {
 }
 
 /** The albums of `candidates` whose names are new. A service and the library use different URIs. */
-export function selectNewAlbums(knownAlbums: MediaItem[], candidates: MediaItem[]): MediaItem[] {
+function selectNewAlbums(knownAlbums: MediaItem[], candidates: MediaItem[]): MediaItem[] {
   const names = new Set(knownAlbums.map((album) => album.name.toLowerCase()));
   return candidates.filter((album) => {
     const name = album.name.toLowerCase();

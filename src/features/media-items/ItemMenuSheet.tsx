@@ -1,17 +1,14 @@
-import Disc3 from 'lucide-react-native/icons/disc-3';
 import Heart from 'lucide-react-native/icons/heart';
 import ListEnd from 'lucide-react-native/icons/list-end';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Play from 'lucide-react-native/icons/play';
-import Podcast from 'lucide-react-native/icons/podcast';
 import { StyleSheet, View } from 'react-native';
 import { useFavorite } from '../../connection/favorites';
 import { useCanSendCommands } from '../../connection/session-context';
 import { useLibraryRights } from '../../connection/use-library-rights';
 import { canBeFavorite } from '../../music-assistant/favorites';
-import type { MediaItem, MediaReference } from '../../music-assistant/media-item';
+import type { MediaItem } from '../../music-assistant/media-item';
 import { canBeAddedToPlaylist } from '../../music-assistant/playlists';
 import { useEntry, useNavigator } from '../../navigation/navigator';
 import type { MenuAction, SheetParams } from '../../navigation/routes';
@@ -24,7 +21,7 @@ import { sizes, spacing } from '../../ui/tokens';
 import { usePlayMedia } from '../now-playing';
 import { describeItem } from './describe-item';
 import { ItemArtwork } from './ItemArtwork';
-import { useOpenItem } from './use-open-item';
+import { ItemLinkRow } from './ItemLinkRow';
 import { useWholeItem } from './use-whole-item';
 
 /** A row that sends a command. It closes the menu, and is disabled while offline. */
@@ -91,25 +88,6 @@ function FavoriteRow({ item }: { item: MediaItem }) {
   );
 }
 
-function getLinkAppearance({ mediaType }: MediaReference) {
-  if (mediaType === 'artist') return { label: t('mediaItems.goToArtist'), icon: MicVocal };
-  if (mediaType === 'podcast') return { label: t('mediaItems.goToPodcast'), icon: Podcast };
-  return { label: t('mediaItems.goToAlbum'), icon: Disc3 };
-}
-
-export function LinkRow({ target }: { target: MediaReference }) {
-  const openItem = useOpenItem();
-  const { label, icon } = getLinkAppearance(target);
-  return (
-    <Row
-      title={label}
-      subtitle={target.name}
-      leading={<Icon icon={icon} />}
-      onPress={() => openItem(target)}
-    />
-  );
-}
-
 export function ItemMenuSheet(params: SheetParams['itemMenu']) {
   const { item } = useWholeItem(params.item);
   const borderTopColor = useColors().separator;
@@ -128,7 +106,7 @@ export function ItemMenuSheet(params: SheetParams['itemMenu']) {
         {canBeAddedToPlaylist(item) && <AddToPlaylistRow item={item} />}
         {canBeFavorite(item) && <FavoriteRow item={item} />}
         {linkTargets.map((target) => (
-          <LinkRow key={target.uri} target={target} />
+          <ItemLinkRow key={target.uri} target={target} />
         ))}
         {params.extraActions?.map((action) => (
           <CommandRow key={action.label} {...action} />

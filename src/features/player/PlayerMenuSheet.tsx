@@ -9,7 +9,7 @@ import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { sizes } from '../../ui/tokens';
-import { LinkRow } from '../media-items';
+import { ItemLinkRow } from '../media-items';
 import { useNowPlaying } from '../now-playing';
 
 export function PlayerMenuSheet() {
@@ -32,7 +32,7 @@ export function PlayerMenuSheet() {
       }
     >
       {linkTargets.map((target) => (
-        <LinkRow key={target.uri} target={target} />
+        <ItemLinkRow key={target.uri} target={target} />
       ))}
       <Row
         title={t('player.switchRoom')}

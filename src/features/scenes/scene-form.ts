@@ -27,7 +27,7 @@ export interface SceneFormValues {
   syncEnabled: boolean;
 }
 
-export const EMPTY_FORM_VALUES: SceneFormValues = {
+const EMPTY_FORM_VALUES: SceneFormValues = {
   name: '',
   media: null,
   rooms: [],

@@ -6,7 +6,7 @@ import { t } from '../../text/translate';
 const MAXIMUM_NAME_LENGTH = 40;
 export const SCENE_FORMAT_VERSION = 1;
 
-export const sceneNameSchema = v.pipe(
+const sceneNameSchema = v.pipe(
   v.string(),
   v.normalize(),
   v.transform((name) => name.replace(/\s+/g, ' ').trim()),

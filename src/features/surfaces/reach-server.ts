@@ -3,18 +3,9 @@ import type { Session } from '../../connection/session';
 import { SUSPENSION_THRESHOLD_MS } from '../../connection/supervise-connection';
 import { waitUntil } from '../../connection/wait-until';
 import { probeServer } from '../../music-assistant/probe';
+import { subscribeToSession } from './subscribe-to-session';
 
 const PROBE_TIMEOUT_MS = 2000;
-
-/** Calls `listener` when the connection or the playback data changes. */
-export function subscribeToSession(session: Session, listener: () => void): () => void {
-  const unsubscribeFromPlayback = session.playback.subscribe(listener);
-  const subscription = session.connectionActor.subscribe(listener);
-  return () => {
-    unsubscribeFromPlayback();
-    subscription.unsubscribe();
-  };
-}
 
 /** The system can close the socket of a suspended app without a close event. */
 async function replaceSilentConnection(session: Session) {

@@ -7,8 +7,8 @@ import { createRoomLink } from '../../navigation/deep-links';
 import { SURFACE_MESSAGE_VERSION, type PlaybackSnapshot } from '../../platform/surface-messages';
 import type { ArtworkStore } from '../../platform/surfaces';
 import { createArtworkFiles } from './artwork-files';
-import { subscribeToSession } from './reach-server';
 import { createSnapshotTrack, getSnapshotColors, limitText } from './snapshot';
+import { subscribeToSession } from './subscribe-to-session';
 
 const OUTDATED_AFTER_MS = 60_000;
 

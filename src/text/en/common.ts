@@ -25,10 +25,6 @@ export const common = {
     title: 'Not available offline',
     message: 'This will load as soon as your server is back.',
   },
-  notInThisVersion: {
-    title: 'Not in this version',
-    message: 'You can find your albums in the Library tab.',
-  },
   errors: {
     timeout: 'The server took too long to answer.',
     unreachable: 'Server unreachable',
