@@ -92,7 +92,11 @@ export async function formGroup(change: GroupChange, leaderId: string, playerIds
  * Moves the queue of `leaderId` to a group of `playerIds`, led by the first. Servers before 2.10
  * refuse to remove a leader or stop the music, so the same steps run on every version.
  */
-export async function handOverGroup(change: GroupChange, leaderId: string, playerIds: string[]) {
+export async function transferLeadership(
+  change: GroupChange,
+  leaderId: string,
+  playerIds: string[],
+) {
   const [successorId] = playerIds;
   await removeFollowers(change, leaderId);
   if (successorId === undefined) return;

@@ -8,11 +8,11 @@ export function waitUntil(
 ): Promise<boolean> {
   if (isMet()) return Promise.resolve(true);
   return new Promise((resolve) => {
-    const timer = setTimeout(() => finish(false), timeoutMs);
+    const timer = setTimeout(() => resolveWait(false), timeoutMs);
     const unsubscribe = subscribe(() => {
-      if (isMet()) finish(true);
+      if (isMet()) resolveWait(true);
     });
-    function finish(result: boolean) {
+    function resolveWait(result: boolean) {
       clearTimeout(timer);
       unsubscribe();
       resolve(result);

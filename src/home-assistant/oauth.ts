@@ -44,7 +44,7 @@ export function readAuthorizationCode(redirectUrl: string, expectedState: string
 }
 
 /** Runs the authorization code flow and returns a refresh token. */
-export async function authorize(
+export async function requestRefreshToken(
   network: HubNetwork,
   baseUrl: string,
   openPage: OpenAuthorizationPage,

@@ -32,14 +32,14 @@ export function decodeTask(result: unknown): ServerTask | null {
 /** Resolves with the task when an event reports its end, or with null after the poll interval. */
 function waitForEndEvent(client: Client, taskId: string): Promise<ServerTask | null> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => settle(null), POLL_INTERVAL_MS);
+    const timer = setTimeout(() => resolveWait(null), POLL_INTERVAL_MS);
     const unsubscribe = client.subscribeToEvents(({ name, data }) => {
       if (name !== 'tasks_updated') return;
       const task = decodeList(taskSchema, data).find(({ id }) => id === taskId);
-      if (task?.hasEnded) settle(task);
+      if (task?.hasEnded) resolveWait(task);
     });
 
-    function settle(task: ServerTask | null) {
+    function resolveWait(task: ServerTask | null) {
       clearTimeout(timer);
       unsubscribe();
       resolve(task);

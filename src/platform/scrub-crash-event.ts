@@ -4,7 +4,7 @@ const optionalText = v.fallback(v.optional(v.string()), undefined);
 const optionalNumber = v.fallback(v.optional(v.number()), undefined);
 const optionalFlag = v.fallback(v.optional(v.boolean()), undefined);
 
-function allowObject<Entries extends v.ObjectEntries>(entries: Entries) {
+function createAllowlistSchema<Entries extends v.ObjectEntries>(entries: Entries) {
   return v.fallback(v.optional(v.object(entries)), undefined);
 }
 
@@ -20,8 +20,8 @@ const frameSchema = v.object({
 // An exception's `value` is its message, which can quote an address, a name or a title.
 const exceptionSchema = v.object({
   type: optionalText,
-  mechanism: allowObject({ type: v.string(), handled: optionalFlag }),
-  stacktrace: allowObject({ frames: v.array(frameSchema) }),
+  mechanism: createAllowlistSchema({ type: v.string(), handled: optionalFlag }),
+  stacktrace: createAllowlistSchema({ frames: v.array(frameSchema) }),
 });
 
 const eventSchema = v.object({
@@ -33,9 +33,9 @@ const eventSchema = v.object({
   dist: optionalText,
   environment: optionalText,
   exception: v.object({ values: v.array(exceptionSchema) }),
-  contexts: allowObject({
-    os: allowObject({ name: optionalText, version: optionalText }),
-    device: allowObject({ model: optionalText }),
+  contexts: createAllowlistSchema({
+    os: createAllowlistSchema({ name: optionalText, version: optionalText }),
+    device: createAllowlistSchema({ model: optionalText }),
   }),
 });
 

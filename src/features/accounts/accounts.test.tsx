@@ -257,7 +257,7 @@ describe('settings', () => {
 });
 
 describe('after a tour of the app', () => {
-  async function tourApp() {
+  async function visitEveryTab() {
     const app = await signInWithRemoteAddress();
     await press(/Blue Hour/);
     await press(/^Play in/);
@@ -270,7 +270,7 @@ describe('after a tour of the app', () => {
   }
 
   test('only the account’s addresses were contacted', async () => {
-    const { network } = (await tourApp()).platform;
+    const { network } = (await visitEveryTab()).platform;
     const images = screen.getAllByTestId('cached-image', { includeHiddenElements: true });
     const urls = [
       ...[...network.attempts, ...network.httpRequests].map(({ url }) => url),
@@ -282,7 +282,7 @@ describe('after a tour of the app', () => {
   });
 
   test('no secret is outside the secure store, and the report names nothing', async () => {
-    const { platform, token } = await tourApp();
+    const { platform, token } = await visitEveryTab();
     expect(readAllValues(platform.keyValueStore)).not.toMatch(
       new RegExp(`${token}|listener-password`),
     );

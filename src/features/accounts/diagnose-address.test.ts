@@ -3,7 +3,7 @@ import { diagnoseAddress } from './diagnose-address';
 
 const SERVER_INFO = '{"server_id":"a","server_version":"2.11.3","schema_version":133}';
 
-function diagnose(reason, status?, body = '') {
+function diagnoseResponse(reason, status?, body = '') {
   const sendHttpRequest = () =>
     status ? Promise.resolve({ status, headers: {}, body }) : Promise.reject(new TypeError());
   return diagnoseAddress('https://music.example.test', new ConnectionClosedError(reason), {
@@ -17,7 +17,7 @@ test.each([
   'Hostname music.example.test not verified',
   'The operation couldn’t be completed. (OSStatus error -9807.)',
 ])('%j is an untrusted certificate', async (reason) => {
-  expect(await diagnose(reason)).toBe('untrustedCertificate');
+  expect(await diagnoseResponse(reason)).toBe('untrustedCertificate');
 });
 
 test.each([
@@ -27,9 +27,9 @@ test.each([
   [403, '', 'accessDenied'],
   [502, '', 'unreachable'],
 ])('status %i with the body %j is %s', async (status, body, expectedFailure) => {
-  expect(await diagnose('', status, body)).toBe(expectedFailure);
+  expect(await diagnoseResponse('', status, body)).toBe(expectedFailure);
 });
 
 test('a host that answers nothing is unreachable', async () => {
-  expect(await diagnose('Connection refused')).toBe('unreachable');
+  expect(await diagnoseResponse('Connection refused')).toBe('unreachable');
 });

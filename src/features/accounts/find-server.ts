@@ -14,7 +14,7 @@ import type { LocalNetworkPermission } from './local-network-permission';
 import { raceAttempts } from './race-attempts';
 import { AddressError, type AddressField } from './sign-in-error';
 
-/** The head start of a likelier reading of an address, such as `https` over its port 8095. */
+/** The delay between attempts on two candidate URLs of one address, likeliest first. */
 export const CANDIDATE_DELAY_MS = 150;
 
 export interface SignInContext {
@@ -85,7 +85,7 @@ export function reopenClient(context: SignInContext, endpoint: Endpoint): Promis
 type Outcome = PromiseSettledResult<{ url: string; client: Client } | undefined>;
 
 /** Returns undefined for an address that did not answer, and throws any other failure. */
-function getAnswer(outcome: Outcome) {
+function getOpenedAddress(outcome: Outcome) {
   if (outcome.status === 'fulfilled') return outcome.value;
   const error = outcome.reason as AddressError;
   if (error.failure === 'unreachable' || error.failure === 'unreachableOverHttps') return undefined;
@@ -112,8 +112,8 @@ export async function findServer(
     remoteAddress ? openAddress(context, 'remoteAddress', remoteAddress, proxyHeaders) : undefined,
   ]);
 
-  const direct = getAnswer(directOutcome);
-  const remote = getAnswer(remoteOutcome);
+  const direct = getOpenedAddress(directOutcome);
+  const remote = getOpenedAddress(remoteOutcome);
   const client =
     (direct ?? remote)?.client ?? (remoteId ? await openRemoteId(context, remoteId) : undefined);
   if (!client) throw (directOutcome as PromiseRejectedResult).reason;

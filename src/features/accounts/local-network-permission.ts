@@ -13,7 +13,7 @@ function waitForForeground(appLifecycle: AppLifecycle): Promise<void> {
   });
 }
 
-/** Remembers the last answer, because a denial otherwise looks like an unreachable server. */
+/** Stores the last result, because a denial otherwise looks like an unreachable server. */
 export function createLocalNetworkPermission({ localNetwork, appLifecycle }: PlatformServices) {
   const store = createStore<LocalNetworkAccess>(() => 'unknown');
 

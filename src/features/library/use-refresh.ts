@@ -7,7 +7,7 @@ export function useRefresh(refetch: () => Promise<unknown>) {
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function onRefresh() {
+  function handleRefresh() {
     if (isOffline) {
       session.connectionActor.send({ type: 'connect' });
       return;
@@ -16,5 +16,5 @@ export function useRefresh(refetch: () => Promise<unknown>) {
     void refetch().finally(() => setIsRefreshing(false));
   }
 
-  return { refreshing: isRefreshing && !isOffline, onRefresh };
+  return { refreshing: isRefreshing && !isOffline, onRefresh: handleRefresh };
 }

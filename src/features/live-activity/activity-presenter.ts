@@ -16,7 +16,7 @@ export function createActivityPresenter(liveActivity: LiveActivity) {
     idleTimeout = null;
   }
 
-  function end() {
+  function endActivity() {
     cancelIdleTimeout();
     if (status !== 'none') liveActivity.end(Date.now());
     status = 'none';
@@ -31,7 +31,7 @@ export function createActivityPresenter(liveActivity: LiveActivity) {
     }
     idleTimeout ??= {
       endsAt: Date.now() + IDLE_TIMEOUT_MS,
-      timer: setTimeout(end, IDLE_TIMEOUT_MS),
+      timer: setTimeout(endActivity, IDLE_TIMEOUT_MS),
     };
   }
 
@@ -39,7 +39,7 @@ export function createActivityPresenter(liveActivity: LiveActivity) {
     isRunning: () => status === 'running',
     /** Null for an activity of an earlier launch that has had no update yet. */
     getShownRoomId: () => shownSnapshot?.roomId ?? null,
-    end,
+    endActivity,
     cancelIdleTimeout,
 
     /** Takes over the activity of an earlier launch. */

@@ -41,7 +41,7 @@ export function startLiveActivityUpdates(
   function updateActivity(mayStart = appLifecycle.isActive()) {
     if (isDisposed) return;
     if (!settings.isLiveActivityEnabled.getState() || phoneStatus.getState().ownsMediaControls) {
-      presenter.end();
+      presenter.endActivity();
       return;
     }
     if (!snapshots.isReady()) return;
@@ -57,7 +57,7 @@ export function startLiveActivityUpdates(
     const hasVolume = settings.areVolumeKeysEnabled.getState();
     const snapshot = snapshots.getSnapshot(roomId, { hasArtwork: true, hasVolume });
     if (!snapshot) {
-      presenter.end();
+      presenter.endActivity();
     } else if (shouldStart) {
       needsRestart = false;
       presenter.start(snapshot);

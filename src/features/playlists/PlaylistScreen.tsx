@@ -26,7 +26,12 @@ import {
 import { describeProvider } from './describe-provider';
 import { usePendingEdits, type PlaylistEdit } from './edit-queue';
 import { PendingEdits } from './PendingEdits';
-import { applyMove, createMove, toEntries, type PlaylistEntry } from './playlist-entries';
+import {
+  applyMove,
+  createMove,
+  createPlaylistEntries,
+  type PlaylistEntry,
+} from './playlist-entries';
 import { findPlaylistProvider, usePlaylistPermissions } from './playlist-permissions';
 import {
   usePlaylistDetails,
@@ -75,7 +80,7 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
   const { tracks = [], isComplete = false } = tracksQuery.data ?? {};
   const entries = pendingEdits
     .filter((edit) => edit.type === 'move')
-    .reduce(applyMove, toEntries(tracks));
+    .reduce(applyMove, createPlaylistEntries(tracks));
 
   function getMovableName(entry: PlaylistEntry) {
     const isRemoving = getPendingEditType(pendingEdits, entry) === 'remove';

@@ -1,10 +1,16 @@
 import * as fc from 'fast-check';
 import type { PlaylistTrack } from '../../music-assistant/playlists';
-import { applyMove, createMove, findEntry, getFinalPosition, toEntries } from './playlist-entries';
+import {
+  applyMove,
+  createMove,
+  findEntry,
+  getFinalPosition,
+  createPlaylistEntries,
+} from './playlist-entries';
 
 /** A null slot is an entry that the server skips, which leaves a gap in the positions. */
 function createEntries(slots: (string | null)[]) {
-  return toEntries(
+  return createPlaylistEntries(
     slots.flatMap((uri, index) => (uri ? ({ uri, position: index + 1 } as PlaylistTrack) : [])),
   );
 }

@@ -15,7 +15,7 @@ export interface EntryMove {
   anchor: PlaylistEntry;
 }
 
-export function toEntries(tracks: PlaylistTrack[]): PlaylistEntry[] {
+export function createPlaylistEntries(tracks: PlaylistTrack[]): PlaylistEntry[] {
   const counts = new Map<string, number>();
   const keyedTracks = tracks.map((track) => {
     const occurrenceIndex = counts.get(track.uri) ?? 0;

@@ -13,7 +13,7 @@ import {
   type PlaylistTrack,
 } from '../../music-assistant/playlists';
 import { t } from '../../text/translate';
-import { toEntries, type PlaylistEntry } from './playlist-entries';
+import { createPlaylistEntries, type PlaylistEntry } from './playlist-entries';
 
 interface TrackListing {
   tracks: PlaylistTrack[];
@@ -83,7 +83,7 @@ export async function reloadEntries(
   // A read that began before an edit must not overwrite this listing.
   await session.queryClient.cancelQueries({ queryKey });
   session.queryClient.setQueryData<TrackListing>(queryKey, { tracks, isComplete: true });
-  return toEntries(tracks);
+  return createPlaylistEntries(tracks);
 }
 
 /** The props of a list whose pull-to-refresh reads the playlist from its service. */

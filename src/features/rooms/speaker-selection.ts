@@ -1,6 +1,6 @@
 import {
   formGroup,
-  handOverGroup,
+  transferLeadership,
   runGroupChange,
   type GroupChange,
 } from '../../connection/group-change';
@@ -46,7 +46,7 @@ async function releaseLeaders(change: GroupChange, addedIds: string[]) {
     const remainingIds = getFollowerIds(players[id]).filter(
       (followerId) => !addedIds.includes(followerId) && players[followerId]?.isAvailable,
     );
-    if (remainingIds.length > 0) await handOverGroup(change, id, remainingIds);
+    if (remainingIds.length > 0) await transferLeadership(change, id, remainingIds);
   }
 }
 
@@ -70,7 +70,7 @@ export async function applySpeakerSelection(
 
   const isConfirmed = await runGroupChange(session, async (change) => {
     await releaseLeaders(change, addedIds);
-    if (successorId) await handOverGroup(change, leader.id, availableIds);
+    if (successorId) await transferLeadership(change, leader.id, availableIds);
     else await formGroup(change, leader.id, selectedIds);
   });
   if (!isConfirmed) return null;

@@ -17,14 +17,14 @@ import { t } from '../../text/translate';
 import { planScene, type PlannedRoom } from './plan-scene';
 import type { Scene } from './scene';
 
-async function allSucceed(results: Promise<boolean>[]): Promise<boolean> {
+async function didAllSucceed(results: Promise<boolean>[]): Promise<boolean> {
   return (await Promise.all(results)).every(Boolean);
 }
 
 /** A speaker that is off may ignore a volume command. */
 function powerOnRooms(session: Session, rooms: PlannedRoom[]): Promise<boolean> {
   const offRooms = rooms.filter(({ player }) => player.canSetPower && !player.isPowered);
-  return allSucceed(offRooms.map(({ player }) => setPowered(session, player.id, true)));
+  return didAllSucceed(offRooms.map(({ player }) => setPowered(session, player.id, true)));
 }
 
 async function groupRooms(session: Session, leader: Player, playerIds: string[]): Promise<boolean> {
@@ -57,7 +57,7 @@ async function setRoomVolume(session: Session, { player, volume }: PlannedRoom):
 /** A group player goes first, so that a member's own volume in the scene overrides the group's. */
 async function setRoomVolumes(session: Session, rooms: PlannedRoom[]): Promise<boolean> {
   const setVolumes = (isGroup: boolean) =>
-    allSucceed(
+    didAllSucceed(
       rooms
         .filter(({ player }) => player.isGroup === isGroup)
         .map((room) => setRoomVolume(session, room)),

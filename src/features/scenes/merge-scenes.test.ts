@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
 
 const createRepository = () => createSceneRepository(createMemoryStore(), SERVER_ID);
 
-function mergeOne(localRecord, remoteValue, syncEnabled = true) {
+function mergeRecordPair(localRecord, remoteValue, syncEnabled = true) {
   return mergeScenes(
     SERVER_ID,
     new Map([['a', { record: localRecord, syncEnabled }]]),
@@ -25,20 +25,25 @@ const NO_CHANGES = { downloads: [], uploads: [] };
 
 test('the newer remote record is downloaded', () => {
   const newer = createRecord('a', { updatedAt: 2000 });
-  expect(mergeOne(createRecord('a'), newer)).toEqual({ downloads: [newer], uploads: [] });
+  expect(mergeRecordPair(createRecord('a'), newer)).toEqual({ downloads: [newer], uploads: [] });
 });
 
 test('the newer local deletion is uploaded', () => {
   const deletion = createRecord('a', { updatedAt: 2000, scene: null });
-  expect(mergeOne(deletion, createRecord('a'))).toEqual({ downloads: [], uploads: [deletion] });
+  expect(mergeRecordPair(deletion, createRecord('a'))).toEqual({
+    downloads: [],
+    uploads: [deletion],
+  });
 });
 
 test('a scene wins a tie with a deletion', () => {
-  expect(mergeOne(createRecord('a', { scene: null }), createRecord('a')).downloads).toHaveLength(1);
+  expect(
+    mergeRecordPair(createRecord('a', { scene: null }), createRecord('a')).downloads,
+  ).toHaveLength(1);
 });
 
 test('a scene with sync off ignores the remote record', () => {
-  expect(mergeOne(createRecord('a'), createRecord('a', { updatedAt: 2000 }), false)).toEqual(
+  expect(mergeRecordPair(createRecord('a'), createRecord('a', { updatedAt: 2000 }), false)).toEqual(
     NO_CHANGES,
   );
 });
@@ -49,13 +54,13 @@ test.each([
   ['a record under the wrong id', createRecord('b')],
   ['a volume above 100', createRecord('a', { scene: createScene('a', { kitchen: 900 }) })],
 ])('%s is left alone', (_description, remoteValue) => {
-  expect(mergeOne(createRecord('a', { updatedAt: 2000 }), remoteValue)).toEqual(NO_CHANGES);
+  expect(mergeRecordPair(createRecord('a', { updatedAt: 2000 }), remoteValue)).toEqual(NO_CHANGES);
 });
 
 test('any malformed value is left alone', async () => {
   await fc.assert(
     fc.property(fc.jsonValue(), (value) => {
-      expect(mergeOne(createRecord('a'), value)).toEqual(NO_CHANGES);
+      expect(mergeRecordPair(createRecord('a'), value)).toEqual(NO_CHANGES);
     }),
     { seed: 1 },
   );

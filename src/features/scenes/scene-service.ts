@@ -32,7 +32,7 @@ function createSceneService(session: Session, platform: ScenePlatform) {
     application.setState({ sceneId: null });
   }
 
-  function tryWrite(failureTitle: string, write: () => void): boolean {
+  function writeOrReportFailure(failureTitle: string, write: () => void): boolean {
     try {
       write();
       return true;
@@ -47,14 +47,15 @@ function createSceneService(session: Session, platform: ScenePlatform) {
     const localScene = repository.store.getState().get(id);
     const scene = localScene?.record.scene;
     if (!scene) return true;
-    if (!tryWrite(t('scenes.deleteFailed'), () => repository.deleteScene(id))) return false;
+    if (!writeOrReportFailure(t('scenes.deleteFailed'), () => repository.deleteScene(id)))
+      return false;
 
     const restoreScene = () => repository.saveScene(id, scene, localScene.syncEnabled);
     session.toasts.showToast({
       title: t('scenes.deleted', { name: scene.name }),
       action: {
         label: t('scenes.undo'),
-        onPress: () => void tryWrite(t('scenes.restoreFailed'), restoreScene),
+        onPress: () => void writeOrReportFailure(t('scenes.restoreFailed'), restoreScene),
       },
     });
     return true;

@@ -57,7 +57,7 @@ export function startSceneSync(
     session.toasts.showToast({ title: t('scenes.sync.failed'), detail: problem });
   }
 
-  async function synchronize() {
+  async function synchronizeScenes() {
     isQueued = false;
     const initialTarget = target.getState();
     const isCurrent = () => !isDisposed && target.getState() === initialTarget;
@@ -77,7 +77,7 @@ export function startSceneSync(
   function requestSync() {
     if (isQueued || session.isDemo) return;
     isQueued = true;
-    lastRun = lastRun.then(synchronize);
+    lastRun = lastRun.then(synchronizeScenes);
   }
 
   const unsubscribers = [

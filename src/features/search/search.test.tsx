@@ -17,7 +17,7 @@ async function openSearch(options?: Parameters<typeof launchSignedInApp>[0]) {
   return app;
 }
 
-async function searchFor(text) {
+async function typeQuery(text) {
   await fireEvent.changeText(getField(), text);
   await advanceTime(300);
   await advanceTime();
@@ -33,7 +33,7 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
   test('acceptance 3: "blue" with the Albums filter shows only albums, by service and account', async () => {
     await openSearch({ version });
     await press('Albums', 'radio');
-    await searchFor('blue');
+    await typeQuery('blue');
     expect(getSection('Home library').getByText('Blue Hour')).toBeOnTheScreen();
     expect(getSection('Streamly Family').getByText('Blue Meridian')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: /Streamly\s+Family/ })).toBeOnTheScreen();
@@ -42,7 +42,7 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
 
   test('a library hit that maps to two accounts is under both', async () => {
     await openSearch({ version });
-    await searchFor('night signal');
+    await typeQuery('night signal');
     expect(getSection('Streamly Family').getAllByText('Night Signal')).toHaveLength(1);
     expect(getSection('Streamly Work').getAllByText('Night Signal')).toHaveLength(1);
   });
@@ -54,7 +54,7 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
         ? runSearch()
         : delayResult(server, 8000, runSearch),
     );
-    await searchFor('herons');
+    await typeQuery('herons');
     expect(getSection('Library').getByText('The Blue Herons')).toBeOnTheScreen();
     expect(getSection('Streamly Family').getByRole('progressbar')).toBeOnTheScreen();
   });
@@ -64,8 +64,8 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
     interceptSearch(server, (args, runSearch) =>
       args.search_query === 'blu' ? delayResult(server, 2000, runSearch) : runSearch(),
     );
-    await searchFor('blu');
-    await searchFor('blue door');
+    await typeQuery('blu');
+    await typeQuery('blue door');
     await advanceTime(2000);
     expect(getSection('Library').getAllByText(/Blue/)).toHaveLength(1);
   });
@@ -73,13 +73,13 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
 
 test('on 2.7 the accounts share one request', async () => {
   const { server } = await openSearch({ version: '2.7' });
-  await searchFor('blue');
+  await typeQuery('blue');
   expect(server.getReceivedArguments('music/search')).toHaveLength(2);
 });
 
 test('one character sends nothing', async () => {
   const { server } = await openSearch();
-  await searchFor(' b ');
+  await typeQuery(' b ');
   expect(screen.getByText('Enter at least 2 characters.')).toBeOnTheScreen();
   expect(server.getReceivedArguments('music/search')).toEqual([]);
 });
@@ -88,7 +88,7 @@ test('only the text that stayed for 300 ms is sent, without pasted whitespace', 
   const { server } = await openSearch();
   await fireEvent.changeText(getField(), 'blu');
   await advanceTime(290);
-  await searchFor(' blue\u00a0 hour\n');
+  await typeQuery(' blue\u00a0 hour\n');
   const queries = server.getReceivedArguments('music/search').map((args) => args!.search_query);
   expect(new Set(queries)).toEqual(new Set(['blue hour']));
 });
@@ -98,7 +98,7 @@ test('a service that takes 8 s and returns nothing is searched once more', async
   const restoreSearch = interceptSearch(server, (args, runSearch) =>
     isWorkSearch(args) ? delayResult(server, 8000, () => ({})) : runSearch(),
   );
-  await searchFor('blue');
+  await typeQuery('blue');
   expect(getSection('Streamly Family').getByText('Blue Meridian')).toBeOnTheScreen();
   restoreSearch();
   await advanceTime(8000);
@@ -110,7 +110,7 @@ test('a service that times out twice reports it and is not searched a third time
   interceptSearch(server, (args, runSearch) =>
     isWorkSearch(args) ? delayResult(server, 8000, () => ({})) : runSearch(),
   );
-  await searchFor('blue');
+  await typeQuery('blue');
   await advanceTime(30_000);
   expect(getSection('Streamly Work').getByText(/took too long/)).toBeOnTheScreen();
   expect(server.getReceivedArguments('music/search').filter(isWorkSearch)).toHaveLength(2);
@@ -121,7 +121,7 @@ test('Retry searches a service that refused', async () => {
   const restoreSearch = interceptSearch(server, (args, runSearch) =>
     isWorkSearch(args) ? Promise.reject(new CommandRefusal(6, 'Login failed.')) : runSearch(),
   );
-  await searchFor('blue');
+  await typeQuery('blue');
   expect(getSection('Streamly Work').getByText('Login failed.')).toBeOnTheScreen();
   restoreSearch();
   await press('Retry Streamly Work');
@@ -131,7 +131,7 @@ test('Retry searches a service that refused', async () => {
 test('"No results" under a filter offers to search everything', async () => {
   await openSearch();
   await press('Artists', 'radio');
-  await searchFor('lanterns');
+  await typeQuery('lanterns');
   expect(screen.getByText('No results')).toBeOnTheScreen();
   await press('Search everything');
   expect(getSection('Library').getByText('Lanterns')).toBeOnTheScreen();
@@ -140,7 +140,7 @@ test('"No results" under a filter offers to search everything', async () => {
 test('a search typed offline runs after the reconnection', async () => {
   const { server } = await openSearch();
   server.setReachable(false);
-  await searchFor('lanterns');
+  await typeQuery('lanterns');
   expect(screen.getByText('Search needs your server')).toBeOnTheScreen();
   server.setReachable(true);
   await advanceTime(4000);
@@ -149,7 +149,7 @@ test('a search typed offline runs after the reconnection', async () => {
 
 test('See all lists the hits beyond the preview', async () => {
   await openSearch();
-  await searchFor('blue');
+  await typeQuery('blue');
   expect(getSection('Library').queryByText('Midnight Blue Line')).toBeNull();
   await press('See all in Library');
   await advanceTime();
@@ -158,7 +158,7 @@ test('See all lists the hits beyond the preview', async () => {
 
 test('a submitted query can be repeated after a relaunch', async () => {
   const { platform } = await openSearch();
-  await searchFor('herons');
+  await typeQuery('herons');
   await fireEvent(getField(), 'submitEditing');
   await launchApp(platform);
   await press('Search', 'tab');
@@ -168,7 +168,7 @@ test('a submitted query can be repeated after a relaunch', async () => {
 
 test('Undo restores the cleared recent searches', async () => {
   await openSearch();
-  await searchFor('herons');
+  await typeQuery('herons');
   await fireEvent(getField(), 'submitEditing');
   await press('Clear search');
   await press('Clear recent searches');
@@ -193,7 +193,7 @@ describe('the media picker', () => {
 
   test('returns a hit that only a service has', async () => {
     const onSelect = await openPicker();
-    await searchFor('blue meridian');
+    await typeQuery('blue meridian');
     await press(/Blue Meridian.*Album/);
     expect(onSelect.mock.calls).toMatchObject([[{ provider: 'streamly--family' }]]);
   });

@@ -27,7 +27,7 @@ export function createDiagnosticsReport(
   const serverInfo = snapshot.context.connection?.client.serverInfo;
   const { players, clockOffsetMs } = session.playback.getState();
 
-  const facts = {
+  const fields = {
     App: APP_VERSION,
     System: `${Platform.OS} ${Platform.Version}`,
     Network: platform.networkMonitor.getConnectionType(),
@@ -45,7 +45,7 @@ export function createDiagnosticsReport(
   };
 
   return [
-    ...Object.entries(facts).map(([name, value]) => `${name}: ${value}`),
+    ...Object.entries(fields).map(([name, value]) => `${name}: ${value}`),
     '',
     ...getConnectionLog(session).map(({ time, text }) => `${formatAge(time)}: ${text}`),
   ].join('\n');

@@ -15,7 +15,7 @@ import {
 import { t } from '../../text/translate';
 import { reachServer } from './reach-server';
 
-/** Shorter than the native reply timeout of 8 s, so a command that the sender gave up never runs. */
+/** Shorter than the native reply timeout of 8 s, so no command runs after that timeout. */
 const COMMAND_TIMEOUT_MS = 7000;
 /** The server announces the new track after its reply to a skip. */
 const TRACK_CHANGE_TIMEOUT_MS = 1500;

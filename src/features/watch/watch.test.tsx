@@ -64,7 +64,7 @@ describe('the watch', () => {
     expect(getKitchenState(server)).toBe('paused');
   });
 
-  test('a command replaces a socket that died during a suspension', async () => {
+  test('a command replaces a socket that closed during a suspension', async () => {
     const { platform, server, sendCommand } = await launchPlayingApp();
     platform.appLifecycle.setActive(false);
     silenceConnections(server);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createAccessTokens } from '../../../src/home-assistant/access-tokens';
 import { openHubClient } from '../../../src/home-assistant/hub-client';
-import { authorize, CLIENT_ID } from '../../../src/home-assistant/oauth';
+import { requestRefreshToken, CLIENT_ID } from '../../../src/home-assistant/oauth';
 import { adaptWebSocket } from '../../../src/platform/adapt-web-socket';
 import { sendFetchRequest } from '../../../src/platform/send-fetch-request';
 import { startPythonProcess } from '../python-process';
@@ -56,7 +56,9 @@ export async function startRealHub(initialAutomations) {
     openHubClient(network, HUB_URL, createAccessTokens(network, credential), controller.signal);
 
   async function signIn(user) {
-    const token = await authorize(network, HUB_URL, (url) => completeSignInPage(url, user));
+    const token = await requestRefreshToken(network, HUB_URL, (url) =>
+      completeSignInPage(url, user),
+    );
     return { type: 'refreshToken', token } as const;
   }
 

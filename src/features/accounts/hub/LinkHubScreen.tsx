@@ -24,7 +24,7 @@ import { useAccounts } from '../accounts-context';
 import { isPublicCleartextAddress } from '../address';
 import { confirmCleartext } from '../confirm-cleartext';
 import { AddressError, describeSignInFailure } from '../sign-in-error';
-import { findHub, withHubGrant } from './hub-grant';
+import { findHub, runWithHubGrant } from './hub-grant';
 import { HubTokenFields } from './HubFields';
 
 function describeLinkFailure(error: unknown) {
@@ -53,7 +53,7 @@ export function LinkHubScreen({ accountId, address }: ModalParams['linkHub']) {
     const context = { platform, localNetworkPermission, openAuthorizationPage, signal };
     const url = await findHub(context, values.address);
     if (url === null) throw new HubError('notHub');
-    await withHubGrant(context, url, values.hubToken, (grant) =>
+    await runWithHubGrant(context, url, values.hubToken, (grant) =>
       hubLinks.replaceLink(accountId, grant),
     );
     close();

@@ -5,7 +5,7 @@ import { HubError, isHubFailure } from '../../../home-assistant/errors';
 import { openHubClient, type HubClient } from '../../../home-assistant/hub-client';
 import type { HubLink } from '../../../home-assistant/hub-link';
 import { openHubSocket } from '../../../home-assistant/hub-socket';
-import { authorize, revokeRefreshToken } from '../../../home-assistant/oauth';
+import { requestRefreshToken, revokeRefreshToken } from '../../../home-assistant/oauth';
 import { getRemoteUrl } from '../../../home-assistant/remote-access';
 import { getCandidateUrls, isPrivateAddress } from '../address';
 import { CANDIDATE_DELAY_MS, type SignInContext } from '../find-server';
@@ -45,7 +45,7 @@ export async function findHub(context: SignInContext, address: string): Promise<
  * Signs in to the hub at `url`, with `longLivedToken` unless it is empty, and passes the result to
  * `complete`. If that fails, the token that the sign-in created is revoked.
  */
-export async function withHubGrant<Result>(
+export async function runWithHubGrant<Result>(
   { platform, openAuthorizationPage, signal }: SignInContext,
   url: string,
   longLivedToken: string,
@@ -54,7 +54,10 @@ export async function withHubGrant<Result>(
   const discovery = discoverInstanceId(platform.localNetwork, url);
   const credential: HubCredential = longLivedToken
     ? { type: 'longLivedToken', token: longLivedToken }
-    : { type: 'refreshToken', token: await authorize(platform, url, openAuthorizationPage) };
+    : {
+        type: 'refreshToken',
+        token: await requestRefreshToken(platform, url, openAuthorizationPage),
+      };
 
   try {
     const tokens = createAccessTokens(platform, credential);

@@ -12,7 +12,7 @@ import { getCandidateUrls, getHostname } from '../address';
 import { findServer, type SignInContext } from '../find-server';
 import { signInAtAddress, signInWithToken, type SignIn, type TestResult } from '../sign-in';
 import { findAccountHubUrl, isIngressAccount, openAccountHubClient } from './hub-connection';
-import { findHub, withHubGrant, type HubGrant } from './hub-grant';
+import { findHub, runWithHubGrant, type HubGrant } from './hub-grant';
 
 async function findRemoteUrl(context: SignInContext, remoteAddress: string) {
   if (remoteAddress === '') return { remoteUrl: undefined };
@@ -98,7 +98,7 @@ async function renewCredential(
   const { platform, signal } = context;
   const url = await findAccountHubUrl({ ...saved, platform }, signal).catch(() => null);
   if (url === null) return null;
-  return withHubGrant(context, url, values.hubToken, (grant) => {
+  return runWithHubGrant(context, url, values.hubToken, (grant) => {
     const link = { ...grant.link, url: savedLink.url, instanceId: savedLink.instanceId };
     return signInThroughIngress(context, values, { ...grant, link });
   });
@@ -144,7 +144,7 @@ export const signInWithHub: SignIn = async (context, values) => {
 
   const hubUrl = await findHubForAddress(context, values);
   if (hubUrl === null) return signInWithServerLogin(context, values);
-  return withHubGrant(context, hubUrl, values.hubToken, (grant) =>
+  return runWithHubGrant(context, hubUrl, values.hubToken, (grant) =>
     signInWithGrant(context, values, grant),
   );
 };
@@ -155,7 +155,7 @@ export const signInWithRelay: SignIn = async (context, values) => {
 
   const hubUrl = await findHub(context, values.address);
   if (hubUrl === null) throw new HubError('cloudUnreachable');
-  return withHubGrant(context, hubUrl, values.hubToken, async (grant) => {
+  return runWithHubGrant(context, hubUrl, values.hubToken, async (grant) => {
     const result = await signInThroughIngress(context, values, grant).catch((error: unknown) => {
       throw isHubFailure(error, 'noAddOn') ? new HubError('noAddOnForCloud') : error;
     });
