@@ -6,6 +6,7 @@ import { createMemoryStore } from '../storage/memory-store';
 import { createToastStore } from '../ui/toast-store';
 import { getConnectionStatus } from './connection-machine';
 import { getNowPlaying, getPositionSeconds } from './now-playing';
+import { playInRoom } from './play-in-room';
 import { createSession } from './session';
 import { skipToNext } from './transport';
 
@@ -102,6 +103,15 @@ test('a command that the socket interrupted is not sent again', async () => {
   server.closeConnections();
   await jest.advanceTimersByTimeAsync(20_000);
   expect(server.getReceivedArguments('players/cmd/next')).toHaveLength(1);
+});
+
+test('a play request that the socket interrupted is not sent again', async () => {
+  const { server, session } = await openSession();
+  server.suspendCommand('player_queues/play_media');
+  void playInRoom(session, 'kitchen', { uris: ['library://album/1'], option: 'replace' });
+  server.closeConnections();
+  await jest.advanceTimersByTimeAsync(40_000);
+  expect(server.getReceivedArguments('player_queues/play_media')).toHaveLength(1);
 });
 
 test('the position advances without events', async () => {

@@ -145,7 +145,7 @@ describe('addresses', () => {
     expect(screen.getByText(/isn’t set up yet/)).toBeOnTheScreen();
   });
 
-  test('the address of Home Assistant is named and nothing is saved', async () => {
+  async function submitHubAddress() {
     const { platform } = await openAccountForm();
     platform.network.httpHosts.set('http://192.168.1.20:8123', ({ url }) =>
       url.endsWith(':8123/manifest.json')
@@ -153,8 +153,19 @@ describe('addresses', () => {
         : createResponse(404),
     );
     await submitPassword(undefined, 'http://192.168.1.20:8123/lovelace/0');
+    return platform;
+  }
+
+  test('the address of Home Assistant is named and nothing is saved', async () => {
+    const platform = await submitHubAddress();
     expect(screen.getByText('That’s the address of Home Assistant.')).toBeOnTheScreen();
     expect(getStoredKeys(platform)).toEqual([]);
+  });
+
+  test('the address of Home Assistant offers its sign-in', async () => {
+    await submitHubAddress();
+    await press('Sign in with Home Assistant');
+    expect(screen.getByRole('radio', { name: 'Home Assistant' })).toBeChecked();
   });
 });
 
