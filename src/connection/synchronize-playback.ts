@@ -7,6 +7,8 @@ import type { Connection } from './connection-machine';
 import { applyPlaybackEvent } from './playback-state';
 import type { PlaybackStore } from './playback-store';
 
+export const MAXIMUM_BUFFERED_EVENT_COUNT = 10_000;
+
 function indexById<Entity extends { id: string }>(entities: Entity[]): Record<string, Entity> {
   return Object.fromEntries(entities.map((entity) => [entity.id, entity]));
 }
@@ -28,8 +30,14 @@ export async function synchronizePlayback(
       receivedEvent.type === 'playerUpdated'
         ? { ...receivedEvent, player: filterPlayer(receivedEvent.player) }
         : receivedEvent;
-    if (eventsDuringLoad) eventsDuringLoad.push(event);
-    else store.updateServerDataInBatch((data) => applyPlaybackEvent(data, event));
+    if (!eventsDuringLoad) {
+      store.updateServerDataInBatch((data) => applyPlaybackEvent(data, event));
+    } else if (eventsDuringLoad.length < MAXIMUM_BUFFERED_EVENT_COUNT) {
+      eventsDuringLoad.push(event);
+    } else {
+      // Dropping an event would leave the state wrong. The next connection loads it again.
+      client.close();
+    }
   });
 
   // An old server reports its time over HTTP, which must neither delay nor fail the load.

@@ -1,7 +1,13 @@
 import { getCapabilities, type Capabilities } from './capabilities';
 import type { Endpoint } from './endpoint';
 import { ConnectionClosedError, ErrorCode, HandshakeError, TimeoutError } from './errors';
-import { decodeFrame, parseFrame, type WireEvent } from './frames';
+import {
+  decodeFrame,
+  MAXIMUM_FRAME_LENGTH,
+  parseFrame,
+  readMessageId,
+  type WireEvent,
+} from './frames';
 import { createRequestTracker } from './request-tracker';
 import { decodeServerInfo, type ServerInfo } from './server-info';
 
@@ -38,7 +44,7 @@ export function openClient(endpoint: Endpoint, signal?: AbortSignal): Promise<Cl
     let handleFrame = handleServerInfo;
 
     const socket = endpoint.openSocket('/ws', {
-      onMessage: (data) => handleFrame(parseFrame(data)),
+      onMessage: (data) => handleFrame(data),
       onClose: (reason) => closeWithCause(new ConnectionClosedError(reason)),
     });
     const handshakeTimer = setTimeout(
@@ -63,10 +69,10 @@ export function openClient(endpoint: Endpoint, signal?: AbortSignal): Promise<Cl
       resolveClosed(cause);
     }
 
-    function handleServerInfo(json: unknown) {
+    function handleServerInfo(data: string | ArrayBuffer) {
       let serverInfo: ServerInfo;
       try {
-        serverInfo = decodeServerInfo(json);
+        serverInfo = decodeServerInfo(parseFrame(data));
       } catch (error) {
         closeWithCause(error as HandshakeError);
         return;
@@ -84,15 +90,22 @@ export function openClient(endpoint: Endpoint, signal?: AbortSignal): Promise<Cl
       });
     }
 
-    function handleReplyOrEvent(json: unknown) {
-      const frame = decodeFrame(json);
+    function handleReplyOrEvent(data: string | ArrayBuffer) {
+      if (typeof data !== 'string') return;
+      if (data.length > MAXIMUM_FRAME_LENGTH) {
+        // Closing the socket would repeat the read on every new connection.
+        const messageId = readMessageId(data);
+        if (messageId !== null) requests.refuseOversizedReply(messageId);
+        return;
+      }
+      const frame = decodeFrame(parseFrame(data));
       if (!frame) return;
       if (frame.type === 'event') {
         for (const listener of eventListeners) listener(frame.event);
       } else if (frame.reply.errorCode === ErrorCode.setupRequired) {
         closeWithCause(new HandshakeError('setupRequired'));
       } else {
-        requests.handleReply(frame.reply);
+        requests.handleReply(frame.reply, data.length);
       }
     }
 

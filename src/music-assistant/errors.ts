@@ -48,6 +48,15 @@ export class ProtocolError extends Error {
   override readonly name = 'ProtocolError';
 }
 
+/** A reply exceeds a limit of docs/limits.md. The connection stays open. */
+export class ReplyTooLargeError extends Error {
+  override readonly name = 'ReplyTooLargeError';
+
+  constructor(command: string) {
+    super(`The reply to "${command}" exceeds the size limit.`);
+  }
+}
+
 export type HandshakeFailure =
   | 'notMusicAssistant'
   | 'serverTooOld'

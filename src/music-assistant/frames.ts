@@ -10,6 +10,11 @@ export interface WireEvent {
 
 type Frame = { type: 'reply'; reply: Reply } | { type: 'event'; event: WireEvent };
 
+/** In characters. A page of 500 tracks has 0.9 million. */
+export const MAXIMUM_FRAME_LENGTH = 64_000_000;
+/** Every server version writes the message id first. */
+const REPLY_PREFIX_PATTERN = /^\{\s*"message_id"\s*:\s*"(\d+)"/;
+
 const frameSchema = v.object({
   message_id: optionalString,
   result: v.optional(v.unknown(), null),
@@ -21,9 +26,14 @@ const frameSchema = v.object({
   data: v.optional(v.unknown(), null),
 });
 
-/** Returns null for a binary frame or malformed JSON. */
+/** Reads a reply's message id without parsing the frame. Returns null for any other frame. */
+export function readMessageId(text: string): string | null {
+  return REPLY_PREFIX_PATTERN.exec(text)?.[1] ?? null;
+}
+
+/** Returns null for a binary frame, an oversized frame or malformed JSON. */
 export function parseFrame(data: string | ArrayBuffer): unknown {
-  if (typeof data !== 'string') return null;
+  if (typeof data !== 'string' || data.length > MAXIMUM_FRAME_LENGTH) return null;
   try {
     return JSON.parse(data);
   } catch {

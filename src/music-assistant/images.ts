@@ -18,11 +18,13 @@ const PROXY_SIZES = [80, 160, 256, 512];
 const LARGEST_PROXY_SIZE = 1024;
 /** An image may be enlarged by this factor, which is invisible and often saves a size step. */
 const MAXIMUM_ENLARGEMENT = 1.2;
+/** In characters. Only an inline `data:` image comes near it. */
+export const MAXIMUM_IMAGE_PATH_LENGTH = 2_000_000;
 
 export const imageSchema = v.pipe(
   v.object({
     type: optionalString,
-    path: v.string(),
+    path: v.pipe(v.string(), v.maxLength(MAXIMUM_IMAGE_PATH_LENGTH)),
     provider: optionalString,
     remotely_accessible: optionalBoolean,
     proxy_id: optionalString,
@@ -48,7 +50,7 @@ function decodeProxyPath(encodedPath: string): string | null {
 
 /** Converts a player's absolute image URL, which names the server's own LAN address, to a reference. */
 export function parseImageUrl(text: string): ImageReference | null {
-  const url = URL.parse(text);
+  const url = text.length > MAXIMUM_IMAGE_PATH_LENGTH ? null : URL.parse(text);
   if (!url) return null;
 
   const proxyId = /\/imageproxy\/([\w-]+)$/.exec(url.pathname)?.[1];
@@ -63,12 +65,16 @@ export function parseImageUrl(text: string): ImageReference | null {
   return path === null ? null : { path, provider, isRemote: false, proxyId: null };
 }
 
+/** `encodeURIComponent` throws on a lone surrogate, as in a file name that is not UTF-8. */
+const hasLoneSurrogate = (text: string) => /[\ud800-\udfff]/u.test(text);
+
 /** Returns the source of `image` for display at `pixelSize`, through `endpoint` where possible. */
 export function getImageSource(
   endpoint: Endpoint,
   image: ImageReference,
   pixelSize: number,
 ): ImageSource | null {
+  if (hasLoneSurrogate(image.proxyId ?? image.provider + image.path)) return null;
   const size =
     PROXY_SIZES.find((candidate) => candidate * MAXIMUM_ENLARGEMENT >= pixelSize) ??
     LARGEST_PROXY_SIZE;

@@ -1,4 +1,9 @@
-import { CommandError, TimeoutError } from './errors';
+import { CommandError, ReplyTooLargeError, TimeoutError } from './errors';
+
+/** A batch has 500 items. Each one restarts the timeout, so their count needs its own limit. */
+export const MAXIMUM_BATCH_COUNT = 2000;
+/** In characters, over all the frames of one reply. */
+export const MAXIMUM_REPLY_LENGTH = 128_000_000;
 
 export interface Reply {
   messageId: string;
@@ -13,6 +18,7 @@ interface PendingRequest {
   timeoutMs: number;
   timer?: ReturnType<typeof setTimeout>;
   batches: unknown[];
+  receivedLength: number;
   resolve: (result: unknown) => void;
   reject: (error: Error) => void;
 }
@@ -34,16 +40,33 @@ export function createRequestTracker() {
     requestCount += 1;
     const messageId = String(requestCount);
     const result = new Promise<unknown>((resolve, reject) => {
-      const request = { command, timeoutMs, batches: [], resolve, reject };
+      const request = { command, timeoutMs, batches: [], receivedLength: 0, resolve, reject };
       pendingRequests.set(messageId, request);
       restartTimeout(messageId, request);
     });
     return { messageId, result };
   }
 
-  function handleReply(reply: Reply) {
+  /** Rejects the request. The later frames of its reply are ignored. */
+  function refuseOversizedReply(messageId: string) {
+    const request = pendingRequests.get(messageId);
+    if (!request) return;
+    clearTimeout(request.timer);
+    pendingRequests.delete(messageId);
+    request.reject(new ReplyTooLargeError(request.command));
+  }
+
+  /** `frameLength` counts toward the limit of a reply that has several frames. */
+  function handleReply(reply: Reply, frameLength = 0) {
     const request = pendingRequests.get(reply.messageId);
     if (!request) return;
+
+    request.receivedLength += frameLength;
+    const hasTooManyBatches = reply.isPartial && request.batches.length >= MAXIMUM_BATCH_COUNT;
+    if (hasTooManyBatches || request.receivedLength > MAXIMUM_REPLY_LENGTH) {
+      refuseOversizedReply(reply.messageId);
+      return;
+    }
 
     if (reply.isPartial) {
       request.batches.push(reply.result ?? []);
@@ -70,5 +93,5 @@ export function createRequestTracker() {
     pendingRequests.clear();
   }
 
-  return { addRequest, handleReply, rejectAll };
+  return { addRequest, handleReply, refuseOversizedReply, rejectAll };
 }

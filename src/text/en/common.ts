@@ -28,6 +28,7 @@ export const common = {
   errors: {
     timeout: 'The server took too long to answer.',
     unreachable: 'Server unreachable',
+    tooLarge: 'The server’s answer is too large to open on this phone.',
     unexpected: 'Something went wrong. Try again.',
   },
 } as const;
