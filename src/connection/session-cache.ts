@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { AppLifecycle } from '../platform/app-lifecycle';
 import type { KeyValueStore } from '../platform/storage';
+import { createChecksummedStore } from '../storage/checksummed-store';
 import { createPrefixedStore } from '../storage/prefixed-store';
 import type { PlaybackData } from './playback-state';
 import { persistQueries } from './query-persistence';
@@ -11,14 +12,15 @@ const CACHE_FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 2000;
 
 const entitiesSchema = v.record(v.string(), v.unknown());
-/** The stamp guarantees the entities' shape, so only the outline is checked. */
+/** The stamp and the checksum guarantee the entities' shape, so only the outline is checked. */
 const playbackSchema = v.pipe(
   v.string(),
   v.parseJson(),
   v.looseObject({ players: entitiesSchema, queues: entitiesSchema, clockOffsetMs: v.number() }),
 );
 
-const openCacheStorage = (storage: KeyValueStore) => createPrefixedStore(storage, 'cache.');
+const openCacheStorage = (storage: KeyValueStore) =>
+  createChecksummedStore(createPrefixedStore(storage, 'cache.'));
 
 /** `accountStorage` is the `storage` of an account whose session is not running. */
 export function clearSessionCache(accountStorage: KeyValueStore) {

@@ -35,8 +35,11 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     sessionKey: 0,
   }));
   const dependencies = { platform, repository, toasts, localNetworkPermission, updateAccount };
-  const hubLinks = createHubLinks(dependencies, () => store.getState().session);
   const publishAccounts = () => store.setState({ accounts: repository.readAccounts() });
+  const hubLinks = createHubLinks(
+    { ...dependencies, publishAccounts },
+    () => store.getState().session,
+  );
 
   /** The old session ends first, so that what it stores on disposal is there for the new one. */
   function replaceSession(openSession: () => Session | null) {
@@ -81,13 +84,11 @@ export function createAccountManager(platform: PlatformServices, toasts: ToastSt
     const previousSecrets = await repository.readSecrets(id);
     const account = { ...previousAccount, ...details, id, needsSignIn: false };
     const nextSecrets = { ...previousSecrets, ...secrets };
-    // The secrets go first, so that a stored account always has them.
-    await repository.writeSecrets(id, nextSecrets).catch((error: unknown) => {
+    await repository.writeAccountWithSecrets(account, nextSecrets).catch((error: unknown) => {
       const isNewToken = secrets.token !== previousSecrets.token;
       if (isNewToken) void revokeCreatedToken({ platform, account, secrets });
       throw error;
     });
-    repository.writeAccount(account);
     publishAccounts();
 
     const { session } = store.getState();

@@ -7,13 +7,19 @@ import { accountSchema, secretsSchema, type Account, type AccountSecrets } from 
 
 const SECRETS_KEY_PATTERN = /^(?:unreadable\.)?secrets\.([^.]+)/;
 
+const getSecretsKey = (id: string, revision = 0) =>
+  revision === 0 ? `secrets.${id}` : `secrets.${id}.${revision}`;
+
 /** Stores each account in its own record, so that an unreadable one costs no other. */
 export function createAccountRepository({ keyValueStore, secureStore }: PlatformServices) {
   const accountStore = createPrefixedStore(keyValueStore, 'account.');
   const openAccount = (id: string) =>
     openStoredRecord(accountStore, id, { version: 1, schema: accountSchema });
-  const openSecrets = (id: string) =>
-    openSecretRecord(secureStore, `secrets.${id}`, { version: 1, schema: secretsSchema });
+  const openSecrets = (id: string, revision = openAccount(id).read()?.secretsRevision) =>
+    openSecretRecord(secureStore, getSecretsKey(id, revision), {
+      version: 1,
+      schema: secretsSchema,
+    });
   const openAccountStorage = (id: string) => createPrefixedStore(keyValueStore, `data.${id}.`);
 
   /** Removes the secrets of every account that has no record. The Keychain outlives an uninstall. */
@@ -22,6 +28,22 @@ export function createAccountRepository({ keyValueStore, secureStore }: Platform
       const id = SECRETS_KEY_PATTERN.exec(key)?.[1];
       if (id !== undefined && accountStore.get(id) === undefined) await secureStore.remove(key);
     }
+  }
+
+  /**
+   * Replaces both or neither, so that an address is never stored with another address's token. The
+   * secrets go under a new key, and the write of the account, which names that key, commits them.
+   */
+  async function writeAccountWithSecrets(account: Account, secrets: AccountSecrets) {
+    const { id } = account;
+    const previousAccount = openAccount(id).read();
+    const previousRevision = previousAccount?.secretsRevision ?? 0;
+    const secretsRevision = previousAccount ? previousRevision + 1 : 0;
+    await openSecrets(id, secretsRevision).write(secrets);
+    openAccount(id).write({ ...account, secretsRevision });
+    // A key that stays is never read again, and is removed with the account.
+    if (previousAccount)
+      secureStore.remove(getSecretsKey(id, previousRevision)).catch(() => undefined);
   }
 
   return {
@@ -41,6 +63,7 @@ export function createAccountRepository({ keyValueStore, secureStore }: Platform
     readSecrets: async (id: string): Promise<AccountSecrets> =>
       (await openSecrets(id).read()) ?? {},
     writeSecrets: (id: string, secrets: AccountSecrets) => openSecrets(id).write(secrets),
+    writeAccountWithSecrets,
     openAccountStorage,
     removeOrphanedSecrets,
 

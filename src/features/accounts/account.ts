@@ -23,6 +23,8 @@ export const accountSchema = v.object({
   hub: v.optional(hubLinkSchema),
   /** Present when the app created the token. Only such a token is renewed or revoked. */
   tokenCreatedAt: v.optional(v.number()),
+  /** Names the secrets' key after they have been replaced together with this record. */
+  secretsRevision: v.optional(v.number()),
   needsSignIn: v.optional(v.boolean()),
   lastConnectedAt: v.optional(v.number()),
   /** As of the last connection. */

@@ -19,6 +19,7 @@ import {
 } from '../../../tests/support/render-app';
 import { revokeToken } from '../../simulated-server/commands/authentication';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
+import { createChecksummedStore } from '../../storage/checksummed-store';
 
 const CABIN_URL = 'http://192.168.2.30:8095';
 
@@ -243,8 +244,10 @@ describe('settings', () => {
   test('the app recovers from saved data that a screen cannot draw', async () => {
     const { platform, server } = await launchSignedInApp();
     await quitApp();
-    const { getKeys, get, set } = platform.keyValueStore;
-    for (const key of getKeys()) set(key, get(key).replace('"name":"Blue Hour"', '"name":{}'));
+    const { getKeys, get, set } = createChecksummedStore(platform.keyValueStore);
+    for (const key of getKeys().filter((candidate) => candidate.includes('.cache.'))) {
+      set(key, get(key).replace('"name":"Blue Hour"', '"name":{}'));
+    }
     const resumeAlbums = server.suspendCommand('music/albums/library_items');
     const logError = jest.spyOn(console, 'error').mockImplementation();
     await launchApp(platform);

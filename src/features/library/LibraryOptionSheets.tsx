@@ -10,6 +10,7 @@ import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { useSaveSetting } from '../settings';
 import {
   getLibraryOptions,
   getSortOrderLabel,
@@ -77,7 +78,8 @@ export function LibraryFilterSheet() {
 }
 
 export function LibrarySortSheet({ mediaType }: SheetParams['librarySort']) {
-  const { setSortOrder } = getLibraryOptions(useSession());
+  const { sortOrders } = getLibraryOptions(useSession());
+  const saveSortOrders = useSaveSetting(sortOrders);
   const selectedOrder = useSortOrder(mediaType);
   const { close } = useEntry();
 
@@ -91,7 +93,7 @@ export function LibrarySortSheet({ mediaType }: SheetParams['librarySort']) {
         }))}
         selectedValue={selectedOrder}
         onSelect={(sortOrder) => {
-          setSortOrder(mediaType, sortOrder);
+          saveSortOrders({ ...sortOrders.getState(), [mediaType]: sortOrder });
           close();
         }}
       />

@@ -30,8 +30,6 @@ export const getLibraryOptions = defineSessionService((session) => {
   return {
     sortOrders,
     filter,
-    setSortOrder: (mediaType: LibraryType, sortOrder: SortOrder) =>
-      sortOrders.setValue({ ...sortOrders.getState(), [mediaType]: sortOrder }),
     changeFilter: (changes: Partial<LibraryFilter>) => filter.setState(changes),
     clearFilter: () => filter.setState(NO_FILTER),
   };

@@ -8,10 +8,10 @@ import type { HubGrant } from './hub-grant';
 
 /** Links, unlinks and signs out of each account's hub. */
 export function createHubLinks(
-  dependencies: HubDependencies & { toasts: ToastStore },
+  dependencies: HubDependencies & { toasts: ToastStore; publishAccounts: () => void },
   getSession: () => Session | null,
 ) {
-  const { platform, repository, toasts, updateAccount } = dependencies;
+  const { platform, repository, toasts, publishAccounts } = dependencies;
 
   /** Tells the user when the token may still be valid. */
   async function revokeToken(previous: AccountWithSecrets) {
@@ -32,11 +32,11 @@ export function createHubLinks(
     const account = repository.readAccount(accountId);
     if (!account) throw new Error(`Account "${accountId}" does not exist.`);
 
-    await repository.writeSecrets(accountId, { ...secrets, hub: grant?.credential });
-    if (!updateAccount(accountId, { hub: grant?.link })) {
-      await repository.writeSecrets(accountId, secrets);
-      throw new Error(`Account "${accountId}" could not be written.`);
-    }
+    await repository.writeAccountWithSecrets(
+      { ...account, hub: grant?.link },
+      { ...secrets, hub: grant?.credential },
+    );
+    publishAccounts();
     resetAlarms(accountId);
     void revokeToken({ account, secrets });
   }
