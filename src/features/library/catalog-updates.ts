@@ -1,4 +1,5 @@
 import type { QueryKey } from '@tanstack/react-query';
+import { reloadQueries } from '../../connection/reload-queries';
 import { defineSessionService } from '../../connection/session-service';
 import { subscribeToCatalogEvents, type CatalogEvent } from '../../music-assistant/catalog-events';
 
@@ -42,16 +43,14 @@ export const followCatalogUpdates = defineSessionService((session) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleReload() {
-    if (outdatedKeys.size > 0) timer ??= setTimeout(() => void reloadQueries(), BATCH_INTERVAL_MS);
+    if (outdatedKeys.size > 0) timer ??= setTimeout(() => void reloadBatch(), BATCH_INTERVAL_MS);
   }
 
   /** The next batch waits for this one, so that a slow reply is not canceled again and again. */
-  async function reloadQueries() {
+  async function reloadBatch() {
     const queryKeys = [...outdatedKeys.values()];
     outdatedKeys.clear();
-    await Promise.all(
-      queryKeys.map((queryKey) => session.queryClient.invalidateQueries({ queryKey })),
-    );
+    await Promise.all(queryKeys.map((queryKey) => reloadQueries(session.queryClient, queryKey)));
     timer = undefined;
     scheduleReload();
   }

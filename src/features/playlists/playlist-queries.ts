@@ -1,5 +1,6 @@
 import { useSelector } from '@xstate/react';
 import { useEffect, useState } from 'react';
+import { reloadQueries } from '../../connection/reload-queries';
 import { runCommand } from '../../connection/run-command';
 import type { Session } from '../../connection/session';
 import { useSession } from '../../connection/session-context';
@@ -68,7 +69,7 @@ export function usePlaylistUpdates(uri: string, isEnabled: boolean) {
   useEffect(() => {
     if (!client || !isEnabled) return;
     return subscribeToPlaylistUpdates(client, (updatedUri) => {
-      if (updatedUri === uri) void queryClient.invalidateQueries({ queryKey: ['playlist', uri] });
+      if (updatedUri === uri) void reloadQueries(queryClient, ['playlist', uri]);
     });
   }, [client, isEnabled, queryClient, uri]);
 }

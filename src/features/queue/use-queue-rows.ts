@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { reloadQueries } from '../../connection/reload-queries';
 import { useSession } from '../../connection/session-context';
 import { useClient } from '../../connection/use-client';
 import { usePagedList } from '../../connection/use-paged-list';
@@ -21,7 +22,7 @@ function useQueueInvalidation(queueId: string) {
     if (!client) return;
     return subscribeToPlaybackEvents(client, (event) => {
       if (event.type === 'queueUpdated' && event.haveItemsChanged && event.queue.id === queueId) {
-        void queryClient.invalidateQueries({ queryKey: getQueryKey(queueId) });
+        void reloadQueries(queryClient, getQueryKey(queueId));
       }
     });
   }, [client, queryClient, queueId]);
