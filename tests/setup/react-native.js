@@ -33,6 +33,7 @@ const EXPECTED_MESSAGES = [
   "Couldn't find the scrollable node handle id",
   "dispatchCommand was called with a ref that isn't a native component",
   'List height is 0',
+  'No unused container available',
 ];
 
 let unexpectedMessages = [];

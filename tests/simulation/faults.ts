@@ -25,7 +25,10 @@ function drawOtherClientCommand({ drawElement, drawInteger, drawBoolean }: Rando
     ['player_queues/play_media', { queue_id: roomId, media: [albumUri], option }],
     ['player_queues/shuffle', { queue_id: roomId, shuffle_enabled: drawBoolean() }],
     ['player_queues/clear', { queue_id: roomId }],
-    ['music/playlists/add_playlist_tracks', { db_playlist_id: String(1 + drawInteger(4)), uris: [albumUri] }],
+    [
+      'music/playlists/add_playlist_tracks',
+      { db_playlist_id: String(1 + drawInteger(4)), uris: [albumUri] },
+    ],
     ['music/favorites/add_item', { item: albumUri }],
     ['music/favorites/remove_item', { media_type: 'album', library_item_id: albumId }],
   ]);
