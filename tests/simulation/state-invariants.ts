@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { isDeepStrictEqual } from 'node:util';
+import { getFavorites } from '../../src/connection/favorites';
 import { getSceneService } from '../../src/features/scenes/scene-service';
 import { getPlayers } from '../../src/music-assistant/player-commands';
 import { getQueues } from '../../src/music-assistant/queue-commands';
@@ -7,8 +8,8 @@ import { connectToServer } from '../support/connect-client';
 import { findVisibleElements, getText } from './controls';
 import type { World } from './world';
 
-/** The server announces a change of these results 30 s later, or never. */
-const UNANNOUNCED_QUERY_NAMES: unknown[] = ['search', 'recommendations', 'recentlyPlayed'];
+/** Searches, and the lists that follow play history, which the app does not reorder under the user. */
+const UNFOLLOWED_QUERY_PATTERN = /"(search|recommendations?|recentlyPlayed|mostPlayed)"/;
 
 /** Returns the path and both values of the first difference. */
 function findDifference(actual, expected, path: string): string[] {
@@ -45,18 +46,28 @@ async function findPlaybackDifferences(world: World) {
   );
 }
 
+/** A screen draws an item's favorite state from the favorites store where that has one. */
+function applyFavorites(data: unknown, world: World) {
+  const { confirmed } = getFavorites(world.getSession()).store.getState();
+  const applyFavorite = (_key: string, value) =>
+    value?.uri in confirmed && 'isFavorite' in value
+      ? { ...value, isFavorite: confirmed[value.uri] }
+      : value;
+  return JSON.parse(JSON.stringify(data, applyFavorite));
+}
+
 /** Reloading the queries of the mounted screens must change nothing. */
 async function findCatalogDifferences(world: World) {
   const { queryClient } = world.getSession();
   const queries = queryClient.getQueryCache().findAll({
     type: 'active',
-    predicate: ({ queryKey, state }) =>
-      state.status === 'success' && !UNANNOUNCED_QUERY_NAMES.includes(queryKey[0]),
+    predicate: ({ queryHash, state }) =>
+      state.status === 'success' && !UNFOLLOWED_QUERY_PATTERN.test(queryHash),
   });
-  const shownData = queries.map((query) => query.state.data);
+  const shownData = queries.map((query) => applyFavorites(query.state.data, world));
   await Promise.all(queries.map((query) => query.fetch().catch(() => undefined)));
   return queries.flatMap((query, index) =>
-    findDifference(shownData[index], query.state.data, query.queryHash),
+    findDifference(shownData[index], JSON.parse(JSON.stringify(query.state.data)), query.queryHash),
   );
 }
 
