@@ -39,10 +39,11 @@ export function createAccountRepository({ keyValueStore, secureStore }: Platform
     const previousAccount = openAccount(id).read();
     const previousRevision = previousAccount?.secretsRevision ?? 0;
     const secretsRevision = previousAccount ? previousRevision + 1 : 0;
+    const previousSecrets = await openSecrets(id, previousRevision).read();
     await openSecrets(id, secretsRevision).write(secrets);
     openAccount(id).write({ ...account, secretsRevision });
-    // A key that stays is never read again, and is removed with the account.
-    if (previousAccount)
+    // An unreadable record stays as its own backup. A key that stays is removed with the account.
+    if (previousAccount && previousSecrets)
       secureStore.remove(getSecretsKey(id, previousRevision)).catch(() => undefined);
   }
 
