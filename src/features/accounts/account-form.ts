@@ -5,11 +5,11 @@ import {
   resemblesRemoteId,
 } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
-import { optionalRemoteIdSchema } from '../remote-access';
 import { accountSchema, supportsRemoteId, type Account, type AccountWithSecrets } from './account';
 import { getCandidateUrls } from './address';
 import { cleanPastedText } from './pasted-text';
 import { proxyHeadersSchema } from './proxy-headers';
+import { optionalRemoteIdSchema } from './remote-id-schema';
 
 const MAXIMUM_LABEL_LENGTH = 60;
 

@@ -1,4 +1,3 @@
 export { describeRemoteAccessError, REMOTE_ACCESS_HINTS } from './describe-remote-access-error';
 export { FetchRemoteIdButton } from './FetchRemoteIdButton';
 export { openEndpointById } from './open-endpoint';
-export { optionalRemoteIdSchema } from './remote-id-schema';
