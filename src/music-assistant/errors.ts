@@ -77,3 +77,8 @@ export class HandshakeError extends Error {
     super(`Handshake failed: ${failure}.`);
   }
 }
+
+/** True when a request failed without a reply, so the peer may or may not have received it. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof ConnectionClosedError || error instanceof TimeoutError;
+}

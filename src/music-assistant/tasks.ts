@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Client } from './client';
 import { decodeList, decodeValue, optionalString, stringList } from './decoding';
-import { CommandError, ConnectionClosedError, ErrorCode, TimeoutError } from './errors';
+import { CommandError, ErrorCode, isUnanswered } from './errors';
 
 /** The interval of `tasks/get`, which covers a `tasks_updated` event lost to a reconnection. */
 const POLL_INTERVAL_MS = 5000;
@@ -52,7 +52,7 @@ async function pollTask(client: Client, task: ServerTask): Promise<ServerTask> {
   try {
     return decodeValue(taskSchema, await client.sendCommand('tasks/get', { task_id: task.id }));
   } catch (error) {
-    if (error instanceof ConnectionClosedError || error instanceof TimeoutError) return task;
+    if (isUnanswered(error)) return task;
     throw error;
   }
 }

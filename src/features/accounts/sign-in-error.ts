@@ -1,11 +1,6 @@
 import { describeError } from '../../connection/describe-error';
 import { HubError } from '../../home-assistant/errors';
-import {
-  ConnectionClosedError,
-  HandshakeError,
-  TimeoutError,
-  type HandshakeFailure,
-} from '../../music-assistant/errors';
+import { HandshakeError, isUnanswered, type HandshakeFailure } from '../../music-assistant/errors';
 import { RemoteAccessError } from '../../remote-access/errors';
 import { t } from '../../text/translate';
 import { describeHubError } from '../hub';
@@ -84,7 +79,7 @@ export function describeSignInFailure(error: unknown): FieldFailure {
   if (error instanceof HandshakeError) {
     return describeFailure(CREDENTIAL_FIELDS[error.failure] ?? 'address', error.failure);
   }
-  if (error instanceof ConnectionClosedError || error instanceof TimeoutError) {
+  if (isUnanswered(error)) {
     return describeFailure('address', 'unreachable');
   }
   return { field: 'address', type: 'unexpected', message: describeError(error) };

@@ -50,7 +50,7 @@ export function AlbumScreen(params: ScreenParams['album']) {
       onSubtitlePress={artist && (() => openItem(artist))}
       details={joinDetails([
         album.year,
-        tracks.length > 0 && t('mediaItems.trackCount', { count: tracks.length }),
+        tracks.length > 0 && t('common.trackCount', { count: tracks.length }),
         totalSeconds > 0 && formatTotalDuration(totalSeconds),
         providerName,
       ])}

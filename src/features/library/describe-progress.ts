@@ -11,5 +11,5 @@ export function describeProgress(item: MediaItem): string | null {
   if (item.isFullyPlayed) return t('library.played');
   if (!item.durationSeconds) return null;
   const duration = formatTotalDuration(item.durationSeconds - (item.resumePositionSeconds ?? 0));
-  return isInProgress(item) ? t('library.timeLeft', { duration }) : duration;
+  return isInProgress(item) ? t('common.timeLeft', { duration }) : duration;
 }

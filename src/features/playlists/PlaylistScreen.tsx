@@ -48,7 +48,7 @@ import { moveEntry } from './track-edits';
 function describePlaylist(tracks: PlaylistTrack[], provider: Provider | undefined): string {
   const totalSeconds = tracks.reduce((sum, track) => sum + (track.durationSeconds ?? 0), 0);
   return joinDetails([
-    tracks.length > 0 && t('playlists.trackCount', { count: tracks.length }),
+    tracks.length > 0 && t('common.trackCount', { count: tracks.length }),
     totalSeconds > 0 && formatTotalDuration(totalSeconds),
     provider && describeProvider(provider),
   ]);

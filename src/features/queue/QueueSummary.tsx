@@ -21,8 +21,8 @@ interface QueueSummaryProps {
 
 function describeRemaining(count: number, seconds: number | null): string {
   if (count === 0) return t('queue.nothingNext');
-  const time = seconds && t('queue.remainingTime', { duration: formatTotalDuration(seconds) });
-  return joinDetails([t('queue.remainingCount', { count }), time]);
+  const time = seconds && t('common.timeLeft', { duration: formatTotalDuration(seconds) });
+  return joinDetails([t('common.trackCount', { count }), time]);
 }
 
 function TextButton({

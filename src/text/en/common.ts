@@ -7,6 +7,9 @@ export const common = {
   moreOptions: 'More options',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  timeLeft: '{{duration}} left',
+  trackCount_one: '{{count, number}} track',
+  trackCount_other: '{{count, number}} tracks',
   roomWithOthers: '{{name}} + {{otherCount}}',
   tabs: {
     library: 'Library',

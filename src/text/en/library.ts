@@ -93,7 +93,6 @@ export const library = {
   noEpisodes: { title: 'No episodes', message: 'New episodes appear here when they come out.' },
   releaseDate: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
   played: 'Played',
-  timeLeft: '{{duration}} left',
   readBy: 'Read by {{names}}',
   chaptersFailed: 'Couldn’t load the chapters',
 } as const;

@@ -15,8 +15,6 @@ export const mediaItems = {
   resumeInRoom: 'Resume in {{room}}',
   chooseRoom: 'Choose a room',
   shuffle: 'Shuffle',
-  trackCount_one: '{{count, number}} track',
-  trackCount_other: '{{count, number}} tracks',
   types: {
     album: 'Album',
     artist: 'Artist',

@@ -1,6 +1,4 @@
 export const playlists = {
-  trackCount_one: '{{count, number}} track',
-  trackCount_other: '{{count, number}} tracks',
   tracksFailed: 'Couldn’t load this playlist',
   remainderFailed: 'Couldn’t load the rest',
   empty: {

@@ -1,9 +1,6 @@
 export const queue = {
   title: 'Queue',
   upNext: 'Up next',
-  remainingCount_one: '{{count, number}} track',
-  remainingCount_other: '{{count, number}} tracks',
-  remainingTime: '{{duration}} left',
   nothingNext: 'Nothing after this',
   autoplay: 'Autoplay',
   save: 'Save',
