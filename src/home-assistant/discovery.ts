@@ -29,16 +29,16 @@ function browseHubs<Selected>(
   select: (instanceIds: string[]) => Selected | undefined,
 ): Promise<Selected | undefined> {
   return new Promise((resolve) => {
-    function finish(selected?: Selected) {
+    function finishDiscovery(selected?: Selected) {
       clearTimeout(timer);
       stopBrowsing();
       resolve(selected);
     }
-    const timer = setTimeout(finish, DISCOVERY_TIMEOUT_MS);
+    const timer = setTimeout(finishDiscovery, DISCOVERY_TIMEOUT_MS);
     const stopBrowsing = localNetwork.discoverServices(HUB_SERVICE_TYPE, (services) => {
       const hubs = services.filter((service) => canServeUrl(service, url));
       const selected = select(hubs.flatMap(({ attributes }) => attributes.uuid ?? []));
-      if (selected !== undefined) finish(selected);
+      if (selected !== undefined) finishDiscovery(selected);
     });
   });
 }

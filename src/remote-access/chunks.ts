@@ -76,7 +76,7 @@ export function createChunkAssembler(
 
     if (message.payloads.length < count) {
       const reason = `Message ${id} received no chunk for ${CHUNK_TIMEOUT_MS} ms.`;
-      message.timer = setTimeout(() => fail(new Error(reason)), CHUNK_TIMEOUT_MS);
+      message.timer = setTimeout(() => reportFailure(new Error(reason)), CHUNK_TIMEOUT_MS);
       return null;
     }
     const binary = message.payloads.join('');
@@ -91,7 +91,7 @@ export function createChunkAssembler(
     bufferedByteCount = 0;
   }
 
-  function fail(error: Error) {
+  function reportFailure(error: Error) {
     dispose();
     onError(error);
   }
@@ -101,7 +101,7 @@ export function createChunkAssembler(
     try {
       if (CHUNK_PATTERN.test(frame)) text = addChunk(frame);
     } catch (error) {
-      fail(error as Error);
+      reportFailure(error as Error);
       return;
     }
     if (text !== null) onMessage(text);

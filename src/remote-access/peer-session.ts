@@ -46,27 +46,27 @@ export function openPeerSession(
     onSession: (iceServers) => void (offerSent = sendOffer(iceServers).catch(handleSetupError)),
     onAnswer: (sdp) => void (answerApplied ??= applyAnswer(sdp).catch(handleSetupError)),
     onCandidate: addCandidate,
-    onFailure: fail,
+    onFailure: reportFailure,
   });
   startStep('serviceUnreachable');
 
   function startStep(failureOnTimeout: RemoteAccessFailure) {
     clearTimeout(stepTimer);
-    stepTimer = setTimeout(() => fail(failureOnTimeout), SETUP_STEP_TIMEOUT_MS);
+    stepTimer = setTimeout(() => reportFailure(failureOnTimeout), SETUP_STEP_TIMEOUT_MS);
   }
 
   async function sendOffer(iceServers: IceServer[]) {
     startStep('serverOffline');
     peer = network.createPeerConnection(iceServers, {
       onCandidate: (candidate) => void sendCandidate(candidate),
-      onFailure: () => fail('networkBlocked'),
+      onFailure: () => reportFailure('networkBlocked'),
     });
     apiChannel = peer.openChannel(API_CHANNEL_LABEL, {
       onMessage(data) {
         clearTimeout(stepTimer);
         listener.onApiMessage(data);
       },
-      onClose: () => fail('serverOffline'),
+      onClose: () => reportFailure('serverOffline'),
     });
     const sdp = await peer.createOffer();
     if (!isClosed) signaling.sendOffer(sdp);
@@ -95,10 +95,10 @@ export function openPeerSession(
   }
 
   function handleSetupError(error: unknown) {
-    fail(error instanceof RemoteAccessError ? error.failure : 'networkBlocked');
+    reportFailure(error instanceof RemoteAccessError ? error.failure : 'networkBlocked');
   }
 
-  function fail(failure: RemoteAccessFailure) {
+  function reportFailure(failure: RemoteAccessFailure) {
     if (isClosed) return;
     close();
     listener.onFailure(new RemoteAccessError(failure));

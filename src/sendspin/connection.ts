@@ -51,10 +51,10 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
       else channel.start();
     },
     onMessage: handleData,
-    onClose: (reason) => fail(new Error(`The Sendspin socket closed: "${reason}".`)),
+    onClose: (reason) => reportFailure(new Error(`The Sendspin socket closed: "${reason}".`)),
   });
   const setupTimer = setTimeout(
-    () => fail(new Error(`The player was not activated within ${SETUP_TIMEOUT_MS} ms.`)),
+    () => reportFailure(new Error(`The player was not activated within ${SETUP_TIMEOUT_MS} ms.`)),
     SETUP_TIMEOUT_MS,
   );
   const conversation = createConversation(options, {
@@ -67,7 +67,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
     onReplyTimeout() {
       silentProbeCount += 1;
       if (silentProbeCount < MAXIMUM_SILENT_PROBE_COUNT) return;
-      fail(new Error(`The server sent nothing during ${silentProbeCount} clock probes.`));
+      reportFailure(new Error(`The server sent nothing during ${silentProbeCount} clock probes.`));
     },
     leave(reason) {
       conversation.sendGoodbye(reason);
@@ -92,7 +92,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
       if (isAuthenticated) channel.receive(data);
       else handleAuthReply(data);
     } catch (error) {
-      fail(error as Error);
+      reportFailure(error as Error);
     }
   }
 
@@ -103,7 +103,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
     socket.close();
   }
 
-  function fail(error: Error) {
+  function reportFailure(error: Error) {
     if (isClosed) return;
     releaseResources();
     options.onFailure(error);

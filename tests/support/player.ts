@@ -12,7 +12,7 @@ export async function launchPlayer(options: Parameters<typeof launchSignedInApp>
 }
 
 /** Drags the pan gesture with this test id, releases it, and lets its animation end. */
-export async function drag(
+export async function performDrag(
   testId: string,
   translation: { translationX?: number; translationY?: number },
 ) {

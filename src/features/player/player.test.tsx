@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import { startExternalSource, startQueue } from '../../../dev/server/playback-scenarios';
-import { drag, launchPlayer } from '../../../tests/support/player';
+import { launchPlayer, performDrag } from '../../../tests/support/player';
 import { advanceTime, launchSignedInApp, press } from '../../../tests/support/render-app';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
 import { publishQueue } from '../../simulated-server/playback';
@@ -14,13 +14,13 @@ const launchWithQueue = (options, version?) =>
 describe('opening', () => {
   test('an upward drag on the mini player opens the player', async () => {
     await launchSignedInApp({ prepareServer: startDemoPlayback });
-    await drag('expand-player', { translationY: -400 });
+    await performDrag('expand-player', { translationY: -400 });
     expect(queryButton('Close player')).toBeOnTheScreen();
   });
 
   test('a short drag returns to the mini player', async () => {
     await launchSignedInApp({ prepareServer: startDemoPlayback });
-    await drag('expand-player', { translationY: -40 });
+    await performDrag('expand-player', { translationY: -40 });
     expect(queryButton('Close player')).toBeNull();
   });
 
@@ -78,7 +78,7 @@ describe('music', () => {
     await fireEvent(screen.getByTestId('seek-bar'), 'layout', {
       nativeEvent: { layout: { width: 222 } },
     });
-    await drag('seek-drag', { translationX: 50 });
+    await performDrag('seek-drag', { translationX: 50 });
     expect(server.getReceivedArguments('players/cmd/seek')).toEqual([
       { player_id: 'kitchen', position: 60 },
     ]);

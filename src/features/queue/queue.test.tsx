@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { startQueue } from '../../../dev/server/playback-scenarios';
-import { drag, launchPlayer } from '../../../tests/support/player';
+import { launchPlayer, performDrag } from '../../../tests/support/player';
 import { advanceTime, launchSignedInApp, press, typeText } from '../../../tests/support/render-app';
 import { playIndex, publishQueueItems, setPlaybackState } from '../../simulated-server/playback';
 import { createQueueItem } from '../../simulated-server/queue-state';
@@ -91,34 +91,34 @@ describe('editing', () => {
 
   test('a drag moves the row', async () => {
     const { queue } = await launchQueue();
-    await drag('reorder-T2', { translationY: 2 * ROW_HEIGHT });
+    await performDrag('reorder-T2', { translationY: 2 * ROW_HEIGHT });
     expect(getServerNames(queue)).toEqual(['T0', 'T1', 'T3', 'T4', 'T2']);
   });
 
   test('a move is shown before the server answers', async () => {
     const { server } = await launchQueue();
     server.suspendCommand('player_queues/move_item');
-    await drag('reorder-T2', { translationY: ROW_HEIGHT });
+    await performDrag('reorder-T2', { translationY: ROW_HEIGHT });
     expect(getMovableNames()).toEqual(['T3', 'T2', 'T4']);
   });
 
   test("a refused move shows the server's message and order", async () => {
     const { server } = await launchQueue();
     server.refuseCommand('player_queues/move_item', 12, 'That item is locked.');
-    await drag('reorder-T2', { translationY: ROW_HEIGHT });
+    await performDrag('reorder-T2', { translationY: ROW_HEIGHT });
     expect(screen.getByText('That item is locked.')).toBeOnTheScreen();
     expect(getMovableNames()).toEqual(['T2', 'T3', 'T4']);
   });
 
   test('a drag stops below the locked rows', async () => {
     const { queue } = await launchQueue();
-    await drag('reorder-T4', { translationY: -4 * ROW_HEIGHT });
+    await performDrag('reorder-T4', { translationY: -4 * ROW_HEIGHT });
     expect(getServerNames(queue)).toEqual(['T0', 'T1', 'T4', 'T2', 'T3']);
   });
 
   test('a row that is dropped at its own index sends nothing', async () => {
     const { server } = await launchQueue();
-    await drag('reorder-T3', { translationY: 10 });
+    await performDrag('reorder-T3', { translationY: 10 });
     expect(server.getReceivedArguments('player_queues/move_item')).toEqual([]);
   });
 
@@ -141,7 +141,7 @@ describe('editing', () => {
 
   test('a swipe removes the row', async () => {
     await launchQueue();
-    await drag('remove-T3', { translationX: -200 });
+    await performDrag('remove-T3', { translationX: -200 });
     expect(getMovableNames()).toEqual(['T2', 'T4']);
   });
 
@@ -324,7 +324,7 @@ describe('Undo', () => {
   test('puts a removed row back', async () => {
     const { queue } = await launchQueue();
     const expectedUris = getUris(queue);
-    await drag('remove-T3', { translationX: -200 });
+    await performDrag('remove-T3', { translationX: -200 });
     await press('Undo');
     expect(getUris(queue)).toEqual(expectedUris);
   });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { createMemoryOutput } from '../../../dev/stand-ins/memory-audio';
 import { createSimulatedPlayback } from '../../../tests/support/simulated-playback';
 import { createAudioScheduler } from './audio-scheduler';
-import { applyPlacement, placeBatch } from './placement';
+import { applyPlacement, computePlacement } from './placement';
 import { createChunk } from './stream-format';
 
 const PCM_FORMAT = { codec: 'pcm' as const, header: new Uint8Array(0) };
@@ -214,7 +214,7 @@ test('a placement never overlaps scheduled audio, and only a splice changes the 
 
   await fc.assert(
     fc.property(requests, (request) => {
-      const placement = placeBatch(request);
+      const placement = computePlacement(request);
       const keptCount = Math.max(0, request.frameCount - placement.skippedFrameCount);
       const ramp = new Float32Array(request.frameCount).map((_zero, index) => index);
       const [samples] = applyPlacement([ramp], placement);

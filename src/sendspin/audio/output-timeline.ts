@@ -1,7 +1,7 @@
 import type { AudioChannels, AudioOutput, ScheduledAudio } from '../../platform/audio';
 import { CONTINUITY_TOLERANCE_US } from './chunk-buffer';
 import { createOutputClock } from './output-clock';
-import { applyPlacement, placeBatch } from './placement';
+import { applyPlacement, computePlacement } from './placement';
 import { FRAMES_PER_MICROSECOND, getEndTimestampUs } from './stream-format';
 
 /** The audio thread can render a block between reading its clock and scheduling. */
@@ -55,7 +55,7 @@ export function createOutputTimeline(output: AudioOutput, getLocalTimeUs: () => 
     appendBatch(channels: AudioChannels, { timestampUs, dueTimeUs, toleranceUs }: BatchTiming) {
       const frameCount = channels[0]?.length ?? 0;
       const lastEntry = entries.at(-1);
-      const placement = placeBatch({
+      const placement = computePlacement({
         frameCount,
         targetFrame: clock.convertToFrame(dueTimeUs - output.getLatencySeconds() * 1e6),
         continuationFrame: lastEntry ? findFrame(lastEntry, timestampUs) : null,

@@ -47,7 +47,7 @@ function shouldSplice(excessFrameCount: number, playedFrameCount: number): boole
 }
 
 /** Decides where a batch plays: seamlessly after the previous one whenever that is close enough. */
-export function placeBatch(request: PlacementRequest): Placement {
+export function computePlacement(request: PlacementRequest): Placement {
   const { targetFrame, continuationFrame, earliestFrame, toleranceFrames } = request;
   const errorFrames = targetFrame - (continuationFrame ?? Infinity);
   const excessFrames = errorFrames - clampMagnitude(errorFrames, toleranceFrames);
