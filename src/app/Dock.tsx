@@ -39,7 +39,7 @@ export function Dock() {
 
 const styles = StyleSheet.create({
   column: { marginTop: -MINI_PLAYER_HEIGHT, zIndex: 1, pointerEvents: 'box-none' },
-  floating: { pointerEvents: 'box-none' },
+  floating: { zIndex: 1, pointerEvents: 'box-none' },
   row: { flexDirection: 'row-reverse', alignItems: 'center' },
   half: { flex: 1 },
 });

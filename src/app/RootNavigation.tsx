@@ -15,7 +15,7 @@ import { Home } from './Home';
 import { MODALS, SHEETS } from './route-tables';
 
 /** In the portrait player, a toast at this fraction of the height covers only the artwork. */
-const PLAYER_TOAST_OFFSET = 0.47;
+const PLAYER_TOAST_OFFSET = 0.52;
 
 function useToastOffset(): number {
   const topSheetName = useNavigationState((state) => state.sheets.at(-1)?.name);
