@@ -1,4 +1,5 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.ACCESS_LOCAL_NETWORK" />
@@ -57,6 +58,8 @@
         android:foregroundServiceType="mediaPlayback"
         android:stopWithTask="true"
         android:exported="false" />
+      <!-- react-native-webrtc declares a screen capture service, which the app never starts. -->
+      <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove" />
       <!-- By default the web view sends lookups and usage statistics to Google. -->
       <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
