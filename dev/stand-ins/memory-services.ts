@@ -26,6 +26,7 @@ export function createMemoryServices() {
   const audio = createMemoryAudio();
   const sharedTexts: string[] = [];
   const secrets = createMemoryStore();
+  const imageStore = createMemoryStore();
   const appLifecycle = createMemoryLifecycle();
   const services = {
     deviceName: 'Test phone',
@@ -39,7 +40,9 @@ export function createMemoryServices() {
     deepLinks: createMemoryDeepLinks(),
     networkMonitor: createMemoryNetworkMonitor(),
     localNetwork: createMemoryLocalNetwork(),
-    clearImageCache: () => Promise.resolve(),
+    imageStore,
+    clearImageCache: () =>
+      Promise.resolve().then(() => imageStore.getKeys().forEach(imageStore.remove)),
     loadAudio: () => Promise.resolve(audio.services),
     loadCryptography: async () => (await import('./portable-cryptography')).portableCryptography,
     loadWebRtc: (): Promise<PeerConnectionFactory> =>

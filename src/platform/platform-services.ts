@@ -31,7 +31,9 @@ export interface PlatformServices {
   appLifecycle: AppLifecycle;
   networkMonitor: NetworkMonitor;
   localNetwork: LocalNetwork;
-  /** Empties the disk cache of `CachedImage`. */
+  /** Holds the images that have no URL, which `CachedImage` cannot load. */
+  imageStore: KeyValueStore;
+  /** Empties `imageStore` and the disk cache of `CachedImage`. */
   clearImageCache: () => Promise<void>;
   surfaces: Surfaces;
   deepLinks: DeepLinks;

@@ -1,9 +1,6 @@
 import { encodeBase64 } from './binary-string';
 import type { ProxyResponse } from './http-proxy';
 
-/** The total length of the cached data URIs. */
-export const MAXIMUM_CACHE_LENGTH = 16 * 1024 * 1024;
-
 interface PendingImage {
   result: Promise<string>;
   /** One for each caller. Undefined for a caller that cannot abort. */
@@ -25,22 +22,9 @@ export function createImageLoader(
   sendRequest: (path: string) => Promise<ProxyResponse>,
   concurrency: number,
 ) {
-  /** By path, least recently used first. */
-  const cache = new Map<string, string>();
   const pendingImages = new Map<string, PendingImage>();
   const queue: (() => void)[] = [];
-  let cacheLength = 0;
   let activeCount = 0;
-
-  function addToCache(path: string, uri: string) {
-    cache.set(path, uri);
-    cacheLength += uri.length;
-    for (const [oldestPath, oldestUri] of cache) {
-      if (cacheLength <= MAXIMUM_CACHE_LENGTH) break;
-      cache.delete(oldestPath);
-      cacheLength -= oldestUri.length;
-    }
-  }
 
   function startQueuedRequest() {
     const start = activeCount < concurrency ? queue.shift() : undefined;
@@ -56,9 +40,7 @@ export function createImageLoader(
     });
     try {
       if (signals.every((signal) => signal?.aborted)) throw new Error('The request was aborted.');
-      const uri = createDataUri(await sendRequest(path));
-      addToCache(path, uri);
-      return uri;
+      return createDataUri(await sendRequest(path));
     } finally {
       pendingImages.delete(path);
       activeCount -= 1;
@@ -67,12 +49,6 @@ export function createImageLoader(
   }
 
   return function loadImage(path: string, signal?: AbortSignal): Promise<string> {
-    const cachedUri = cache.get(path);
-    if (cachedUri !== undefined) {
-      cache.delete(path);
-      cache.set(path, cachedUri);
-      return Promise.resolve(cachedUri);
-    }
     const signals = pendingImages.get(path)?.signals ?? [];
     signals.push(signal);
     const result = pendingImages.get(path)?.result ?? requestImage(path, signals);

@@ -3,10 +3,11 @@ import { getConnectionStatus } from '../../connection/connection-machine';
 import { createSession, type Session } from '../../connection/session';
 import { attachSessionCache } from '../../connection/session-cache';
 import { superviseConnection } from '../../connection/supervise-connection';
-import { CLOSED_ENDPOINT } from '../../music-assistant/endpoint';
+import { CLOSED_ENDPOINT, type Endpoint } from '../../music-assistant/endpoint';
 import { APP_VERSION } from '../../platform/app-version';
 import type { PlatformServices } from '../../platform/platform-services';
 import type { ToastStore } from '../../ui/toast-store';
+import { createOfflineEndpoint, verifyRemoteId } from '../remote-access';
 import type { Account } from './account';
 import { connectAccount } from './account-connector';
 import type { AccountRepository } from './account-repository';
@@ -41,6 +42,12 @@ function checkPermissionOnFailure(
   });
 }
 
+function createInitialEndpoint(platform: PlatformServices, account: Account): Endpoint {
+  const { serverUrl, remoteId } = account;
+  if (serverUrl !== undefined) return createUrlEndpoint(platform, serverUrl);
+  return remoteId === undefined ? CLOSED_ENDPOINT : createOfflineEndpoint(platform, remoteId);
+}
+
 export function openAccountSession(account: Account, dependencies: SessionDependencies): Session {
   const { platform, repository, toasts, updateAccount } = dependencies;
   const { id } = account;
@@ -56,10 +63,7 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
       return connectAccount({ platform, account: currentAccount, secrets }, signal);
     },
     hub: createAccountHub(id, dependencies),
-    initialEndpoint:
-      account.serverUrl === undefined
-        ? CLOSED_ENDPOINT
-        : createUrlEndpoint(platform, account.serverUrl),
+    initialEndpoint: createInitialEndpoint(platform, account),
     storage: repository.openAccountStorage(id),
     toasts,
   });
@@ -71,6 +75,10 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
   superviseConnection(session, platform);
   checkPermissionOnFailure(session, dependencies);
   trackCloudUrl(session, dependencies);
+  verifyRemoteId(session, {
+    readRemoteId: () => repository.readAccount(id)?.remoteId,
+    saveConfirmedId: (remoteId) => updateAccount(id, { remoteId, confirmedRemoteId: remoteId }),
+  });
 
   session.onConnection(({ client }) => {
     const { remoteId } = client.endpoint;

@@ -14,7 +14,7 @@ export const accountSchema = v.object({
   remoteUrl: v.optional(v.string()),
   /** Tried when both URLs fail. */
   remoteId: v.optional(v.string()),
-  /** The last Remote ID by which the server was reached. */
+  /** The last Remote ID that reached the server, or that the server named as its own. */
   confirmedRemoteId: v.optional(v.string()),
   authMethod: v.picklist(['server', 'token', 'hub', 'relay']),
   username: v.string(),

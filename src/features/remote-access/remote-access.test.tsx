@@ -11,7 +11,13 @@ import {
   waitForText,
   waitUntil,
 } from '../../../tests/support/remote-app';
-import { advanceTime, press, SERVER_URL, typeText } from '../../../tests/support/render-app';
+import {
+  advanceTime,
+  launchApp,
+  press,
+  SERVER_URL,
+  typeText,
+} from '../../../tests/support/render-app';
 import { getRoomSelection } from '../../connection/selected-room';
 import { resolveImageSource } from '../../platform/image';
 import { CHUNK_TIMEOUT_MS } from '../../remote-access/chunks';
@@ -19,6 +25,7 @@ import { PROXY_CHANNEL_CONCURRENCY } from '../../remote-access/image-transport';
 import { SETUP_STEP_TIMEOUT_MS } from '../../remote-access/peer-session';
 import { formatRemoteId } from '../../remote-access/remote-id';
 import { startAlbum } from '../../simulated-server/demo/demo-server';
+import { WRITE_DELAY_MS } from './image-cache';
 
 const REMOTE_ROUTE = 'Connected by Remote ID';
 const UNREGISTERED_ID = 'AAAAAAAAAAAAAAAAAAAAAAAAAA';
@@ -145,6 +152,89 @@ describe('over real data channels', () => {
 
     expect(onClosed.mock.calls[0][0].reason).toMatch(expectedReason);
     expect(Date.now() - initialTime).toBeGreaterThanOrEqual(delayMs);
+  });
+});
+
+describe('the image cache', () => {
+  const COVER_PATH = '/imageproxy/blue-hour?size=80';
+
+  async function loadCover(app) {
+    const onSettled = jest.fn();
+    const source = app.getSession().endpoint.getState().getImageSource(COVER_PATH);
+    const result = resolveImageSource(source);
+    result.then(onSettled, onSettled);
+    await waitUntil(() => onSettled.mock.calls.length > 0);
+    return result;
+  }
+
+  test('serves a cover after a reconnection without a second request', async () => {
+    const app = await launchRemoteApp();
+    const cover = await loadCover(app);
+
+    await app.setAtHome(false);
+    await app.waitForRoute(REMOTE_ROUTE);
+
+    expect(await loadCover(app)).toEqual(cover);
+    expect(app.gateway.imageRequests.filter(({ path }) => path === COVER_PATH)).toHaveLength(1);
+  });
+
+  test('shows the covers after a launch while the server is offline', async () => {
+    const app = await launchRemoteApp();
+    await waitUntil(() => getCovers().length >= 4);
+    app.gateway.stop();
+
+    await launchApp(app.platform);
+
+    await waitUntil(() => getCovers().length >= 4);
+    expect(getCovers()[0]!.props.source.uri).toMatch(JPEG_URI_PATTERN);
+  });
+
+  test('loads a cover while storage is full', async () => {
+    const app = await launchRemoteApp();
+    app.platform.imageStore.set = () => {
+      throw new Error('The disk is full.');
+    };
+    await loadCover(app);
+
+    await advanceTime(WRITE_DELAY_MS);
+
+    expect(await loadCover(app)).toMatchObject({ uri: expect.stringMatching(JPEG_URI_PATTERN) });
+  });
+});
+
+describe('an ID that is saved at home by an administrator', () => {
+  async function saveAtHome(changes = {}) {
+    const app = await launchAppWithGateway();
+    app.server.state.users[0]!.user.role = 'admin';
+    await app.saveAccount({ serverUrl: SERVER_URL, ...changes });
+    await advanceTime();
+    return app;
+  }
+
+  test('is reported when it is mistyped, without the signaling service', async () => {
+    const app = await saveAtHome({ remoteId: UNREGISTERED_ID });
+
+    expect(screen.getByText('That Remote ID isn’t this server’s')).toBeOnTheScreen();
+    expect(app.getAccount().remoteId).toBe(UNREGISTERED_ID);
+    expect(hasContactedSignaling(app)).toBe(false);
+  });
+
+  test('is corrected with one press', async () => {
+    const app = await saveAtHome({ remoteId: UNREGISTERED_ID });
+
+    await press('Fix it');
+
+    expect(app.getAccount().remoteId).toBe(app.identity.remoteId);
+  });
+
+  test('is not called unknown when its server is offline at its first use', async () => {
+    const app = await saveAtHome();
+    app.gateway.stop();
+
+    await app.setAtHome(false);
+    await advanceTime(1500);
+
+    expect(screen.getByText(/^Your server is offline/)).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import { createCrashReporter } from './crash-reporter';
 import { NativeAuthorizationBrowser } from './NativeAuthorizationBrowser';
 import { NativeCachedImage } from './NativeCachedImage';
 import { createCloudStore } from './cloud-store';
+import { clearImageStore, imageStore } from './image-store';
 import { createKeyValueStore } from './key-value-store';
 import { localNetwork } from './local-network';
 import { NativeTimePicker } from './NativeTimePicker';
@@ -35,7 +36,11 @@ export function createNativeServices({ signalingUrl }: { signalingUrl: string })
     appLifecycle,
     networkMonitor: createNetworkMonitor(),
     localNetwork,
-    clearImageCache: TurboImage.clearDiskCache,
+    imageStore,
+    async clearImageCache() {
+      clearImageStore();
+      await TurboImage.clearDiskCache();
+    },
     surfaces: createSurfaces(),
     deepLinks,
     loadAudio: async () => (await import('./audio-services')).audioServices,

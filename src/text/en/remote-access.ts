@@ -4,6 +4,11 @@ export const remoteAccess = {
   hint: 'Reaches your server without an address, through Music Assistant’s public service. Find it on the server, under Settings › Remote access.',
   fetch: 'Get ID from server',
   oversizedCommand: 'That’s too much to send by Remote ID. Try fewer items at a time.',
+  mismatch: {
+    title: 'That Remote ID isn’t this server’s',
+    detail: 'It won’t connect away from home.',
+    fix: 'Fix it',
+  },
   errors: {
     wrongLength: 'A Remote ID has {{expectedLength}} letters and digits. This one has {{length}}.',
     malformed: 'That isn’t a Remote ID. Check it for a typo, or paste it.',
