@@ -49,7 +49,9 @@ export function createNativeServices({ signalingUrl }: { signalingUrl: string })
     loadWebRtc: async () => (await import('./peer-connection')).createPeerConnection,
     routePicker,
     crashReporter: createCrashReporter(),
-    shareText: async (message) => void (await Share.share({ message })),
+    async shareText(message) {
+      await Share.share({ message });
+    },
     haptics: { playImpact: () => trigger('impactLight') },
     AuthorizationBrowser: NativeAuthorizationBrowser,
     TimePicker: NativeTimePicker,
