@@ -19,7 +19,7 @@ import { SegmentHeader } from './SegmentHeader';
 import { SegmentRow } from './SegmentRow';
 import { useAnchorItem } from './use-anchor-item';
 import { useRefresh } from './use-refresh';
-import { useRowBlock } from './use-row-block';
+import { getRowKey, useRowBlock } from './use-row-block';
 
 interface SegmentListProps {
   query: LibraryQuery;
@@ -69,7 +69,7 @@ function SegmentList({ query, onLoad }: SegmentListProps) {
         ref={listRef}
         data={rowIndexes}
         extraData={renderRow}
-        keyExtractor={String}
+        keyExtractor={getRowKey}
         renderItem={renderRow}
         estimatedItemSize={layout.rowHeight}
         initialScrollIndex={initialScrollIndex}

@@ -10,6 +10,14 @@ const BLOCK_ROW_COUNT = 4000;
 /** The block moves when the first visible row comes this close to one of its ends. */
 const EDGE_ROW_COUNT = 500;
 
+/**
+ * A list retains the measured size of every key that it has seen. Keys therefore repeat, with a
+ * period that keeps them unique across a block and the next one.
+ */
+export function getRowKey(rowIndex: number): string {
+  return String(rowIndex % (2 * BLOCK_ROW_COUNT));
+}
+
 /** The rows to give a list of `rowCount` rows. The list must maintain its visible content position. */
 export function useRowBlock(rowCount: number) {
   const listRef = useRef<LegendListRef>(null);
