@@ -8,8 +8,12 @@ import { connectToServer } from '../support/connect-client';
 import { findVisibleElements, getText } from './controls';
 import type { World } from './world';
 
-/** Searches, and the lists that follow play history, which the app does not reorder under the user. */
-const UNFOLLOWED_QUERY_PATTERN = /"(search|recommendations?|recentlyPlayed|mostPlayed)"/;
+/**
+ * Searches, and the lists that follow play history, which the app does not reorder under the user.
+ * On 2.7 the one `recommendations` reply contains such a list.
+ */
+const UNFOLLOWED_QUERY_PATTERN =
+  /"(search|recommendations|recently_played|in_progress|recentlyPlayed|mostPlayed)"/;
 
 /** Returns the path and both values of the first difference. */
 function findDifference(actual, expected, path: string): string[] {

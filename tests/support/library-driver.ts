@@ -9,8 +9,10 @@ const ROW_HEIGHT = 62;
 const FRAME_DURATION_MS = 1;
 
 /** The scroll view of the visible library segment or detail screen, found by one of its buttons. */
-export function getScrollView() {
-  let element = screen.getAllByLabelText(/^(Sort by|Play in|More options for)/)[0]!;
+export function getScrollView(
+  descendant = screen.getAllByLabelText(/^(Sort by|Play in|More options for)/)[0]!,
+) {
+  let element = descendant;
   while (element.type !== 'RCTScrollView') element = element.parent!;
   return element;
 }

@@ -13,6 +13,12 @@ const CONTAINING_LIST_KEYS: Partial<Record<string, QueryKey[]>> = {
   podcast: [['episodes']],
 };
 
+/** One of the recommendation rows lists favorites. */
+const RECOMMENDATION_KEYS = [
+  ['browse', 'recommendations'],
+  ['browse', 'recommendation'],
+];
+
 function getOutdatedKeys(event: CatalogEvent): QueryKey[] {
   switch (event.type) {
     case 'itemChanged':
@@ -20,12 +26,11 @@ function getOutdatedKeys(event: CatalogEvent): QueryKey[] {
         ['library', event.mediaType],
         ['item', event.mediaType],
         ...(CONTAINING_LIST_KEYS[event.mediaType] ?? []),
+        // Older servers report a changed favorite only through this event.
+        ...(event.isFavorite === null ? [] : RECOMMENDATION_KEYS),
       ];
     case 'favoriteChanged':
-      return [
-        ['library', event.mediaType],
-        ['item', event.mediaType],
-      ];
+      return [['library', event.mediaType], ['item', event.mediaType], ...RECOMMENDATION_KEYS];
     case 'itemPlayed':
       if (event.mediaType === 'podcast_episode') return [['recentlyPlayed'], ['episodes']];
       if (event.mediaType === 'audiobook') return [['recentlyPlayed'], ['item', 'audiobook']];

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { scrollToRow } from '../../../tests/support/library-driver';
+import { connectToServer } from '../../../tests/support/connect-client';
+import { getScrollView, scrollToRow } from '../../../tests/support/library-driver';
 import {
   advanceTime,
   launchApp,
@@ -100,6 +101,18 @@ describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) =>
     await press('Streamly [Work]');
     await press('Albums');
     expect(screen.getByRole('button', { name: 'Desk Plants Soft Office' })).toBeOnTheScreen();
+  });
+
+  test("Browse's favorites row follows another client's change", async () => {
+    const { server } = await launchSignedInApp({ version });
+    await press('Browse');
+    await scrollToRow(0, getScrollView(screen.getByText('Streamly [Work]')));
+    const getTileCount = () => screen.queryAllByRole('button', { name: /Wading Songs/ }).length;
+    const previousTileCount = getTileCount();
+    const { client } = await connectToServer(server);
+    await client.sendCommand('music/favorites/add_item', { item: 'library://album/10' });
+    await advanceTime(3000);
+    expect(getTileCount()).toBe(previousTileCount + 1);
   });
 });
 
