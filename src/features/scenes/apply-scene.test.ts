@@ -158,3 +158,18 @@ test("a group player keeps its members and scales them to the scene's volume", a
   const { firstVolumes } = await applyToRooms({ upstairs: 50 }, addGroupPlayer);
   expect(firstVolumes).toMatchObject({ 'living-room': 50, study: 36 });
 });
+
+test.each([
+  ['joins another group', { target_player: 'kitchen', player_ids_to_add: ['living-room'] }],
+  ['gains a follower', { target_player: 'living-room', player_ids_to_add: ['study'] }],
+])('nothing plays when the room %s during the volume step', async (_description, memberChange) => {
+  const { firstVolumes, lastToast } = await applyToRooms({ 'living-room': 30 }, (server) => {
+    const setVolume = server.commands['players/cmd/volume_set'];
+    server.commands['players/cmd/volume_set'] = async (context, args, connection) => {
+      await server.commands['players/cmd/set_members'](context, memberChange, connection);
+      return setVolume(context, args, connection);
+    };
+  });
+  expect(firstVolumes).toEqual({});
+  expect(lastToast).toMatchObject({ title: 'Couldn’t apply Sunday' });
+});

@@ -1,4 +1,5 @@
 import { formGroup, runGroupChange } from '../../connection/group-change';
+import { getFollowerIds } from '../../connection/group-compatibility';
 import { playInRoom } from '../../connection/play-in-room';
 import { setPowered } from '../../connection/power';
 import { getRoomSelection } from '../../connection/selected-room';
@@ -65,29 +66,42 @@ async function setRoomVolumes(session: Session, rooms: PlannedRoom[]): Promise<b
   return (await setVolumes(true)) && setVolumes(false);
 }
 
+/** Another client can regroup the rooms while their volumes are being set. */
+function isGroupWithinScene(session: Session, leaderId: string, playerIds: string[]): boolean {
+  const leader = session.playback.getState().players[leaderId];
+  if (!leader || leader.leaderId) return false;
+  return leader.isGroup || getFollowerIds(leader).every((id) => playerIds.includes(id));
+}
+
 /**
  * Groups the rooms, sets their volumes and starts the media, each after the server has confirmed the
  * step before. A step that fails shows a toast, and the later ones do not run.
  */
 export async function applyScene(session: Session, scene: Scene): Promise<boolean> {
-  const { rooms, warnings } = planScene(session.playback.getState(), scene.rooms);
-  const detail = warnings.join(' ');
-  const leader = rooms[0]?.player;
-  if (!leader) {
+  function showFailure(detail: string) {
     session.toasts.showToast({ title: t('scenes.applyFailed', { name: scene.name }), detail });
     return false;
   }
 
+  const { rooms, warnings } = planScene(session.playback.getState(), scene.rooms);
+  const detail = warnings.join(' ');
+  const leader = rooms[0]?.player;
+  if (!leader) return showFailure(detail);
+
   const playerIds = rooms.map(({ player }) => player.id);
-  const isPlaying =
+  const areRoomsReady =
     (await powerOnRooms(session, rooms)) &&
     (await groupRooms(session, leader, playerIds)) &&
-    (await setRoomVolumes(session, rooms)) &&
-    (await playInRoom(session, leader.id, {
-      uris: [scene.media.uri],
-      option: 'replace',
-      isShuffled: scene.shuffle,
-    }));
+    (await setRoomVolumes(session, rooms));
+  if (!areRoomsReady) return false;
+  if (!isGroupWithinScene(session, leader.id, playerIds))
+    return showFailure(t('scenes.roomsRegrouped'));
+
+  const isPlaying = await playInRoom(session, leader.id, {
+    uris: [scene.media.uri],
+    option: 'replace',
+    isShuffled: scene.shuffle,
+  });
   if (!isPlaying) return false;
 
   const { store, selectRoom } = getRoomSelection(session);

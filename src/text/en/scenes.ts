@@ -18,6 +18,7 @@ export const scenes = {
   deleteFailed: 'Couldn’t delete the scene',
   restoreFailed: 'Couldn’t bring the scene back',
   applyFailed: 'Couldn’t apply {{name}}',
+  roomsRegrouped: 'Its rooms were just regrouped from another device. Apply it again.',
   roomsSkipped: 'Some rooms were skipped',
   skipReasons: {
     missing: '{{name}} is no longer on your server.',
