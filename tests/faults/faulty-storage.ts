@@ -14,10 +14,16 @@ export function createFaultyPlatform() {
     null;
 
   function applyWrite(write: () => void, isRemoval: boolean) {
-    if (!fault || (isRemoval && fault.type !== 'killed')) return write();
+    if (!fault || (isRemoval && fault.type !== 'killed')) {
+      write();
+      return;
+    }
     fault.remainingWriteCount -= 1;
     const hasRecovered = fault.type === 'transient' && fault.hasOccurred;
-    if (fault.remainingWriteCount >= 0 || hasRecovered) return write();
+    if (fault.remainingWriteCount >= 0 || hasRecovered) {
+      write();
+      return;
+    }
     fault.hasOccurred = true;
     if (fault.type !== 'killed') throw new Error('No space left on device.');
   }

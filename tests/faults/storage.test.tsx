@@ -108,7 +108,7 @@ async function runWithFault(operation, fault: StorageFault, writeCount: number) 
   const { platform } = context;
   const previousData = await readUserData(platform);
   platform.startFault(fault, writeCount);
-  await Promise.allSettled([(async () => operation(context))()]);
+  await Promise.allSettled([Promise.resolve(context).then(operation)]);
   await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
   context.app.dispose();
   const hasFaultOccurred = platform.endFault();
@@ -220,7 +220,7 @@ describe('a mutated stored value', () => {
     const { platform, mutations, storeMutation } = await prepareMutations(() => true);
     const expectedData = await readUserData(platform);
     await fc.assert(
-      fc.asyncProperty(mutations, async (mutation) => {
+      fc.property(mutations, async (mutation) => {
         storeMutation(mutation);
         const app = createApp(platform);
         await jest.advanceTimersByTimeAsync(100);
@@ -241,7 +241,7 @@ describe('a mutated stored value', () => {
       /\.cache\.(playback|queries\.value)/.test(key),
     );
     await fc.assert(
-      fc.asyncProperty(mutations, async (mutation) => {
+      fc.property(mutations, async (mutation) => {
         await quitApp();
         storeMutation(mutation);
         await launchApp(platform);

@@ -12,7 +12,7 @@ function findNamedRoomIds(world: World, text: string): string[] {
 
 /** The rooms that the control names, or else that the nearest card or row around it names. */
 function findEnclosingRoomIds(world: World, { element }: Control): string[] {
-  for (let ancestor = element; ancestor; ancestor = ancestor.parent) {
+  for (let ancestor: typeof element | null = element; ancestor; ancestor = ancestor.parent) {
     const roomIds = findNamedRoomIds(world, getText(ancestor));
     if (roomIds.length > 0) return roomIds;
   }

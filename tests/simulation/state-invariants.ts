@@ -19,7 +19,7 @@ const UNFOLLOWED_QUERY_PATTERN =
 function findDifference(actual, expected, path: string): string[] {
   if (isDeepStrictEqual(actual, expected)) return [];
   if (!actual || !expected || typeof actual !== 'object' || typeof expected !== 'object') {
-    const format = (value) => JSON.stringify(value)?.slice(0, 120);
+    const format = (value) => JSON.stringify(value ?? null).slice(0, 120);
     return [`${path} is ${format(actual)} in the app and ${format(expected)} on the server`];
   }
   return Object.keys({ ...actual, ...expected })
