@@ -7,6 +7,7 @@ import { useTheme } from '../../ui/theme';
 import type { Tint } from '../../ui/tint';
 import { radii, shadows, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsShortViewport } from '../../ui/viewport';
 import { ItemArtwork } from './ItemArtwork';
 import { useDetailArtworkSize } from './use-detail-screen';
 
@@ -39,6 +40,7 @@ export function DetailHeader(props: DetailHeaderProps) {
   const { isDark, colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const artworkSize = useDetailArtworkSize();
+  const isSideBySide = useIsShortViewport();
   const topColor = (isDark ? tint?.surface : tint?.lightSurface) ?? colors.background;
 
   return (
@@ -48,18 +50,20 @@ export function DetailHeader(props: DetailHeaderProps) {
         backgroundImage: `linear-gradient(180deg, ${topColor}, ${colors.background})`,
       }}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isSideBySide && styles.sideBySide]}>
         <View style={[styles.artwork, item.mediaType === 'artist' && styles.round]}>
           <ItemArtwork item={item} size={artworkSize} radius={radii.cover} />
         </View>
-        <Text role="heading" variant="title" isCentered numberOfLines={3}>
-          {item.name}
-        </Text>
-        {subtitle !== '' && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
-        <Text variant="secondary" color="textSecondary" isCentered style={styles.details}>
-          {details || ' '}
-        </Text>
-        {children}
+        <View style={[styles.summary, isSideBySide && styles.fill]}>
+          <Text role="heading" variant="title" isCentered numberOfLines={3}>
+            {item.name}
+          </Text>
+          {subtitle !== '' && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
+          <Text variant="secondary" color="textSecondary" isCentered style={styles.details}>
+            {details || ' '}
+          </Text>
+          {children}
+        </View>
       </View>
     </View>
   );
@@ -75,6 +79,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
   },
+  sideBySide: { flexDirection: 'row', gap: spacing.xl },
+  summary: { alignSelf: 'stretch', alignItems: 'center', gap: 3 },
+  fill: { flex: 1 },
   artwork: { borderRadius: radii.cover, boxShadow: shadows.cover, marginBottom: spacing.md },
   round: { borderRadius: radii.round },
   // The padding reaches the touch target's height, and the margin keeps it out of the layout.
