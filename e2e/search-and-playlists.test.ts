@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { getPlaylistTracks } from '../src/simulated-server/catalog';
+import { startDrag } from './support/drag';
 import { testFlow } from './support/test-flow';
 
 testFlow('acceptance 3: "blue" with the Albums filter is grouped by account', async (app) => {
@@ -20,11 +21,7 @@ testFlow('a dragged track keeps its new position in the playlist', async (app) =
   await app.press('More options');
   await app.press('Reorder');
 
-  const handle = app.findControl('Reorder Deep Blue Nothing');
-  await handle.hover();
-  const { x, y, width, height } = (await handle.boundingBox()) ?? assert.fail('No handle.');
-  await app.page.mouse.down();
-  await app.page.mouse.move(x + width / 2, y + height / 2 + 128, { steps: 15 });
+  await startDrag(app.findControl('Reorder Deep Blue Nothing'), { y: 128 });
   const resumeMove = app.server.suspendCommand('music/playlists/move_playlist_track');
   await app.page.mouse.up();
   await app.waitForText('Moving…');
