@@ -150,7 +150,10 @@ describeWithPlayers('the queue', () => {
   ])('Undo after %s restores the items, the index and the position', async (_name, changeQueue) => {
     await playSecondTrackAt(40);
     await changeQueue();
-    await waitUntil(() => getQueue().itemCount < 5);
+    // A real server can announce the new item count before the new current item.
+    await waitUntil(
+      () => getQueue().itemCount < 5 && getQueue().currentItem?.name !== tracks[1].name,
+    );
     getToast().action.onPress();
     await waitForTrack(1);
     await waitUntil(() => getPosition() >= 39, 5000);
