@@ -50,11 +50,14 @@ async function findPlaybackDifferences(world: World) {
   );
 }
 
-/** A screen draws an item's favorite state from the favorites store where that has one. */
+/**
+ * A screen draws an item's favorite state from the favorites store where that has one. The server
+ * marks only the library's copy of a service's item, so only that copy can be compared.
+ */
 function applyFavorites(data: unknown, world: World) {
   const { confirmed } = getFavorites(world.getSession()).store.getState();
   const applyFavorite = (_key: string, value) =>
-    value?.uri in confirmed && 'isFavorite' in value
+    value?.provider === 'library' && value.uri in confirmed && 'isFavorite' in value
       ? { ...value, isFavorite: confirmed[value.uri] }
       : value;
   return JSON.parse(JSON.stringify(data, applyFavorite));
