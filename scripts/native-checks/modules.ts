@@ -71,7 +71,8 @@ function findIosProblems(rootDirectory: string, outputDirectory: string, spec: M
 
   const className = readIosProviders(rootDirectory).modulesProvider?.[spec.moduleName];
   const file = findObjectiveCClass(rootDirectory, className);
-  if (!file) return [`${spec.path}: modulesProvider names no existing class for ${spec.moduleName}`];
+  if (!file)
+    return [`${spec.path}: modulesProvider names no existing class for ${spec.moduleName}`];
   return describeMissingMethods(file, getSelectors(protocol), getSelectors(file.text));
 }
 

@@ -216,7 +216,9 @@ describe('property lists', () => {
 
   test('another App Group in the extension fails', () => {
     editFile('ios/Widgets/Widgets.entitlements', '<string>group.', '<string>group.other.');
-    expect(findPropertyListProblems(root)).toEqual([expect.stringContaining('must have the value')]);
+    expect(findPropertyListProblems(root)).toEqual([
+      expect.stringContaining('must have the value'),
+    ]);
   });
 
   test('malformed XML fails', () => {
