@@ -34,6 +34,7 @@ const NATIVE_SERVICE_LIBRARIES = [
   'react-native-config',
   'react-native-audio-api',
   'react-native-cloud-storage',
+  'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-mmkv',

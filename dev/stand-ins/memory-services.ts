@@ -35,6 +35,7 @@ export function createMemoryServices() {
     cloudStore: createMemoryCloudStore(),
     openSocket: network.openSocket,
     sendHttpRequest: network.sendHttpRequest,
+    getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     appLifecycle,
     surfaces: createMemorySurfaces(appLifecycle),
     deepLinks: createMemoryDeepLinks(),

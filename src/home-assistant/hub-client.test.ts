@@ -2,18 +2,22 @@ import { attachHub, createTestHub } from '../../dev/hub/test-hub';
 import { createTestServer } from '../../dev/server/test-server';
 import { createMemoryNetwork } from '../../dev/stand-ins/memory-network';
 import { createAlarmDefinition } from '../../tests/support/alarm-definition';
+import { createHttpEndpoint } from '../music-assistant/endpoint';
+import { startHubLogin } from '../music-assistant/hub-login';
 import { createAccessTokens } from './access-tokens';
 import { encodeAutomation } from './alarm-automation';
 import { getAlarmOverview } from './alarm-overview';
 import { createAlarmId, deleteAlarm, saveAlarm, setAlarmEnabled } from './alarm-store';
 import { openHubClient } from './hub-client';
 import { openIngressEndpoint } from './ingress';
-import { readAuthorizationCode } from './oauth';
+import { readAuthorizationCode, requestRefreshToken } from './oauth';
 
 const HUB_URL = 'http://192.168.1.10:8123';
 
+const getRandomBytes = (byteCount) => new Uint8Array(byteCount).fill(0x0a);
+
 function setUpHub() {
-  const network = createMemoryNetwork();
+  const network = { ...createMemoryNetwork(), getRandomBytes };
   const hub = createTestHub(createTestServer());
   attachHub(network, HUB_URL, hub);
   const token = hub.authorization.issueRefreshToken('administrator');
@@ -145,6 +149,36 @@ test('the ingress session survives a cookie that iOS prepends with a comma', asy
 
   const cookieHeader = network.attempts.at(-1)?.headers?.Cookie;
   expect(hub.supervisor.acceptCookie(`proxy=stored,${cookieHeader}`)).toBe(true);
+});
+
+describe('128 bits of the platform’s secure random source', () => {
+  const expectedToken = '0a'.repeat(16);
+
+  test('are the OAuth state', async () => {
+    const { hub, network } = setUpHub();
+    const openPage = jest.fn(async (url) => hub.authorization.completeSignIn(url, 'member'));
+
+    await requestRefreshToken(network, HUB_URL, openPage);
+
+    expect(new URL(openPage.mock.calls[0][0]).searchParams.get('state')).toBe(expectedToken);
+  });
+
+  test('are the state of the server’s own login', async () => {
+    const { network } = setUpHub();
+    const body = JSON.stringify({ authorization_url: HUB_URL });
+    const sendHttpRequest = async () => ({ status: 200, headers: {}, body });
+    const endpoint = createHttpEndpoint(HUB_URL, network.openSocket, {}, sendHttpRequest);
+
+    expect(await startHubLogin(endpoint, network)).toMatchObject({ state: expectedToken });
+  });
+
+  test('are the ingress client key', async () => {
+    const { network, connect } = setUpHub();
+
+    const endpoint = await openIngressEndpoint(network, await connect());
+
+    expect(endpoint.ingressClientKey).toBe(expectedToken);
+  });
 });
 
 describe('ownership', () => {

@@ -1,8 +1,8 @@
-import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { decodeValue } from '../music-assistant/decoding';
 import { createHttpEndpoint, type Endpoint } from '../music-assistant/endpoint';
 import { CommandError } from '../music-assistant/errors';
+import { createRandomToken, type RandomSource } from '../platform/random';
 import type { Socket, SocketListener } from '../platform/socket';
 import { HubError } from './errors';
 import type { HubClient } from './hub-client';
@@ -90,15 +90,18 @@ function openDependentSocket(
  * Returns the route to the Music Assistant add-on through `hub`, valid until `hub` closes. The
  * Supervisor identifies the user, so a client on this route sends no token.
  */
-export async function openIngressEndpoint(network: HubNetwork, hub: HubClient): Promise<Endpoint> {
+export async function openIngressEndpoint(
+  platform: HubNetwork & RandomSource,
+  hub: HubClient,
+): Promise<Endpoint> {
   const ingressUrl = await findIngressUrl(hub);
   const cookie = createCookieHeader(await openIngressSession(hub));
-  const ingressClientKey = uuid.v4();
+  const ingressClientKey = createRandomToken(platform);
   const openedAt = Date.now();
 
-  let route = createHttpEndpoint(ingressUrl, network.openSocket, { Cookie: cookie });
+  let route = createHttpEndpoint(ingressUrl, platform.openSocket, { Cookie: cookie });
   // After a network change another host can have the hub's address, and must not get the cookie.
-  void hub.closed.then(() => (route = createHttpEndpoint(ingressUrl, network.openSocket)));
+  void hub.closed.then(() => (route = createHttpEndpoint(ingressUrl, platform.openSocket)));
 
   return {
     ingressClientKey,

@@ -1,7 +1,7 @@
-import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { URL, URLSearchParams } from 'whatwg-url-minimum';
 import { ConnectionClosedError } from '../music-assistant/errors';
+import { createRandomToken, type RandomSource } from '../platform/random';
 import { HubError } from './errors';
 import { decodeBody, sendRequest, type HubNetwork } from './network';
 
@@ -45,11 +45,11 @@ export function readAuthorizationCode(redirectUrl: string, expectedState: string
 
 /** Runs the authorization code flow and returns a refresh token. */
 export async function requestRefreshToken(
-  network: HubNetwork,
+  platform: HubNetwork & RandomSource,
   baseUrl: string,
   openPage: OpenAuthorizationPage,
 ): Promise<string> {
-  const state = uuid.v4();
+  const state = createRandomToken(platform);
   const query = new URLSearchParams({
     response_type: 'code',
     client_id: CLIENT_ID,
@@ -57,7 +57,7 @@ export async function requestRefreshToken(
     state,
   });
   const redirectUrl = await openPage(`${baseUrl}/auth/authorize?${query.toString()}`, CLIENT_ID);
-  const response = await requestToken(network, baseUrl, {
+  const response = await requestToken(platform, baseUrl, {
     grant_type: 'authorization_code',
     code: readAuthorizationCode(redirectUrl, state),
   });

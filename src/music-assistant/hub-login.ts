@@ -1,6 +1,6 @@
-import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { URLSearchParams } from 'whatwg-url-minimum';
+import { createRandomToken, type RandomSource } from '../platform/random';
 import type { Endpoint } from './endpoint';
 
 /** Every server version redirects to loopback without a consent page. Nothing listens there. */
@@ -16,8 +16,8 @@ const responseSchema = v.pipe(
  * Starts the server's own Home Assistant login. The page at `pageUrl` ends in a redirect with `state`,
  * and a server token as `code`. Returns null when the server does not offer this login.
  */
-export async function startHubLogin(endpoint: Endpoint) {
-  const state = uuid.v4();
+export async function startHubLogin(endpoint: Endpoint, randomSource: RandomSource) {
+  const state = createRandomToken(randomSource);
   const query = new URLSearchParams({
     provider_id: 'homeassistant',
     return_url: `${HUB_LOGIN_RETURN_URL}?state=${state}`,

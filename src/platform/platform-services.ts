@@ -12,6 +12,7 @@ import type { CachedImageProps } from './image';
 import type { LocalNetwork } from './local-network';
 import type { NetworkMonitor } from './network-monitor';
 import type { PeerConnectionFactory } from './peer-connection';
+import type { RandomSource } from './random';
 import type { RoutePicker } from './route-picker';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
@@ -19,7 +20,7 @@ import type { Surfaces } from './surfaces';
 import type { TimePickerProps } from './time-picker';
 
 /** Everything that the app needs from the device. Each entry point passes its own implementation. */
-export interface PlatformServices {
+export interface PlatformServices extends RandomSource {
   /** Names this device in the server's list of tokens. */
   deviceName: string;
   keyValueStore: KeyValueStore;

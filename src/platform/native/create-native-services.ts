@@ -15,6 +15,7 @@ import { createKeyValueStore } from './key-value-store';
 import { localNetwork } from './local-network';
 import { NativeTimePicker } from './NativeTimePicker';
 import { createNetworkMonitor } from './network-monitor';
+import { getRandomBytes } from './random';
 import { routePicker } from './route-picker';
 import { secureStore } from './secure-store';
 import { createSurfaces } from './surfaces';
@@ -33,6 +34,7 @@ export function createNativeServices({ signalingUrl }: { signalingUrl: string })
     openSocket: (url, listener, headers = {}) =>
       adaptWebSocket(new WebSocket(url, null, { headers }), listener),
     sendHttpRequest: sendFetchRequest,
+    getRandomBytes,
     appLifecycle,
     networkMonitor: createNetworkMonitor(),
     localNetwork,

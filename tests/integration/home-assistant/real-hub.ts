@@ -17,6 +17,7 @@ export const ADMINISTRATOR = { username: 'owner', password: 'owner-password' };
 export const MEMBER = { username: 'member', password: 'member-password' };
 
 export const network = {
+  getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
   sendHttpRequest: sendFetchRequest,
   openSocket: (url, listener) => adaptWebSocket(new WebSocket(url), listener),
 };

@@ -49,7 +49,7 @@ async function signInThroughIngress(
 /** The server's own Home Assistant login. It yields a server token and no hub credential. */
 async function signInWithServerLogin(context: SignInContext, values: AccountFormValues) {
   const result = await signInAtAddress(context, values, async ({ endpoint }, signal) => {
-    const login = await startHubLogin(endpoint);
+    const login = await startHubLogin(endpoint, context.platform);
     if (!login) throw new HubError('noHubLogin');
     const redirectUrl = await context.openAuthorizationPage(login.pageUrl, HUB_LOGIN_RETURN_URL);
     const loginToken = readAuthorizationCode(redirectUrl, login.state);
