@@ -3,6 +3,7 @@ import { findCodegenProblems } from './native-checks/codegen';
 import { findManifestProblems } from './native-checks/manifest';
 import { findMessageKeyProblems } from './native-checks/message-keys';
 import { findPropertyListProblems } from './native-checks/property-lists';
+import { findRedirectHookProblems } from './native-checks/redirect-hooks';
 import { findResourceProblems } from './native-checks/resources';
 import { findSyntaxProblems } from './native-checks/syntax';
 import { findTargetProblems } from './native-checks/targets';
@@ -14,6 +15,7 @@ const CHECKS = [
   findPropertyListProblems,
   findManifestProblems,
   findResourceProblems,
+  findRedirectHookProblems,
   findCodegenProblems,
   findAutolinkingProblems,
 ];

@@ -8,6 +8,7 @@ import { findManifestProblems } from './manifest';
 import { findMessageKeyProblems } from './message-keys';
 import { findModuleProblems } from './modules';
 import { findPropertyListProblems } from './property-lists';
+import { findRedirectHookProblems } from './redirect-hooks';
 import { findResourceProblems } from './resources';
 import { findSyntaxProblems } from './syntax';
 import { findTargetProblems } from './targets';
@@ -249,6 +250,20 @@ describe('the Android manifest and resources', () => {
     editFile('android/app/src/main/res/layout/room_widget.xml', '@+id/title', '@+id/name');
     expect(findResourceProblems(root)).toEqual([
       expect.stringContaining('RoomWidgetProvider.kt: the resource id/title does not exist'),
+    ]);
+  });
+});
+
+describe('redirect hooks', () => {
+  test('the project installs all of them', () => {
+    expect(findRedirectHookProblems(root)).toEqual([]);
+  });
+
+  test('one that is commented out is reported', () => {
+    const path = `${KOTLIN_DIRECTORY}/MainApplication.kt`;
+    editFile(path, 'NetworkingModule.set', '// NetworkingModule.set');
+    expect(findRedirectHookProblems(root)).toEqual([
+      `${path}: does not install the redirect policy for fetch on Android`,
     ]);
   });
 });

@@ -41,6 +41,9 @@ export interface AudioSession {
   subscribe: (listener: (event: AudioSessionEvent) => void) => () => void;
 }
 
+/** The lock screen shows artwork almost as wide as the display. */
+export const MEDIA_CONTROLS_ARTWORK_PIXEL_SIZE = 1024;
+
 export interface MediaControlsState {
   title: string;
   artist: string;

@@ -20,6 +20,6 @@ export interface HttpResponse {
 
 /**
  * Resolves for every status code, and rejects on a network failure, a timeout or an abort.
- * It follows redirects and neither sends nor stores cookies.
+ * It follows no redirect, so `headers` and `body` reach only `url`. It neither sends nor stores cookies.
  */
 export type HttpClient = (request: HttpRequest) => Promise<HttpResponse>;

@@ -3,6 +3,7 @@ import type { RequestHeaders } from './socket';
 
 export interface RemoteImageSource {
   uri: string;
+  /** Sent only to the origin of `uri`, also when the response is a redirect. */
   headers?: RequestHeaders;
   /** Identifies the image in the disk cache, whichever address it was loaded from. */
   cacheKey: string;

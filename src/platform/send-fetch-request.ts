@@ -1,6 +1,8 @@
 import type { HttpClient } from './http';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+/** React Native ignores `redirect`. NonRedirectingRequestHandler.mm and MainApplication.kt apply it. */
+const FETCH_OPTIONS = { credentials: 'omit', redirect: 'manual' } as const;
 
 /** The `HttpClient` on the global `fetch`. */
 export const sendFetchRequest: HttpClient = async ({ url, signal, timeoutMs, ...options }) => {
@@ -11,11 +13,7 @@ export const sendFetchRequest: HttpClient = async ({ url, signal, timeoutMs, ...
   signal?.addEventListener('abort', abortRequest);
 
   try {
-    const response = await fetch(url, {
-      ...options,
-      credentials: 'omit',
-      signal: controller.signal,
-    });
+    const response = await fetch(url, { ...options, ...FETCH_OPTIONS, signal: controller.signal });
     const headers: Record<string, string> = {};
     const addHeader = (value: string, name: string) => (headers[name.toLowerCase()] = value);
     response.headers.forEach(addHeader);

@@ -12,7 +12,7 @@ export interface Socket {
 
 export type RequestHeaders = Readonly<Record<string, string>>;
 
-/** Opens a WebSocket. The listener is never called before the factory returns. */
+/** Opens a WebSocket, and follows no redirect. The listener is never called before the factory returns. */
 export type SocketFactory = (
   url: string,
   listener: SocketListener,

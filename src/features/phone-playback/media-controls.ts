@@ -4,11 +4,14 @@ import { getRoomSelection } from '../../connection/selected-room';
 import type { Session } from '../../connection/session';
 import { seekTo, skipToNext, skipToPrevious } from '../../connection/transport';
 import { getImageSource } from '../../music-assistant/images';
-import type { MediaControls, MediaControlsCommand } from '../../platform/audio';
+import {
+  MEDIA_CONTROLS_ARTWORK_PIXEL_SIZE,
+  type MediaControls,
+  type MediaControlsCommand,
+} from '../../platform/audio';
 import { getPhoneStatusStore } from './phone-status';
 import type { PlaybackController } from './playback-controller';
 
-const ARTWORK_PIXEL_SIZE = 1024;
 /** How long paused playback stays on the lock screen. */
 const PAUSE_TIMEOUT_MS = 10 * 60_000;
 
@@ -47,7 +50,9 @@ export function connectMediaControls(
       controls.show({
         title,
         artist,
-        artwork: image && getImageSource(session.endpoint.getState(), image, ARTWORK_PIXEL_SIZE),
+        artwork:
+          image &&
+          getImageSource(session.endpoint.getState(), image, MEDIA_CONTROLS_ARTWORK_PIXEL_SIZE),
         isPlaying: isAudible,
         elapsedSeconds: getPositionSeconds(nowPlaying, Date.now()),
         durationSeconds,

@@ -1,7 +1,13 @@
+import { Platform } from 'react-native';
 import TurboImage from 'react-native-turbo-image';
 import type { CachedImageProps } from '../image';
 
 const FADE_DURATION_MS = 180;
+/**
+ * Both cache by `cacheKey` with no expiry. On iOS only `urlCache` selects the pipeline that
+ * ImageLoading.swift configures; the library's other one forwards headers on a redirect.
+ */
+const CACHE_POLICY = Platform.OS === 'ios' ? 'urlCache' : 'dataCache';
 
 export function NativeCachedImage({ source, size, onError }: CachedImageProps) {
   return (
@@ -9,7 +15,7 @@ export function NativeCachedImage({ source, size, onError }: CachedImageProps) {
       source={source}
       style={{ width: size, height: size }}
       resizeMode="cover"
-      cachePolicy="dataCache"
+      cachePolicy={CACHE_POLICY}
       fadeDuration={FADE_DURATION_MS}
       onFailure={onError}
     />

@@ -5,11 +5,13 @@ import type { Surfaces } from '../surfaces';
 
 /** Android runs timers in the background only during a headless task. SurfacesModule.kt ends it. */
 const NOTIFICATION_TASK_NAME = 'RoomNotification';
+/** The largest presentation is 120 points. ActivityKit does not render oversized images. */
+const SURFACE_ARTWORK_PIXEL_SIZE = 300;
 
-export function saveArtwork(source: ResolvedImageSource, fileName: string): Promise<void> {
-  return 'asset' in source
-    ? NativeSurfaces.saveArtwork(Image.resolveAssetSource(source.asset)?.uri ?? '', {}, fileName)
-    : NativeSurfaces.saveArtwork(source.uri, source.headers ?? {}, fileName);
+export function saveArtwork(source: ResolvedImageSource, fileName: string, pixelSize: number) {
+  const { uri = '', headers = {} } =
+    'asset' in source ? { uri: Image.resolveAssetSource(source.asset)?.uri } : source;
+  return NativeSurfaces.saveArtwork(uri, headers, fileName, pixelSize);
 }
 
 export function createSurfaces(): Surfaces {
@@ -27,7 +29,7 @@ export function createSurfaces(): Surfaces {
       end: (dismissAt) => NativeSurfaces.endLiveActivity(dismissAt),
     },
     artwork: {
-      save: saveArtwork,
+      save: (source, fileName) => saveArtwork(source, fileName, SURFACE_ARTWORK_PIXEL_SIZE),
       remove: (fileName) => NativeSurfaces.removeArtwork(fileName),
       clear: () => NativeSurfaces.clearArtwork(),
     },

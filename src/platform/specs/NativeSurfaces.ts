@@ -15,7 +15,13 @@ export interface Spec extends TurboModule {
   publishWidgetSnapshot(snapshotJson: string | null): void;
   publishWatchState(stateJson: string): void;
 
-  saveArtwork(uri: string, headers: CodegenTypes.UnsafeObject, fileName: string): Promise<void>;
+  /** Writes a square JPEG whose side is `pixelSize`. */
+  saveArtwork(
+    uri: string,
+    headers: CodegenTypes.UnsafeObject,
+    fileName: string,
+    pixelSize: number,
+  ): Promise<void>;
   getArtworkPath(fileName: string): Promise<string>;
   removeArtwork(fileName: string): void;
   clearArtwork(): void;
