@@ -9,6 +9,7 @@ import { createMemoryCrashReporter } from './memory-crash-reporter';
 import { createMemoryLifecycle, createMemoryNetworkMonitor } from './memory-device';
 import { createMemoryLocalNetwork } from './memory-local-network';
 import { createMemoryNetwork } from './memory-network';
+import { createMemoryScreenReader } from './memory-screen-reader';
 import { createMemoryDeepLinks, createMemorySurfaces } from './memory-surfaces';
 
 export function createSecureStore(store: KeyValueStore): SecureStore {
@@ -53,6 +54,7 @@ export function createMemoryServices() {
     crashReporter: createMemoryCrashReporter(),
     shareText: (text) => Promise.resolve(void sharedTexts.push(text)),
     haptics: { playImpact: () => undefined },
+    screenReader: createMemoryScreenReader(),
     AuthorizationBrowser: (props) => createElement('Browser', { testID: 'browser', ...props }),
     TimePicker: (props) => createElement('TimePicker', { testID: 'time-picker', ...props }),
     CachedImage: (props) => createElement('CachedImage', { testID: 'cached-image', ...props }),

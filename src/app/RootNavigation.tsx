@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SessionContext } from '../connection/session-context';
 import { useAccountState, WelcomeScreen } from '../features/accounts';
 import { useDockHeight } from '../features/now-playing';
+import { FocusManager } from '../navigation/FocusManager';
 import { Layer } from '../navigation/Layer';
 import { useNavigationState } from '../navigation/navigator';
 import { SheetHost } from '../navigation/SheetHost';
@@ -35,7 +36,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
   const toastOffset = useToastOffset();
 
   const layers = (
-    <>
+    <FocusManager>
       <Layer isActive={!hasSheet}>
         <StackView entries={modals} table={MODALS}>
           {session ? <Home /> : <WelcomeScreen />}
@@ -43,7 +44,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
       </Layer>
       <SheetHost table={SHEETS} />
       <ToastHost toasts={toasts} bottom={safeAreaBottom + toastOffset + spacing.sm} />
-    </>
+    </FocusManager>
   );
 
   if (!session) return layers;

@@ -16,7 +16,7 @@ export function createApp(platform: PlatformServices) {
   const settings = createAppSettings(platform.keyValueStore, isDemo);
   platform.crashReporter.setEnabled(settings.isCrashReportingEnabled.getState());
   settings.isCrashReportingEnabled.subscribe(platform.crashReporter.setEnabled);
-  const toasts = createToastStore();
+  const toasts = createToastStore(platform.screenReader.isEnabled);
   const navigator = createNavigator();
   const accounts = createAccountManager(platform, toasts);
   const services: AppServices = { platform, settings, toasts, navigator, accounts };

@@ -29,6 +29,7 @@ export function QueryFallback({ query, errorTitle, skeleton, empty }: QueryFallb
   if (query.error) {
     return (
       <EmptyState
+        isAnnounced
         icon={CircleAlert}
         title={errorTitle}
         message={describeError(query.error)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../text/translate';
+import { useFocusTargetSetter } from '../ui/accessibility';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
@@ -32,6 +33,7 @@ interface SheetProps {
 export function Sheet({ title, subtitle, leading, footer, children }: SheetProps) {
   const { isOpen, close } = useEntry();
   const colors = useColors();
+  const setFocusTarget = useFocusTargetSetter();
   const insets = useSafeAreaInsets();
   const { width } = useViewport();
   const marginHorizontal = Math.max(0, (width - sizes.maximumContentWidth) / 2);
@@ -78,11 +80,12 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
         onClose={close}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View onAccessibilityEscape={close} style={[styles.content, { paddingBottom }]}>
+          <View style={[styles.content, { paddingBottom }]}>
             <View style={styles.header}>
               {leading}
               <View style={styles.titles}>
                 <Text
+                  ref={setFocusTarget}
                   role="heading"
                   variant="section"
                   numberOfLines={3}

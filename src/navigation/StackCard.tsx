@@ -62,10 +62,7 @@ export function StackCard({ children }: { children: ReactNode }) {
     <>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <GestureDetector gesture={edgeSwipe} touchAction="pan-y">
-        <Animated.View
-          onAccessibilityEscape={requestClose}
-          style={[styles.card, { backgroundColor }, cardStyle]}
-        >
+        <Animated.View style={[styles.card, { backgroundColor }, cardStyle]}>
           {children}
         </Animated.View>
       </GestureDetector>

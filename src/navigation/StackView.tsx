@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EntryLayer } from './EntryLayer';
 import { Layer } from './Layer';
-import { EntryContext, useNavigator } from './navigator';
 import type { Entry } from './routes';
 import { RouteView, type RouteTable } from './RouteView';
 import { StackCard } from './StackCard';
@@ -15,22 +15,22 @@ interface StackViewProps<Params> {
 }
 
 export function StackView<Params>({ entries, table, children }: StackViewProps<Params>) {
-  const navigator = useNavigator();
   const topKey = entries.at(-1)?.key;
 
   return (
     <View style={styles.stack}>
       <Layer isActive={topKey === undefined}>{children}</Layer>
       {usePresence(entries).map(({ entry, isOpen }) => (
-        <Layer key={entry.key} isActive={entry.key === topKey}>
-          <EntryContext
-            value={{ key: entry.key, isOpen, close: () => navigator.closeEntry(entry.key) }}
-          >
-            <StackCard>
-              <RouteView table={table} route={entry} />
-            </StackCard>
-          </EntryContext>
-        </Layer>
+        <EntryLayer
+          key={entry.key}
+          entryKey={entry.key}
+          isOpen={isOpen}
+          isActive={entry.key === topKey}
+        >
+          <StackCard>
+            <RouteView table={table} route={entry} />
+          </StackCard>
+        </EntryLayer>
       ))}
     </View>
   );

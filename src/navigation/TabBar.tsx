@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Speaker from 'lucide-react-native/icons/speaker';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../text/translate';
 import { Icon, type IconShape } from '../ui/Icon';
@@ -31,7 +31,9 @@ export function TabBar() {
 
   return (
     <View
-      role="tablist"
+      // VoiceOver calls a control a tab only inside a native view with the tab bar trait.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[
         styles.bar,
         { backgroundColor, paddingBottom: insets.bottom, paddingHorizontal: insets.left + 8 },

@@ -14,6 +14,7 @@ import type { NetworkMonitor } from './network-monitor';
 import type { PeerConnectionFactory } from './peer-connection';
 import type { RandomSource } from './random';
 import type { RoutePicker } from './route-picker';
+import type { ScreenReader } from './screen-reader';
 import type { SocketFactory } from './socket';
 import type { KeyValueStore, SecureStore } from './storage';
 import type { Surfaces } from './surfaces';
@@ -49,6 +50,7 @@ export interface PlatformServices extends RandomSource {
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>;
   haptics: Haptics;
+  screenReader: ScreenReader;
   AuthorizationBrowser: ComponentType<AuthorizationBrowserProps>;
   TimePicker: ComponentType<TimePickerProps>;
   CachedImage: ComponentType<CachedImageProps>;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { joinSentences, useAnnouncement } from './accessibility';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -18,10 +19,11 @@ interface BannerProps {
 /** A lasting warning with one action. */
 export function Banner({ icon, title, detail, action }: BannerProps) {
   const backgroundColor = useColors().warningSurface;
+  useAnnouncement(joinSentences([title, detail]));
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} size={20} color="onWarningSurface" />
-      <View role="alert" accessible aria-live="polite" style={styles.text}>
+      <View role="alert" accessible style={styles.text}>
         <Text variant="label" color="onWarningSurface" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
           {title}
         </Text>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { joinSentences, useAnnouncement } from './accessibility';
 import { Button } from './Button';
 import type { IconShape } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -12,10 +13,13 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
+  /** For the outcome of a request, which a screen reader would otherwise not mention. */
+  isAnnounced?: boolean;
 }
 
 /** Says why an area has no content and what to do next. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, isAnnounced }: EmptyStateProps) {
+  useAnnouncement(isAnnounced ? joinSentences([title, message]) : null);
   const hasLargeText = useHasLargeText();
   const isCompact = useIsShortViewport() || hasLargeText;
   return (

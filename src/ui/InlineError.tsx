@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { joinSentences, useAnnouncement } from './accessibility';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useFontScale } from './text-system';
 import { spacing } from './tokens';
 
 export function InlineError({ message, hint }: { message: string; hint?: string }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(joinSentences([message, hint]));
   const fontScale = useFontScale();
   return (
     <View role="alert" accessible style={styles.row}>

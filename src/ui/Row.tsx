@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinSentences } from './accessibility';
 import { Text } from './Text';
 import { useHasLargeText } from './text-system';
 import { DISABLED_OPACITY, sizes, spacing, type ColorName } from './tokens';
@@ -66,7 +67,13 @@ export function Row({
   return (
     <View style={[styles.row, style]}>
       {props.onPress ? (
-        <Touchable accessibilityHint={props['aria-label'] && subtitle} {...props} style={mainStyle}>
+        <Touchable
+          // Without a label, TalkBack reads a busy state in place of the row's text.
+          aria-label={props['aria-busy'] ? joinSentences([title, subtitle]) : undefined}
+          accessibilityHint={props['aria-label'] && subtitle}
+          {...props}
+          style={mainStyle}
+        >
           {content}
         </Touchable>
       ) : (

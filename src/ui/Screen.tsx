@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusTargetSetter } from './accessibility';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
@@ -20,6 +21,7 @@ interface ScreenProps {
 /** A screen with a large title, clear of the status bar and of a notch at either side. */
 export function Screen({ title, topBar, actions, isFullWidth = false, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const setFocusTarget = useFocusTargetSetter();
   const backgroundColor = useColors().background;
   const isTitleInTopBar = useIsShortViewport() && topBar !== undefined;
   return (
@@ -40,6 +42,7 @@ export function Screen({ title, topBar, actions, isFullWidth = false, children }
         )}
         <View style={[styles.header, isTitleInTopBar && styles.headerBetweenButtons]}>
           <Text
+            ref={setFocusTarget}
             role="heading"
             variant={isTitleInTopBar ? 'title' : 'largeTitle'}
             numberOfLines={1}

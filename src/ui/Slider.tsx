@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createSliderProps } from './accessibility';
 import { usePlatform } from './platform-context';
 import { useColors } from './theme';
 import { setAlpha } from './tint';
@@ -21,7 +22,6 @@ const TOUCH_SLOP = 8;
 /** A narrower slider still needs this distance for its whole range, which limits its sensitivity. */
 const MINIMUM_RANGE_DISTANCE = 200;
 const TIMING = { duration: 120 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   /** The accessible name. The gestures have the test ids `<label> drag` and `<label> tap`. */
@@ -115,17 +115,13 @@ export function Slider({
 
   return (
     <View
-      accessible
-      role="slider"
+      {...createSliderProps(moveByStep)}
       aria-label={label}
       aria-disabled={disabled}
       aria-valuemin={0}
       aria-valuemax={MAXIMUM_VALUE}
       aria-valuenow={value}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={(event) =>
-        moveByStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
+
       onLayout={(event) => width.set(event.nativeEvent.layout.width)}
       style={[disabled && { opacity: DISABLED_OPACITY }, style]}
     >

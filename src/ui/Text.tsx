@@ -1,10 +1,11 @@
-import { use } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { use, type Ref } from 'react';
+import type { HostInstance, TextProps as NativeTextProps } from 'react-native';
 import { MAXIMUM_FONT_SCALE, TextSystemContext } from './text-system';
 import { useColors } from './theme';
 import { typography, type ColorName } from './tokens';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<HostInstance>;
   variant?: keyof typeof typography;
   color?: ColorName;
   isCentered?: boolean;

@@ -1,15 +1,23 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { t } from '../text/translate';
+import { joinSentences } from './accessibility';
+import { usePlatform } from './platform-context';
 import { Text } from './Text';
 import { ThemeContext, useTheme } from './theme';
 import type { Toast, ToastStore } from './toast-store';
 import { darkTheme, lightTheme, radii, shadows, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
+function describeToast({ title, detail, action }: Toast): string {
+  return joinSentences([title, detail, action && t('common.toastAction', { label: action.label })]);
+}
+
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
+  const { screenReader } = usePlatform();
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -19,10 +27,8 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   useEffect(() => {
     progress.set(0);
     progress.set(withTiming(1, { duration: 180 }));
-    AccessibilityInfo.announceForAccessibility(
-      [toast.title, toast.detail].filter(Boolean).join('. '),
-    );
-  }, [progress, toast]);
+    screenReader.announceMessage(describeToast(toast));
+  }, [progress, screenReader, toast]);
 
   const { action } = toast;
   return (

@@ -8,9 +8,11 @@ export interface Toast {
 
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 8000;
+/** The user of a screen reader first hears the message and then has to move the focus to the action. */
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 
 /** Holds the one visible toast. A new toast replaces it. */
-export function createToastStore() {
+export function createToastStore(isScreenReaderEnabled = () => false) {
   const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -21,9 +23,14 @@ export function createToastStore() {
     store.setState({ toast: null });
   }
 
+  function getDurationMs({ action }: Toast): number {
+    if (!action) return DURATION_MS;
+    return isScreenReaderEnabled() ? SCREEN_READER_ACTION_DURATION_MS : DURATION_WITH_ACTION_MS;
+  }
+
   function showToast(toast: Toast) {
     clearTimeout(timer);
-    timer = setTimeout(() => hideToast(), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    timer = setTimeout(() => hideToast(), getDurationMs(toast));
     store.setState({ toast });
   }
 

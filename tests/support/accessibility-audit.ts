@@ -1,11 +1,12 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import type { TestInstance } from 'test-renderer';
 
-const VALUE_ROLES = ['slider', 'adjustable'];
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
 
-const getRole = ({ props }: TestInstance): string | undefined =>
-  props.role ?? props.accessibilityRole;
+const IMPLICIT_ROLES = { Text: 'text', TextInput: 'textbox' };
+
+export const getRole = ({ props, type }: TestInstance): string | undefined =>
+  props.role ?? props.accessibilityRole ?? IMPLICIT_ROLES[type];
 
 const isTextField = (element: TestInstance) => element.type === 'TextInput';
 
@@ -14,17 +15,25 @@ const isControl = (element: TestInstance) =>
   isTextField(element) ||
   element.props.onClick !== undefined ||
   element.props.onAccessibilityAction !== undefined ||
-  VALUE_ROLES.includes(getRole(element) ?? '');
+  getRole(element) === 'slider';
 
-function getSpokenText(node: TestInstance | string): string {
+const getLabel = ({ props }: TestInstance): string | undefined =>
+  props['aria-label'] ?? props.accessibilityLabel;
+
+function hasSpokenState({ props }: TestInstance): boolean {
+  const { busy, checked } = props.accessibilityState ?? {};
+  const valueText = props['aria-valuetext'] ?? props.accessibilityValue?.text;
+  return busy === true || checked === 'mixed' || valueText !== undefined;
+}
+
+export function getSpokenText(node: TestInstance | string): string {
   if (typeof node === 'string') return node;
   if (isHiddenFromAccessibility(node)) return '';
-  const label = node.props['aria-label'] ?? node.props.accessibilityLabel;
-  return label ?? node.children.map(getSpokenText).join(' ').trim();
+  return getLabel(node) ?? node.children.map(getSpokenText).join(' ').trim();
 }
 
 /** VoiceOver reads an `accessible` view as one element, and cannot focus anything inside it. */
-function hasAccessibleAncestor({ parent }: TestInstance): boolean {
+export function hasAccessibleAncestor({ parent }: TestInstance): boolean {
   return parent !== null && (parent.props.accessible === true || hasAccessibleAncestor(parent));
 }
 
@@ -37,15 +46,17 @@ function findDefects(control: TestInstance): string[] {
   const role = getRole(control) ?? '';
   const actionNames = getActionNames(control);
   const checks = {
-    'has no role': !role && !isTextField(control),
+    'has no role': !role,
     'has no name': !getSpokenText(control),
+    // Android builds the description from the label, the value and these states, without the children.
+    'loses its name on Android': !getLabel(control) && hasSpokenState(control),
     'is not focusable': props.accessible !== true && !isTextField(control),
     'is inside an accessible view': hasAccessibleAncestor(control),
     'has no checked state':
       CHECKABLE_ROLES.includes(role) &&
       (props['aria-checked'] ?? props.accessibilityState?.checked) === undefined,
     'lacks increment and decrement':
-      VALUE_ROLES.includes(role) &&
+      role === 'slider' &&
       !(actionNames.includes('increment') && actionNames.includes('decrement')),
   };
   return Object.entries(checks)

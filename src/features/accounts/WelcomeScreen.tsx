@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
+import { useFocusTargetSetter } from '../../ui/accessibility';
 import { useBottomInset } from '../../ui/bottom-inset';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -14,6 +15,7 @@ import { CoverCollage } from './CoverCollage';
 
 export function WelcomeScreen() {
   const navigator = useNavigator();
+  const setFocusTarget = useFocusTargetSetter();
   const accounts = useAccounts();
   const paddingBottom = useBottomInset();
   const paddingRight = useSafeAreaInsets().right;
@@ -29,7 +31,7 @@ export function WelcomeScreen() {
     >
       <CoverCollage isBesideText={isSideBySide} />
       <View style={[styles.content, isSideBySide && styles.half]}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text ref={setFocusTarget} role="heading" variant="display" maxFontSizeMultiplier={1.4}>
           {t('accounts.welcome.title')}
         </Text>
         <Text color="textSecondary" style={styles.message}>

@@ -7,6 +7,7 @@ import type { AlarmOverview } from '../../home-assistant/alarm-overview';
 import { isHubFailure } from '../../home-assistant/errors';
 import { useNavigationState, useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
+import { useAnnouncement } from '../../ui/accessibility';
 import { Card } from '../../ui/Card';
 import { IconBadge } from '../../ui/IconBadge';
 import { PillButton } from '../../ui/PillButton';
@@ -24,13 +25,15 @@ function HubFailureCard({ error, onRetry }: { error: Error; onRetry: () => void 
   const { id: accountId } = useSession();
   const needsSignIn = isHubFailure(error, 'credentialRejected');
   const openAccount = () => navigator.openModal({ name: 'editAccount', params: { accountId } });
+  const message = describeHubError(error);
+  useAnnouncement(message);
 
   return (
     <Card>
       <View style={styles.failure}>
         <IconBadge icon={House} color="textSecondary" />
         <Text role="alert" variant="secondary" color="textSecondary" style={styles.fill}>
-          {describeHubError(error)}
+          {message}
         </Text>
         <PillButton
           label={needsSignIn ? t('accounts.banner.signIn') : t('common.retry')}

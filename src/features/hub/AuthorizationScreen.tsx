@@ -9,6 +9,7 @@ import { BackButton } from '../../navigation/BackButton';
 import { useEntry } from '../../navigation/navigator';
 import type { ModalParams } from '../../navigation/routes';
 import { t } from '../../text/translate';
+import { useFocusTargetSetter } from '../../ui/accessibility';
 import { EmptyState } from '../../ui/EmptyState';
 import { usePlatform } from '../../ui/platform-context';
 import { Text } from '../../ui/Text';
@@ -21,6 +22,7 @@ export function AuthorizationScreen(props: ModalParams['authorization']) {
   const { AuthorizationBrowser } = usePlatform();
   const { isOpen, close } = useEntry();
   const colors = useColors();
+  const setFocusTarget = useFocusTargetSetter();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const host = URL.parse(url)?.host ?? '';
@@ -40,7 +42,7 @@ export function AuthorizationScreen(props: ModalParams['authorization']) {
       <View style={[styles.bar, { borderColor: colors.separator }]}>
         <BackButton />
         <View style={styles.fill}>
-          <Text role="heading" variant="button" isCentered numberOfLines={1}>
+          <Text ref={setFocusTarget} role="heading" variant="button" isCentered numberOfLines={1}>
             {t('hub.page.title')}
           </Text>
           <Text variant="secondary" color="textSecondary" isCentered numberOfLines={1}>
@@ -60,6 +62,7 @@ export function AuthorizationScreen(props: ModalParams['authorization']) {
       )}
       {status === 'failed' ? (
         <EmptyState
+          isAnnounced
           icon={WifiOff}
           title={t('hub.page.loadFailed')}
           message={t('hub.page.loadFailedDetail', { host })}

@@ -30,6 +30,7 @@ export function AlbumTrackRow({ album, albumUri, track, index }: AlbumTrackRowPr
     <Row
       title={track.name}
       titleColor={isCurrent ? 'accent' : 'textPrimary'}
+      aria-selected={isCurrent}
       subtitle={hasOwnArtists ? artistNames : undefined}
       onPress={() =>
         void playMedia({

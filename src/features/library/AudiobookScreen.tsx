@@ -29,6 +29,7 @@ function ChapterRow({ audiobookUri, chapter, isCurrent }: ChapterRowProps) {
     <Row
       title={chapter.name}
       titleColor={isCurrent ? 'accent' : 'textPrimary'}
+      aria-selected={isCurrent}
       trailing={
         <Text variant="secondary" color="textSecondary" isTabular>
           {formatClockTime(chapter.startSeconds)}

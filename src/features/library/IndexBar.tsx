@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { t } from '../../text/translate';
+import { createSliderProps } from '../../ui/accessibility';
 import { useBottomInset } from '../../ui/bottom-inset';
 import { usePlatform } from '../../ui/platform-context';
 import { Text } from '../../ui/Text';
@@ -54,17 +55,13 @@ export function IndexBar({ entries, onSelect }: IndexBarProps) {
   return (
     <View style={[styles.track, { bottom }]}>
       <View
-        accessible
-        role="slider"
+        {...createSliderProps((direction) => selectEntry(clampIndex(selectedIndex + direction)))}
         aria-label={t('library.listIndex')}
         aria-valuemin={0}
         aria-valuemax={entries.length - 1}
         aria-valuenow={selectedIndex}
         aria-valuetext={selectedLabel}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectEntry(clampIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)))
-        }
+
         onLayout={(event) => setEntryHeight(event.nativeEvent.layout.height / entries.length)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MediaReference } from '../../music-assistant/media-item';
+import { useFocusTargetSetter } from '../../ui/accessibility';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { Tint } from '../../ui/tint';
@@ -38,6 +39,7 @@ function Subtitle({ text, onPress }: { text: string; onPress?: () => void }) {
 export function DetailHeader(props: DetailHeaderProps) {
   const { item, tint, subtitle, onSubtitlePress, details, children } = props;
   const { isDark, colors } = useTheme();
+  const setFocusTarget = useFocusTargetSetter();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const artworkSize = useDetailArtworkSize();
   const isSideBySide = useIsShortViewport();
@@ -55,7 +57,7 @@ export function DetailHeader(props: DetailHeaderProps) {
           <ItemArtwork item={item} size={artworkSize} radius={radii.cover} />
         </View>
         <View style={[styles.summary, isSideBySide && styles.fill]}>
-          <Text role="heading" variant="title" isCentered numberOfLines={3}>
+          <Text ref={setFocusTarget} role="heading" variant="title" isCentered numberOfLines={3}>
             {item.name}
           </Text>
           {subtitle !== '' && <Subtitle text={subtitle} onPress={onSubtitlePress} />}

@@ -36,6 +36,7 @@ export function MediaRow({ subtitle, onPress, accessory, style, ...menuParams }:
       isFixedHeight
       title={item.name}
       titleColor={isCurrent ? 'accent' : 'textPrimary'}
+      aria-selected={isCurrent}
       subtitle={subtitle ?? describeItem(item)}
       onPress={onPress ?? (() => openItem(item))}
       onLongPress={hasMenu ? onLongPress : undefined}

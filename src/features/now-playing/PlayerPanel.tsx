@@ -11,6 +11,7 @@ import { usePlayback } from '../../connection/session-context';
 import { useEntry } from '../../navigation/navigator';
 import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
+import { useFocusTargetSetter } from '../../ui/accessibility';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
@@ -27,6 +28,7 @@ const CLOSE_VELOCITY = 800;
 
 function PanelHeader() {
   const { close } = useEntry();
+  const setFocusTarget = useFocusTargetSetter();
   const roomId = useSelectedRoomId();
   const roomLabel = usePlayback((data) => getRoomLabel(data, roomId));
   const nowPlaying = useNowPlaying(roomId);
@@ -35,7 +37,7 @@ function PanelHeader() {
       {nowPlaying && (
         <ServerArtwork image={nowPlaying.image} name={nowPlaying.title} size={ARTWORK_SIZE} />
       )}
-      <View accessible style={styles.fill}>
+      <View ref={setFocusTarget} accessible style={styles.fill}>
         <Text variant="button" numberOfLines={1}>
           {nowPlaying?.title ?? t('nowPlaying.nothingPlaying')}
         </Text>

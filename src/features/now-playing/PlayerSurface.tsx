@@ -12,7 +12,7 @@ import { useViewport } from '../../ui/viewport';
 
 /** The full-screen backdrop of the player and its panels. It is dark in both color schemes. */
 export function PlayerSurface({ children }: { children: ReactNode }) {
-  const { isOpen, close } = useEntry();
+  const { isOpen } = useEntry();
   const { height } = useViewport();
   const insets = useSafeAreaInsets();
   const roomId = useSelectedRoomId();
@@ -28,7 +28,6 @@ export function PlayerSurface({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       {isOpen && <StatusBar animated barStyle="light-content" />}
       <View
-        onAccessibilityEscape={close}
         style={[
           { height, backgroundColor: surface, backgroundImage },
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },

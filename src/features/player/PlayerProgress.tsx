@@ -7,6 +7,7 @@ import { seekBy, seekTo } from '../../connection/transport';
 import { formatClockTime } from '../../text/format-duration';
 import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
+import { createSliderProps } from '../../ui/accessibility';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
@@ -16,7 +17,6 @@ import { SeekBar } from './SeekBar';
 import { usePosition } from './use-position';
 
 const ACCESSIBILITY_STEP_SECONDS = 10;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const MAXIMUM_FONT_SCALE = 1.4;
 
 interface PlayerProgressProps {
@@ -66,10 +66,13 @@ function TimedProgress({ roomId, nowPlaying }: PlayerProgressProps) {
   const durationSeconds = nowPlaying.durationSeconds ?? 0;
   const elapsed = formatClockTime(elapsedSeconds);
 
+  function seekByStep(direction: number) {
+    if (canSeek) void seekBy(session, roomId, direction * ACCESSIBILITY_STEP_SECONDS);
+  }
+
   return (
     <View
-      accessible
-      role="slider"
+      {...createSliderProps(seekByStep)}
       aria-label={t('player.position')}
       aria-disabled={!canSeek}
       aria-valuetext={t('player.positionValue', {
@@ -77,11 +80,6 @@ function TimedProgress({ roomId, nowPlaying }: PlayerProgressProps) {
         duration: formatClockTime(durationSeconds),
       })}
       accessibilityHint={describeStream(nowPlaying)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={(event) => {
-        const direction = event.nativeEvent.actionName === 'increment' ? 1 : -1;
-        if (canSeek) void seekBy(session, roomId, direction * ACCESSIBILITY_STEP_SECONDS);
-      }}
     >
       <SeekBar
         anchor={nowPlaying}

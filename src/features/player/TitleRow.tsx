@@ -7,6 +7,7 @@ import { canBeFavorite } from '../../music-assistant/favorites';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
+import { useFocusTargetSetter } from '../../ui/accessibility';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -32,10 +33,12 @@ function FavoriteButton({ item }: { item: MediaItem }) {
 /** A press on the names opens the menu, which links to the album and the artists. */
 export function TitleRow({ nowPlaying }: { nowPlaying: NowPlaying }) {
   const navigator = useNavigator();
+  const setFocusTarget = useFocusTargetSetter();
   const { title, artist, mediaItem } = nowPlaying;
   return (
     <View style={styles.row}>
       <Touchable
+        ref={setFocusTarget}
         style={styles.names}
         onPress={() => navigator.openSheet({ name: 'playerMenu', params: {} })}
       >

@@ -23,7 +23,7 @@ export function PendingEdits({ edits }: { edits: PlaylistEdit[] }) {
         key={index}
         accessible
         role="status"
-        aria-live="polite"
+
         style={[styles.edit, { backgroundColor: colors.surfaceRaised }]}
       >
         <ActivityIndicator aria-hidden color={colors.accent} />

@@ -9,6 +9,7 @@ import type { Provider } from '../../music-assistant/providers';
 import { useEntry, useNavigator } from '../../navigation/navigator';
 import type { MenuAction } from '../../navigation/routes';
 import { t } from '../../text/translate';
+import { usePlatform } from '../../ui/platform-context';
 import { ItemMenuButton } from '../media-items';
 import { getEditQueue } from './edit-queue';
 import type { PlaylistPermissions } from './playlist-permissions';
@@ -26,11 +27,13 @@ interface PlaylistMenuButtonProps {
 export function PlaylistMenuButton({ playlist, provider, ...props }: PlaylistMenuButtonProps) {
   const session = useSession();
   const navigator = useNavigator();
+  const { screenReader } = usePlatform();
   const { close } = useEntry();
   const { permissions, onReorder } = props;
   const { name } = playlist;
 
   async function deleteAndClose() {
+    screenReader.announceMessage(t('playlists.pending.delete'));
     const isDeleted = await runCommand(session, {
       failureTitle: t('playlists.delete.failed', { name }),
       send: () =>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../connection/session-context';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { t } from '../../text/translate';
+import { useAnnouncement } from '../../ui/accessibility';
 import { Row } from '../../ui/Row';
 import { DISABLED_OPACITY, sizes, spacing } from '../../ui/tokens';
 import { describeItem, ItemArtwork, MediaRow } from '../media-items';
@@ -32,6 +33,8 @@ export function PlaylistTrackRow({
   const playMedia = usePlayMedia();
   const { track } = entry;
   const { pendingEditType, handle } = props;
+  // The list announces a move itself.
+  useAnnouncement(pendingEditType === 'remove' ? t('playlists.pending.remove') : null);
 
   if (pendingEditType || handle) {
     return (

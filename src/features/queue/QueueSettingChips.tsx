@@ -15,7 +15,13 @@ function SettingChip({ icon, label, valueText, isOn, ...props }: SettingControl)
   const color = isOn ? 'background' : 'textPrimary';
   const backgroundColor = isOn ? colors.textPrimary : colors.surfaceRaised;
   return (
-    <Touchable {...props} aria-selected={isOn} aria-valuetext={valueText} style={styles.target}>
+    <Touchable
+      {...props}
+      aria-label={label}
+      aria-selected={isOn}
+      aria-valuetext={valueText}
+      style={styles.target}
+    >
       <View style={[styles.chip, { backgroundColor }]}>
         <Icon icon={icon} size={16} color={color} />
         <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>

@@ -10,6 +10,7 @@ import { useEntry } from '../../navigation/navigator';
 import type { SheetParams } from '../../navigation/routes';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
+import { useAnnouncement } from '../../ui/accessibility';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { useColors } from '../../ui/theme';
@@ -41,6 +42,7 @@ function TargetRow({ roomId, isPending, ...props }: TargetRowProps) {
   const { accent } = useColors();
   const label = usePlayback((data) => getRoomLabel(data, roomId) ?? '');
   const status = usePlayback((data) => describeTarget(data, roomId));
+  useAnnouncement(isPending ? t('queue.transferring', { room: label }) : null);
   return (
     <Row
       {...props}

@@ -12,6 +12,7 @@ import { useEntry } from '../../navigation/navigator';
 import type { SheetParams } from '../../navigation/routes';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
+import { useAnnouncement } from '../../ui/accessibility';
 import { Button } from '../../ui/Button';
 import { usePlatform } from '../../ui/platform-context';
 import { Text } from '../../ui/Text';
@@ -25,6 +26,13 @@ import { getLockReason, getMemberIds } from './speaker-selection';
 import { SpeakerRow } from './SpeakerRow';
 import { useSortedIds } from './use-sorted-ids';
 import { useTrackSummary } from './use-track-summary';
+
+/** By state of the picker. A failure shows a toast, which is announced. */
+const ANNOUNCEMENTS = {
+  editing: null,
+  pending: t('rooms.picker.waiting'),
+  confirmed: t('rooms.picker.confirmed'),
+};
 
 /** The actor is never stopped, so a confirmed change finishes and reports after the sheet closes. */
 function usePickerActor(roomId: string) {
@@ -82,6 +90,7 @@ export function SpeakerPickerSheet(params: SheetParams['speakerPicker']) {
   const speakerIds = useSpeakerIds(roomId, memberIds);
   const groupName = usePlayback((data) => getGroupName(data, roomId));
   const track = useTrackSummary(roomId);
+  useAnnouncement(ANNOUNCEMENTS[state]);
   const hasSelection = speakerIds.some((id) => selectedIds.includes(id));
 
   const editingLabel = hasSelection ? t('rooms.picker.confirm') : t('rooms.picker.chooseOne');

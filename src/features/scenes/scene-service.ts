@@ -10,7 +10,8 @@ import type { Scene } from './scene';
 import { createSceneRepository } from './scene-repository';
 import { startSceneSync, type SyncPlatform } from './scene-sync';
 
-type ScenePlatform = SyncPlatform & Pick<PlatformServices, 'keyValueStore' | 'haptics'>;
+type ScenePlatform = SyncPlatform &
+  Pick<PlatformServices, 'keyValueStore' | 'haptics' | 'screenReader'>;
 
 /** Scenes are stored by server, outside the account's data, so they outlive a removed account. */
 function openRepository(session: Session, platform: ScenePlatform) {
@@ -28,7 +29,11 @@ function createSceneService(session: Session, platform: ScenePlatform) {
   async function startScene(sceneId: string, scene: Scene) {
     if (application.getState().sceneId !== null) return;
     application.setState({ sceneId });
-    if (await applyScene(session, scene)) platform.haptics.playImpact();
+    platform.screenReader.announceMessage(t('scenes.applying', { name: scene.name }));
+    if (await applyScene(session, scene)) {
+      platform.haptics.playImpact();
+      platform.screenReader.announceMessage(t('scenes.applied', { name: scene.name }));
+    }
     application.setState({ sceneId: null });
   }
 

@@ -4,6 +4,7 @@ import { useIsOffline } from '../../connection/session-context';
 import type { MediaItem } from '../../music-assistant/media-item';
 import type { SearchableType } from '../../music-assistant/search';
 import { t } from '../../text/translate';
+import { useAnnouncement } from '../../ui/accessibility';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { getFilterTypes, type SearchFilter } from './search-filter';
@@ -43,7 +44,11 @@ function SectionPreview({
     accessibleName: t('search.seeAllIn', { source: sourceName }),
     onPress: () => onSeeAll(section),
   };
-  const hasMore = !section.isLoading && section.hits.length > PREVIEW_ROW_COUNT;
+  const hitCount = section.isLoading ? 0 : section.hits.length;
+  const hasMore = hitCount > PREVIEW_ROW_COUNT;
+  useAnnouncement(
+    hitCount > 0 ? t('search.resultCount', { count: hitCount, source: sourceName }) : null,
+  );
 
   return (
     <View role="group" aria-label={sourceName}>

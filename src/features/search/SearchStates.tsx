@@ -14,6 +14,7 @@ export function NoResults({ query, filter, onClearFilter }: NoResultsProps) {
   const isFiltered = filter !== 'all';
   return (
     <EmptyState
+      isAnnounced
       icon={SearchX}
       title={t('search.noResults.title')}
       message={
@@ -31,6 +32,7 @@ export function NoResults({ query, filter, onClearFilter }: NoResultsProps) {
 export function SearchOffline() {
   return (
     <EmptyState
+      isAnnounced
       icon={WifiOff}
       title={t('search.offline.title')}
       message={t('search.offline.message')}

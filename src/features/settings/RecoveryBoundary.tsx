@@ -23,6 +23,7 @@ function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <ScrollView contentContainerStyle={[styles.screen, { paddingTop, paddingBottom }]}>
       <EmptyState
+        isAnnounced
         icon={TriangleAlert}
         title={t('settings.recovery.title')}
         message={t('settings.recovery.message')}

@@ -17,6 +17,7 @@ import { NativeTimePicker } from './NativeTimePicker';
 import { createNetworkMonitor } from './network-monitor';
 import { getRandomBytes } from './random';
 import { routePicker } from './route-picker';
+import { createScreenReader } from './screen-reader';
 import { secureStore } from './secure-store';
 import { createSurfaces } from './surfaces';
 
@@ -55,6 +56,7 @@ export function createNativeServices({ signalingUrl }: { signalingUrl: string })
       await Share.share({ message });
     },
     haptics: { playImpact: () => trigger('impactLight') },
+    screenReader: createScreenReader(),
     AuthorizationBrowser: NativeAuthorizationBrowser,
     TimePicker: NativeTimePicker,
     CachedImage: NativeCachedImage,

@@ -5,6 +5,7 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   moreOptions: 'More options',
+  toastAction: '{{label}} is the last button on the screen.',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   timeLeft: '{{duration}} left',

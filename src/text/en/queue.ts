@@ -32,6 +32,7 @@ export const queue = {
   replaced: 'Queue replaced',
   cleared: 'Queue cleared',
   removed: 'Removed “{{name}}”',
+  transferring: 'Moving to {{room}}…',
   transferred: 'Moved to {{room}}',
   undo: 'Undo',
   loadFailed: 'Couldn’t load the queue',

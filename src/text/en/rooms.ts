@@ -32,6 +32,7 @@ export const rooms = {
     confirm: 'Confirm',
     done: 'Done',
     waiting: 'Waiting for speakers…',
+    confirmed: 'Speakers updated',
     chooseOne: 'Choose at least one speaker',
     pending: 'Pending…',
     playing: 'Playing',

@@ -2,6 +2,8 @@ export const scenes = {
   add: 'New scene',
   apply: 'Apply',
   applyScene: 'Apply {{name}}',
+  applying: 'Applying {{name}}…',
+  applied: 'Applied {{name}}',
   editHint: 'Edits the scene',
   saveCurrent: 'Save what’s playing as a scene',
   shuffled: '{{name}} · Shuffle',

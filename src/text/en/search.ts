@@ -19,6 +19,8 @@ export const search = {
   seeAllIn: 'See all in {{source}}',
   allServices: 'All services',
   resultsFor: 'Results for “{{query}}”',
+  resultCount_one: '{{count, number}} result in {{source}}',
+  resultCount_other: '{{count, number}} results in {{source}}',
   truncated: 'These are the best matches. Add a word to narrow the search.',
   sourceFailed: 'Couldn’t search here',
   retryIn: 'Retry {{source}}',

@@ -1,5 +1,6 @@
 import Equal from 'lucide-react-native/icons/equal';
-import { StyleSheet, View } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,6 +9,9 @@ import { Icon } from '../Icon';
 import { sizes } from '../tokens';
 
 interface ReorderHandleProps {
+  ref: Ref<HostInstance>;
+  canMoveUp: boolean;
+  canMoveDown: boolean;
   name: string;
   translationY: SharedValue<number>;
   onDragStart: () => void;
@@ -25,6 +29,9 @@ export function HandleIcon() {
 }
 
 export function ReorderHandle({
+  ref,
+  canMoveUp,
+  canMoveDown,
   name,
   translationY,
   onDragStart,
@@ -50,13 +57,14 @@ export function ReorderHandle({
   return (
     <GestureDetector gesture={pan}>
       <View
+        ref={ref}
         accessible
         role="button"
         collapsable={false}
         aria-label={t('reorder.handle', { name })}
         accessibilityActions={[
-          { name: 'moveUp', label: t('reorder.moveUp') },
-          { name: 'moveDown', label: t('reorder.moveDown') },
+          ...(canMoveUp ? [{ name: 'moveUp', label: t('reorder.moveUp') }] : []),
+          ...(canMoveDown ? [{ name: 'moveDown', label: t('reorder.moveDown') }] : []),
         ]}
         onAccessibilityAction={(event) =>
           onStep(event.nativeEvent.actionName === 'moveUp' ? -1 : 1)

@@ -1,8 +1,9 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { t } from '../../text/translate';
+import { usePlatform } from '../platform-context';
 import { useFontScale } from '../text-system';
 import { useColors } from '../theme';
 import { radii, shadows, sizes, spacing } from '../tokens';
@@ -72,14 +73,25 @@ export function ReorderableList<Item>({
   ...listProps
 }: ReorderableListProps<Item>) {
   const colors = useColors();
+  const { screenReader } = usePlatform();
   const rowHeight = useRowHeight();
+  const [handlesByIndex] = useState(() => new Map<number, HostInstance | null>());
   const listRef = useRef<LegendListRef>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   function moveRow({ fromIndex, toIndex }: Move) {
     if (toIndex === fromIndex || toIndex < firstMovableIndex || toIndex >= data.length) return;
     onMove({ fromIndex, toIndex });
-    AccessibilityInfo.announceForAccessibility(t('reorder.moved', { position: toIndex + 1 }));
+    screenReader.announceMessage(t('reorder.moved', { position: toIndex + 1 }));
+  }
+
+  /** The focus follows the item, because a list whose keys are indexes moves no view. */
+  function stepRow(move: Move) {
+    moveRow(move);
+    requestAnimationFrame(() => {
+      const handle = handlesByIndex.get(move.toIndex);
+      if (handle) screenReader.focusElement(handle);
+    });
   }
 
   /** Returns undefined when the drag's origin now has another item, or one that cannot be moved. */
@@ -113,14 +125,17 @@ export function ReorderableList<Item>({
     const name = getMovableName(item, index);
     const handle = name !== null && (
       <ReorderHandle
+        ref={(element) => void handlesByIndex.set(index, element)}
         name={name}
+        canMoveUp={index > firstMovableIndex}
+        canMoveDown={index < data.length - 1}
         translationY={translationY}
         onDragStart={() => {
           onDragChange?.(index);
           startDrag(index, keyExtractor(item, index));
         }}
         onDragEnd={releaseDrag}
-        onStep={(step) => moveRow({ fromIndex: index, toIndex: index + step })}
+        onStep={(step) => stepRow({ fromIndex: index, toIndex: index + step })}
       />
     );
     return (
