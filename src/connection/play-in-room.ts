@@ -22,7 +22,7 @@ async function replaceQueue(
   offerUndo(session, client, {
     title: t('queue.replaced'),
     queueIds: [queueId],
-    undo: (undoClient) => restoreQueueSnapshot(undoClient, session.playback, snapshot),
+    undo: (undoClient) => restoreQueueSnapshot(session, undoClient, snapshot),
   });
 }
 

@@ -1,11 +1,11 @@
 import type { Client } from '../music-assistant/client';
-import { sendMuted, sendTransportCommand } from '../music-assistant/player-commands';
+import { sendTransportCommand } from '../music-assistant/player-commands';
 import { clearQueue, playMedia } from '../music-assistant/queue-commands';
 import { getQueueItems, playQueueItem } from '../music-assistant/queue-item-commands';
 import { getPositionSeconds, getQueueAnchor } from './now-playing';
 import type { PlaybackData } from './playback-state';
-import type { PlaybackStore } from './playback-store';
-import { getMutableSpeakers } from './volume';
+import type { Session } from './session';
+import { runMuted } from './temporary-mute';
 
 /** The longest queue that Undo restores. */
 export const MAXIMUM_SNAPSHOT_ITEM_COUNT = 200;
@@ -46,27 +46,10 @@ export async function readQueueSnapshot(
   return { queueId, uris, currentIndex, positionSeconds, wasPlaying };
 }
 
-/** Runs `action` with the group's speakers muted. A speaker that refuses to mute does not prevent it. */
-async function runMuted(
-  client: Client,
-  data: PlaybackData,
-  queueId: string,
-  action: () => Promise<void>,
-) {
-  const speakers = getMutableSpeakers(data, queueId).filter((speaker) => !speaker.isMuted);
-  const results = await Promise.allSettled(speakers.map(({ id }) => sendMuted(client, id, true)));
-  const mutedSpeakers = speakers.filter((_, index) => results[index]?.status === 'fulfilled');
-  try {
-    await action();
-  } finally {
-    await Promise.all(mutedSpeakers.map(({ id }) => sendMuted(client, id, false)));
-  }
-}
-
 /** Shuffle stays off, because turning it on would reorder the restored items. */
 export async function restoreQueueSnapshot(
+  session: Session,
   client: Client,
-  playback: PlaybackStore,
   snapshot: QueueSnapshot,
 ): Promise<void> {
   const { queueId, uris, currentIndex, positionSeconds, wasPlaying } = snapshot;
@@ -83,7 +66,7 @@ export async function restoreQueueSnapshot(
   if (wasPlaying) return playCurrentItem();
 
   // The protocol cannot set the index or the position without playing.
-  await runMuted(client, playback.getState(), queueId, async () => {
+  await runMuted(session, client, queueId, async () => {
     await playCurrentItem();
     await sendTransportCommand(client, queueId, 'pause');
   });

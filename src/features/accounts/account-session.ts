@@ -3,6 +3,7 @@ import { getConnectionStatus } from '../../connection/connection-machine';
 import { createSession, type Session } from '../../connection/session';
 import { attachSessionCache } from '../../connection/session-cache';
 import { superviseConnection } from '../../connection/supervise-connection';
+import { revertTemporaryMutes } from '../../connection/temporary-mute';
 import { CLOSED_ENDPOINT, type Endpoint } from '../../music-assistant/endpoint';
 import { APP_VERSION } from '../../platform/app-version';
 import type { PlatformServices } from '../../platform/platform-services';
@@ -73,6 +74,7 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
   attachSessionCache(session, platform.appLifecycle, cacheStamp);
   getConnectionLog(session);
   superviseConnection(session, platform);
+  revertTemporaryMutes(session);
   checkPermissionOnFailure(session, dependencies);
   trackCloudUrl(session, dependencies);
   verifyRemoteId(session, {

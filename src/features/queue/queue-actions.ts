@@ -87,7 +87,7 @@ export function clearItems(session: Session, queueId: string): Promise<boolean> 
       offerUndo(session, client, {
         title: t('queue.cleared'),
         queueIds: [queueId],
-        undo: (undoClient) => restoreQueueSnapshot(undoClient, session.playback, snapshot),
+        undo: (undoClient) => restoreQueueSnapshot(session, undoClient, snapshot),
       });
     },
   });
@@ -116,8 +116,7 @@ export function transferPlayback(
         async undo(undoClient) {
           await transferQueue(undoClient, targetQueueId, sourceQueueId);
           selectRoom(sourceRoomId);
-          if (targetSnapshot)
-            await restoreQueueSnapshot(undoClient, session.playback, targetSnapshot);
+          if (targetSnapshot) await restoreQueueSnapshot(session, undoClient, targetSnapshot);
         },
       });
     },

@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { startQueue } from '../../../dev/server/playback-scenarios';
 import { launchPlayer, performDrag } from '../../../tests/support/player';
-import { advanceTime, launchSignedInApp, press, typeText } from '../../../tests/support/render-app';
+import {
+  advanceTime,
+  launchApp,
+  launchSignedInApp,
+  press,
+  typeText,
+} from '../../../tests/support/render-app';
 import { playIndex, publishQueueItems, setPlaybackState } from '../../simulated-server/playback';
 import { createQueueItem } from '../../simulated-server/queue-state';
 
@@ -256,11 +262,11 @@ describe('Undo', () => {
 
   describe('of a paused queue', () => {
     async function clearPausedQueue() {
-      const { server, queue, session } = await launchQueue();
-      await act(() => setPlaybackState(server, queue, 'paused'));
+      const app = await launchQueue();
+      await act(() => setPlaybackState(app.server, app.queue, 'paused'));
       await advanceTime();
       await press('Clear queue');
-      return { server, queue, session, kitchen: server.state.players.get('kitchen')! };
+      return { ...app, kitchen: app.server.state.players.get('kitchen')! };
     }
 
     test('is inaudible', async () => {
@@ -296,6 +302,66 @@ describe('Undo', () => {
       server.refuseCommand('player_queues/play_index', 11, 'Refused.');
       await press('Undo');
       expect(kitchen.volume_muted).toBe(false);
+    });
+
+    /** Makes the server unreachable when Undo sends `command`, which does not run. */
+    async function interruptUndo(command) {
+      const app = await clearPausedQueue();
+      const runCommand = app.server.commands[command]!;
+      app.server.suspendCommand(command);
+      await press('Undo');
+      await act(() => app.server.setReachable(false));
+      app.server.commands[command] = runCommand;
+      return app;
+    }
+
+    async function reconnectServer(server) {
+      await act(() => server.setReachable(true));
+      await advanceTime(5000);
+    }
+
+    test('ends paused and unmuted after a disconnect midway', async () => {
+      const { server, kitchen } = await interruptUndo('players/cmd/pause');
+      await reconnectServer(server);
+      expect(kitchen).toMatchObject({ playback_state: 'paused', volume_muted: false });
+    });
+
+    test('is unmuted by the next launch after an exit midway', async () => {
+      const { server, session, platform, kitchen } = await interruptUndo(
+        'player_queues/play_index',
+      );
+      await act(session.dispose);
+      await launchApp(platform);
+      await reconnectServer(server);
+      expect(kitchen.volume_muted).toBe(false);
+    });
+
+    test('is unmuted when its speaker returns later than the connection', async () => {
+      const { server, kitchen } = await interruptUndo('players/cmd/pause');
+      kitchen.available = false;
+      await reconnectServer(server);
+
+      kitchen.available = true;
+      await act(() => server.emitEvent('player_updated', 'kitchen', kitchen));
+      await advanceTime();
+
+      expect(kitchen.volume_muted).toBe(false);
+    });
+
+    test('keeps playing when someone unmuted it during the disconnect', async () => {
+      const { server, kitchen } = await interruptUndo('players/cmd/pause');
+      kitchen.volume_muted = false;
+      await reconnectServer(server);
+      expect(kitchen.playback_state).toBe('playing');
+    });
+
+    test('does not revert a later mute at the next connection', async () => {
+      const { server, kitchen } = await clearPausedQueue();
+      await press('Undo');
+      kitchen.volume_muted = true;
+      await act(() => server.setReachable(false));
+      await reconnectServer(server);
+      expect(kitchen.volume_muted).toBe(true);
     });
   });
 
