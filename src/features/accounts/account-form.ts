@@ -7,15 +7,19 @@ import {
 import { t } from '../../text/translate';
 import { accountSchema, supportsRemoteId, type Account, type AccountWithSecrets } from './account';
 import { getCandidateUrls } from './address';
+import { addBasicAuthorization, hasOtherAuthorization } from './basic-authorization';
 import { cleanPastedText } from './pasted-text';
 import { proxyHeadersSchema } from './proxy-headers';
 import { optionalRemoteIdSchema } from './remote-id-schema';
+import type { AddressField } from './sign-in-error';
+import { splitUserInfo } from './user-info';
 
 const MAXIMUM_LABEL_LENGTH = 60;
 
 const optionalAddressSchema = v.pipe(
   v.string(),
   v.trim(),
+  v.check((address) => splitUserInfo(address) !== null, t('accounts.errors.userInfoAmbiguous')),
   v.check(
     (address) => address === '' || getCandidateUrls(address).length > 0,
     t('accounts.errors.addressInvalid'),
@@ -68,6 +72,39 @@ function relocateRemoteId(values: AccountFormValues): AccountFormValues {
   return field ? { ...values, [field]: '', remoteId: normalizeRemoteId(values[field]) } : values;
 }
 
+/** The field whose address receives the headers of an access proxy. */
+function getProxiedField({ remoteAddress }: AccountFormValues): AddressField {
+  return remoteAddress === '' || resemblesRemoteId(remoteAddress) ? 'address' : 'remoteAddress';
+}
+
+/** Returns the message for a `user:password@` in `field` that the app cannot send. */
+function describeUserInfoProblem(values: AccountFormValues, field: AddressField) {
+  if (!splitUserInfo(values[field])?.userInfo) return undefined;
+  if (values.method === 'hub' || values.method === 'relay')
+    return t('accounts.errors.userInfoWithHub');
+  if (field !== getProxiedField(values)) return t('accounts.errors.userInfoNotRemote');
+  if (hasOtherAuthorization(values.headers)) return t('accounts.errors.userInfoWithHeader');
+  return undefined;
+}
+
+function checkUserInfo(field: AddressField) {
+  return v.forward<AccountFormValues, v.CheckIssue<AccountFormValues>, [AddressField]>(
+    v.check(
+      (values) => describeUserInfoProblem(values, field) === undefined,
+      ({ input }) => describeUserInfoProblem(input, field) ?? '',
+    ),
+    [field],
+  );
+}
+
+/** `user:password@` becomes a header, which is stored as a secret. The address is not. */
+function relocateUserInfo(values: AccountFormValues): AccountFormValues {
+  const field = getProxiedField(values);
+  const { address, userInfo } = splitUserInfo(values[field]) ?? {};
+  if (!userInfo) return values;
+  return { ...values, [field]: address, headers: addBasicAuthorization(values.headers, userInfo) };
+}
+
 /** `account` is the one that the form edits. */
 export function createAccountFormSchema(account?: Account) {
   function requireCredential(
@@ -98,10 +135,13 @@ export function createAccountFormSchema(account?: Account) {
       ),
       ['remoteId'],
     ),
+    checkUserInfo('address'),
+    checkUserInfo('remoteAddress'),
     requireCredential('server', 'username'),
     requireCredential('server', 'password'),
     requireCredential('token', 'token'),
     v.transform(relocateRemoteId),
+    v.transform(relocateUserInfo),
   );
 }
 

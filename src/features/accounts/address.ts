@@ -1,5 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 import { cleanPastedText } from './pasted-text';
+import { splitUserInfo } from './user-info';
 
 const DEFAULT_PORT = 8095;
 const MAXIMUM_ADDRESS_LENGTH = 2000;
@@ -37,9 +38,13 @@ function removeLeadingZeros(location: string): string {
  * `URL` accepts more than a phone does: Android's socket module throws a fatal exception for port 0,
  * an empty or long label, or a character such as `|`. `URL` also completes `192.168.1` to `192.168.0.1`.
  */
-function isUsableUrl({ hostname, port, pathname }: URL, location: string): boolean {
+function isUsableUrl(
+  { username, password, hostname, port, pathname }: URL,
+  location: string,
+): boolean {
   const isCompletedIpv4 = IPV4_PATTERN.test(hostname) && !location.includes(hostname);
   return (
+    username + password === '' &&
     hostname.length <= MAXIMUM_HOSTNAME_LENGTH &&
     HOSTNAME_PATTERN.test(hostname) &&
     !isCompletedIpv4 &&
@@ -57,11 +62,11 @@ function isPrivateHost(hostname: string): boolean {
 
 /**
  * Returns the base URLs that `input` can mean, most likely first, or none when it is no address.
- * Without a scheme, `http` is a candidate only for a private host.
+ * Without a scheme, `http` is a candidate only for a private host. The URLs omit `user:password@`.
  */
 export function getCandidateUrls(input: string, defaultPort = DEFAULT_PORT): string[] {
   if (input.length > MAXIMUM_ADDRESS_LENGTH) return [];
-  const text = cleanAddress(input);
+  const text = cleanAddress(splitUserInfo(input)?.address ?? '');
   const scheme = SCHEME_PATTERN.exec(text)?.[1]?.toLowerCase().replace(/^ws/, 'http');
   if (scheme !== undefined && scheme !== 'http' && scheme !== 'https') return [];
 

@@ -33,3 +33,40 @@ test.each([
 test('a host that answers nothing is unreachable', async () => {
   expect(await diagnoseResponse('Connection refused')).toBe('unreachable');
 });
+
+describe('an address that redirects', () => {
+  const headers = { 'X-Access-Key': 'key' };
+
+  async function diagnoseRedirect(location) {
+    const sendHttpRequest = jest.fn(async ({ url }) =>
+      url === 'https://other.example.test/info'
+        ? { status: 200, headers: {}, body: SERVER_INFO }
+        : { status: 302, headers: { location }, body: '' },
+    );
+    const { signal } = new AbortController();
+    const context = { sendHttpRequest, signal, headers };
+    const failure = await diagnoseAddress(
+      'music.example.test',
+      new ConnectionClosedError(),
+      context,
+    );
+    return { failure, requests: sendHttpRequest.mock.calls.flat() };
+  }
+
+  test('is diagnosed by the target’s response', async () => {
+    const { failure } = await diagnoseRedirect('https://other.example.test/info');
+    expect(failure).toBe('socketBlocked');
+  });
+
+  test('alone receives the headers of an access proxy', async () => {
+    const { requests } = await diagnoseRedirect('https://other.example.test/info');
+    expect(requests.filter((request) => request.headers)).toMatchObject([
+      { url: 'https://music.example.test/info', headers },
+    ]);
+  });
+
+  test('to itself is not Music Assistant', async () => {
+    const { failure } = await diagnoseRedirect('/login');
+    expect(failure).toBe('notMusicAssistant');
+  });
+});

@@ -3,7 +3,8 @@ import { URL } from 'whatwg-url-minimum';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
 import { parseFrame } from '../../music-assistant/frames';
 import { isServerInfo } from '../../music-assistant/server-info';
-import type { HttpClient } from '../../platform/http';
+import type { HttpClient, HttpRequest, HttpResponse } from '../../platform/http';
+import type { RequestHeaders } from '../../platform/socket';
 import { getCandidateUrls, isHttpsAssumed } from './address';
 import type { SignInFailure } from './sign-in-error';
 
@@ -12,17 +13,41 @@ const REQUEST_TIMEOUT_MS = 3000;
 const CERTIFICATE_REASON_PATTERN =
   /certifica|trust anchor|not verified|server cert|-98(0[78]|1[2-5]|43)/i;
 const ACCESS_DENIED_STATUSES = [401, 403, 407];
+const MAXIMUM_REDIRECT_COUNT = 3;
 
 const hubManifestSchema = v.object({ name: v.literal('Home Assistant') });
 
-/**
- * Names the reason why no socket opened at `address`. The requests carry no headers of an access
- * proxy, because the HTTP client would forward them on a redirect to another host.
- */
+interface DiagnosisContext {
+  sendHttpRequest: HttpClient;
+  signal: AbortSignal;
+  /** The headers of an access proxy. */
+  headers?: RequestHeaders;
+}
+
+function getRedirectUrl({ status, headers }: HttpResponse, requestUrl: string): string | undefined {
+  if (status < 300 || status >= 400 || headers.location === undefined) return undefined;
+  const url = URL.parse(headers.location, requestUrl)?.href;
+  return url?.startsWith('http') ? url : undefined;
+}
+
+/** Only the first request carries `request.headers`. */
+async function followRedirects(sendHttpRequest: HttpClient, request: HttpRequest) {
+  let { url } = request;
+  let response = await sendHttpRequest(request);
+  for (let count = 0; count < MAXIMUM_REDIRECT_COUNT; count += 1) {
+    const redirectUrl = getRedirectUrl(response, url);
+    if (redirectUrl === undefined) break;
+    url = redirectUrl;
+    response = await sendHttpRequest({ ...request, url, headers: undefined });
+  }
+  return response;
+}
+
+/** Names the reason why no socket opened at `address`. */
 export async function diagnoseAddress(
   address: string,
   error: unknown,
-  { sendHttpRequest, signal }: { sendHttpRequest: HttpClient; signal: AbortSignal },
+  { sendHttpRequest, signal, headers }: DiagnosisContext,
 ): Promise<SignInFailure> {
   if (error instanceof HandshakeError) return error.failure;
   const unreachable = isHttpsAssumed(address) ? 'unreachableOverHttps' : 'unreachable';
@@ -30,11 +55,13 @@ export async function diagnoseAddress(
   if (CERTIFICATE_REASON_PATTERN.test(error.reason)) return 'untrustedCertificate';
 
   const [baseUrl = ''] = getCandidateUrls(address);
-  const sendRequest = (url: string) =>
-    sendHttpRequest({ url, signal, timeoutMs: REQUEST_TIMEOUT_MS }).catch(() => undefined);
+  const sendRequest = (request: HttpRequest) =>
+    followRedirects(sendHttpRequest, { ...request, signal, timeoutMs: REQUEST_TIMEOUT_MS }).catch(
+      () => undefined,
+    );
   const [info, manifest] = await Promise.all([
-    sendRequest(`${baseUrl}/info`),
-    sendRequest(`${new URL(baseUrl).origin}/manifest.json`),
+    sendRequest({ url: `${baseUrl}/info`, headers }),
+    sendRequest({ url: `${new URL(baseUrl).origin}/manifest.json` }),
   ]);
 
   if (info && isServerInfo(parseFrame(info.body))) return 'socketBlocked';

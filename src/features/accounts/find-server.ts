@@ -67,7 +67,10 @@ async function openAddress(
     return await openCandidates().catch(retryAfterPrompt);
   } catch (error) {
     if (error instanceof AddressError) throw error;
-    throw new AddressError(field, await diagnoseAddress(address, error, { ...platform, signal }));
+    throw new AddressError(
+      field,
+      await diagnoseAddress(address, error, { ...platform, signal, headers }),
+    );
   }
 }
 

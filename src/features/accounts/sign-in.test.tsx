@@ -276,6 +276,21 @@ describe('leaving the form', () => {
   );
 });
 
+test('user:password@ in the address signs in to a proxy, and is stored only as a secret', async () => {
+  const { platform } = await openAccountForm(REMOTE_URL);
+
+  await submitPassword(undefined, 'https://robin:proxy-password@music.example.test');
+
+  const encodedCredentials = btoa('robin:proxy-password');
+  expectHome();
+  expect(platform.network.attempts.at(-1)?.headers).toEqual({
+    Authorization: `Basic ${encodedCredentials}`,
+  });
+  expect(readAllValues(platform.keyValueStore)).not.toMatch(
+    new RegExp(`proxy-password|${encodedCredentials}`),
+  );
+});
+
 test('a repeated header is named beside its field', async () => {
   await openAccountForm();
   await press('More options');

@@ -46,6 +46,14 @@ export const accounts = {
   errors: {
     addressRequired: 'Enter your server’s address.',
     addressInvalid: 'That doesn’t look like an address. Try one like 192.168.1.20.',
+    userInfoAmbiguous:
+      'This address has more than one @. In a proxy’s password, type @ as %40, / as %2F, ? as %3F and # as %23.',
+    userInfoWithHub:
+      'Home Assistant sign-in can’t use a proxy’s name and password. Remove the part up to the @.',
+    userInfoNotRemote:
+      'A proxy’s name and password go only to the remote address. Remove the part up to the @ here.',
+    userInfoWithHeader:
+      'Use either a name and password here, or the Authorization header under More options.',
     usernameRequired: 'Enter your username.',
     passwordRequired: 'Enter your password.',
     tokenRequired: 'Paste your token.',
@@ -87,7 +95,8 @@ export const accounts = {
     homeAssistant: 'Music Assistant has its own address, which usually ends in :8095.',
     notMusicAssistant:
       'Check the port and the path. If a sign-in page guards it, add its headers under More options.',
-    accessDenied: 'Check its headers under More options.',
+    accessDenied:
+      'If it asks for a password, type the address as name:password@host. Otherwise check its headers under More options.',
     socketBlocked: 'Turn on WebSocket support in your reverse proxy.',
   },
   cleartext: {
