@@ -3,6 +3,7 @@ export { DetailHeader } from './DetailHeader';
 export { DetailList } from './DetailList';
 export { DetailRow } from './DetailRow';
 export { DetailTopBar } from './DetailTopBar';
+export { useFavorite } from './favorites';
 export { ItemMenuButton } from './ItemMenuButton';
 export { ItemLinkRow } from './ItemLinkRow';
 export { ItemMenuSheet } from './ItemMenuSheet';

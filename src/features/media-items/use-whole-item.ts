@@ -2,6 +2,8 @@ import { useCatalogQuery } from '../../connection/use-catalog-query';
 import { getItemByUri } from '../../music-assistant/item-contents';
 import type { MediaItem } from '../../music-assistant/media-item';
 
+export const getItemKey = (item: MediaItem) => ['item', item.mediaType, item.uri];
+
 /**
  * Returns `item` at once, and the server's whole item when it has loaded. By default only a
  * reference, which has no artists and no favorite state, is loaded.
@@ -10,12 +12,8 @@ export function useWholeItem(
   item: MediaItem,
   shouldLoad = item.providerMappings.length === 0 && item.mediaType !== 'folder',
 ) {
-  const query = useCatalogQuery(
-    ['item', item.mediaType, item.uri],
-    (client) => getItemByUri(client, item.uri),
-    {
-      enabled: shouldLoad,
-    },
-  );
+  const query = useCatalogQuery(getItemKey(item), (client) => getItemByUri(client, item.uri), {
+    enabled: shouldLoad,
+  });
   return { item: (shouldLoad ? query.data : undefined) ?? item, query };
 }

@@ -1,6 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
-import { useFavorite } from '../../connection/favorites';
 import type { NowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands } from '../../connection/session-context';
 import { canBeFavorite } from '../../music-assistant/favorites';
@@ -12,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useFavorite } from '../media-items';
 
 function FavoriteButton({ item }: { item: MediaItem }) {
   const { isFavorite, toggleFavorite } = useFavorite(item);

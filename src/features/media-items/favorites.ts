@@ -1,11 +1,13 @@
 import { createStore, useStore } from 'zustand';
-import { subscribeToCatalogEvents, type CatalogEvent } from '../music-assistant/catalog-events';
-import { setFavorite } from '../music-assistant/favorites';
-import type { MediaItem } from '../music-assistant/media-item';
-import { t } from '../text/translate';
-import { runCommand } from './run-command';
-import { useSession } from './session-context';
-import { defineSessionService } from './session-service';
+import { reloadQueries } from '../../connection/reload-queries';
+import { runCommand } from '../../connection/run-command';
+import { useSession } from '../../connection/session-context';
+import { defineSessionService } from '../../connection/session-service';
+import { subscribeToCatalogEvents, type CatalogEvent } from '../../music-assistant/catalog-events';
+import { setFavorite } from '../../music-assistant/favorites';
+import type { MediaItem } from '../../music-assistant/media-item';
+import { t } from '../../text/translate';
+import { getItemKey, useWholeItem } from './use-whole-item';
 
 /** Favorite states by URI. They are newer than the `isFavorite` of any loaded item. */
 type FavoriteStates = Partial<Record<string, boolean>>;
@@ -47,7 +49,8 @@ export const getFavorites = defineSessionService((session) => {
     );
     lastCommands.set(item.uri, command);
 
-    if (await command) recordState('confirmed', item.uri, isFavorite);
+    // The reply can be older than another client's change, so the state is read again.
+    if (await command) await reloadQueries(session.queryClient, getItemKey(item));
     if (lastCommands.get(item.uri) !== command) return;
     lastCommands.delete(item.uri);
     recordState('requested', item.uri, undefined);
@@ -59,9 +62,12 @@ export const getFavorites = defineSessionService((session) => {
 /** Offer the control only when `canBeFavorite(item)`. */
 export function useFavorite(item: MediaItem) {
   const { store, changeFavorite } = getFavorites(useSession());
+  // The server marks only the library's version of a service's item, and updates no queued item.
+  const { item: currentItem } = useWholeItem(item, true);
   const isFavorite = useStore(
     store,
-    (state) => state.requested[item.uri] ?? state.confirmed[item.uri] ?? item.isFavorite,
+    ({ requested, confirmed }) =>
+      requested[item.uri] ?? confirmed[currentItem.uri] ?? currentItem.isFavorite,
   );
   return { isFavorite, toggleFavorite: () => void changeFavorite(item, !isFavorite) };
 }
