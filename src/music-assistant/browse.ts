@@ -5,6 +5,7 @@ import { getWholeList } from './item-contents';
 import { mediaItemSchema, type MediaItem } from './media-item';
 
 const PARENT_FOLDER_NAME = '..';
+const PLAY_HISTORY_ROW_IDS = ['in_progress', 'recently_played'];
 
 const recommendationSchema = v.pipe(
   v.object({
@@ -19,6 +20,7 @@ const recommendationSchema = v.pipe(
     provider: wire.provider,
     name: wire.name,
     isEnabled: wire.enabled_by_default ?? true,
+    followsPlayHistory: PLAY_HISTORY_ROW_IDS.includes(wire.item_id),
     items: wire.items,
   })),
 );

@@ -1,7 +1,8 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { reloadQueries } from '../../connection/reload-queries';
 import { defineSessionService } from '../../connection/session-service';
 import { subscribeToCatalogEvents, type CatalogEvent } from '../../music-assistant/catalog-events';
+import { LIBRARY_TYPES } from '../../music-assistant/library';
 
 /** A library sync sends thousands of events. They cost one reload of the open lists per interval. */
 const BATCH_INTERVAL_MS = 1000;
@@ -19,6 +20,16 @@ const RECOMMENDATION_KEYS = [
   ['browse', 'recommendation'],
 ];
 
+/** Playing a track also counts for its album and its artist, so a play affects every type. */
+const PLAY_HISTORY_KEYS = [
+  ['recentlyPlayed'],
+  ['browse', 'recommendation', { followsPlayHistory: true }],
+  ...LIBRARY_TYPES.flatMap((mediaType) => [
+    ['library', mediaType, 'list', { sortOrder: 'recentlyPlayed' }],
+    ['library', mediaType, 'list', { sortOrder: 'mostPlayed' }],
+  ]),
+];
+
 function getOutdatedKeys(event: CatalogEvent): QueryKey[] {
   switch (event.type) {
     case 'itemChanged':
@@ -32,9 +43,9 @@ function getOutdatedKeys(event: CatalogEvent): QueryKey[] {
     case 'favoriteChanged':
       return [['library', event.mediaType], ['item', event.mediaType], ...RECOMMENDATION_KEYS];
     case 'itemPlayed':
-      if (event.mediaType === 'podcast_episode') return [['recentlyPlayed'], ['episodes']];
-      if (event.mediaType === 'audiobook') return [['recentlyPlayed'], ['item', 'audiobook']];
-      return [['recentlyPlayed']];
+      if (event.mediaType === 'podcast_episode') return [...PLAY_HISTORY_KEYS, ['episodes']];
+      if (event.mediaType === 'audiobook') return [...PLAY_HISTORY_KEYS, ['item', 'audiobook']];
+      return PLAY_HISTORY_KEYS;
     case 'libraryChanged':
       return [['library']];
     case 'providersChanged':
@@ -62,7 +73,7 @@ export const followCatalogUpdates = defineSessionService((session) => {
 
   session.onConnection(({ client }) =>
     subscribeToCatalogEvents(client, (event) => {
-      for (const queryKey of getOutdatedKeys(event)) outdatedKeys.set(queryKey.join(), queryKey);
+      for (const queryKey of getOutdatedKeys(event)) outdatedKeys.set(hashKey(queryKey), queryKey);
       scheduleReload();
     }),
   );

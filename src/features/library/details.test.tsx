@@ -116,6 +116,29 @@ describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) =>
   });
 });
 
+test('a list in the order of last play follows a play', async () => {
+  await launchSignedInApp();
+  await press('Sort by: Title');
+  await press('Last played', 'radio');
+  await press(/^Cold Current/);
+  await press(/^Play in/);
+  await press('Back');
+  await advanceTime(32_000);
+  const [firstTile] = screen.getAllByRole('button', { name: /^(Cold Current|Blue Hour) ./ });
+  expect(firstTile).toHaveTextContent(/Cold Current/);
+});
+
+test("Browse's row of recently played items follows a play", async () => {
+  const { server } = await launchSignedInApp();
+  await press('Browse');
+  await scrollToRow(0, getScrollView(screen.getByText('Streamly [Work]')));
+  const { client } = await connectToServer(server);
+  const args = { queue_id: 'study', media: ['library://album/10'], option: 'replace' };
+  await client.sendCommand('player_queues/play_media', args);
+  await advanceTime(32_000);
+  expect(screen.getByText('Recently played')).toBeOnTheScreen();
+});
+
 test('a podcast resumes its started episode', async () => {
   const { server } = await launchSignedInApp();
   await press('Podcasts', 'radio');
