@@ -42,7 +42,7 @@ export function createSessionChannels(backend: GatewayBackend): Record<string, S
   async function fetchImage(label: string, { id, path }: ClientMessage) {
     backend.imageRequests.push({ label, path });
     await backend.imagesReady;
-    const { body, ...response } = await readImage(server, new URL(path, 'http://127.0.0.1'));
+    const { body, ...response } = readImage(server, new URL(path, 'http://127.0.0.1'));
     return { header: { type: 'http-proxy-response', id, ...response }, body };
   }
 

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { SimulatedServer } from '../../src/simulated-server/create-server';
 import type { SocketHost } from '../stand-ins/memory-network';
@@ -9,8 +9,8 @@ import type { TestServer } from './test-server';
 const COVER_DIRECTORY = 'src/ui/covers';
 const PROXY_SIZES = ['0', '80', '160', '256', '512', '1024'];
 
-/** Answers a request for `/imageproxy`. */
-export async function readImage(server: SimulatedServer, url: URL) {
+/** Answers a request for `/imageproxy`. It is synchronous, so that a fake clock decides all timing. */
+export function readImage(server: SimulatedServer, url: URL) {
   const createRefusal = (status: number) => ({ status, headers: {}, body: Buffer.alloc(0) });
   const proxyId = url.pathname.split('/')[2];
   if (proxyId && !PROXY_SIZES.includes(url.searchParams.get('size') ?? '0')) {
@@ -21,7 +21,7 @@ export async function readImage(server: SimulatedServer, url: URL) {
   return {
     status: 200,
     headers: { 'Content-Type': 'image/jpeg', 'Cache-Control': 'max-age=31536000' },
-    body: await readFile(`${COVER_DIRECTORY}/${cover}.jpg`),
+    body: readFileSync(`${COVER_DIRECTORY}/${cover}.jpg`),
   };
 }
 
@@ -33,9 +33,8 @@ export function serveRequest(
   const url = new URL(request.url ?? '/', 'http://127.0.0.1');
   response.setHeader('Access-Control-Allow-Origin', '*');
   if (url.pathname.startsWith('/imageproxy')) {
-    void readImage(server, url).then(({ status, headers, body }) =>
-      response.writeHead(status, headers).end(body),
-    );
+    const { status, headers, body } = readImage(server, url);
+    response.writeHead(status, headers).end(body);
     return;
   }
   const { status, headers, body } = answerHttpRequest(server, url.pathname);

@@ -32,6 +32,7 @@ const EXPECTED_MESSAGES = [
   'Dependencies should only be used on the web',
   "Couldn't find the scrollable node handle id",
   "dispatchCommand was called with a ref that isn't a native component",
+  'scrollTo() is not supported with Jest',
   'List height is 0',
   'No unused container available',
 ];
