@@ -1,12 +1,19 @@
-import { actionContext } from './action-context';
-import type { Request } from './unreliable-host';
+import type { UserAction } from './action-context';
 
-/** The commands that change a server. Scene synchronization, which needs no user action, is not one. */
+export interface Request {
+  command: string;
+  args?: Record<string, unknown>;
+}
+
+export const HUB_COMMAND_PATTERN = /^(call_service$|(POST|DELETE) \/api\/config\/)/;
+
+/** The commands that change a server or a hub. Scene synchronization needs no user action. */
 const USER_COMMAND_PATTERNS = [
   /^players\/(cmd|sleep_timer)\//,
   /^player_queues\/(?!all$|get|items$)/,
   /^music\/playlists\/(create|add|remove|move|update)/,
   /^music\/(favorites|library)\//,
+  HUB_COMMAND_PATTERN,
 ];
 
 const ROOM_ARGUMENT_NAMES = [
@@ -19,11 +26,16 @@ const ROOM_ARGUMENT_NAMES = [
   'player_ids_to_remove',
 ];
 
-/** Checks a request as the app sends it. Returns null for a request that only reads. */
-export function findCommandViolations(serverId: string, { command, args = {} }: Request) {
-  if (!USER_COMMAND_PATTERNS.some((pattern) => pattern.test(command))) return null;
+export const isUserCommand = ({ command }: Request) =>
+  USER_COMMAND_PATTERNS.some((pattern) => pattern.test(command));
+
+/** Checks a user command as the app sends it to `serverId`, and records it in `action`. */
+export function findCommandViolations(
+  serverId: string,
+  { command, args = {} }: Request,
+  action: UserAction | undefined,
+): string[] {
   const text = `${command} ${JSON.stringify(args)}`;
-  const action = actionContext.getStore();
   if (!action) return [`No user action caused ${text}`];
 
   const violations: string[] = [];
@@ -33,8 +45,11 @@ export function findCommandViolations(serverId: string, { command, args = {} }: 
   if (action.serverId !== serverId) violations.push(`${cause} sent to another server: ${text}`);
 
   const roomIds = ROOM_ARGUMENT_NAMES.flatMap((name) => args[name] ?? []) as string[];
-  if (!roomIds.every(action.isIntendedRoom)) {
+  if (!roomIds.every((roomId) => action.isIntendedRoom(roomId, command))) {
     violations.push(`${cause} sent to another room: ${text}`);
+  }
+  if (command.startsWith('DELETE ') && action.name !== 'alarmEditor: Delete alarm') {
+    violations.push(`${cause} deleted an alarm: ${text}`);
   }
   return violations;
 }

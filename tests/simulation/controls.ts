@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import type { TestInstance } from 'test-renderer';
 import type { Random } from './random';
 
@@ -12,6 +13,9 @@ const TYPED_TEXTS = [
   '<b>"%s"</b>',
   'x'.repeat(250),
 ];
+
+const PICKED_TIMES = ['00:00', '06:45', '23:59'];
+const VIEWPORT_SIZE = { width: 393, height: 700 };
 
 export interface Control {
   element: TestInstance;
@@ -54,14 +58,51 @@ function getOperations(element: TestInstance): Control['operate'][] {
   if (onChangeText) {
     operations.push((random) => fireEvent.changeText(element, random.drawElement(TYPED_TEXTS)));
   }
+  if (element.type === 'TimePicker') {
+    operations.push((random) => fireEvent(element, 'change', random.drawElement(PICKED_TIMES)));
+  }
   return operations;
+}
+
+/** A virtualized list gives the container of its rows their total height. */
+function getContentHeight(scrollView: TestInstance): number {
+  const heights = scrollView
+    .queryAll(({ props }) => props.style)
+    .map(({ props }) => StyleSheet.flatten(props.style).height);
+  return Math.max(0, ...heights.filter(Number.isFinite));
+}
+
+/** Scrolls to any offset. The test setup makes a list's header one viewport high. */
+function scrollList(scrollView: TestInstance, random: Random) {
+  const height = VIEWPORT_SIZE.height + getContentHeight(scrollView);
+  const y = random.drawInteger(Math.max(height - VIEWPORT_SIZE.height, VIEWPORT_SIZE.height));
+  return fireEvent.scroll(scrollView, {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { ...VIEWPORT_SIZE, height },
+      layoutMeasurement: VIEWPORT_SIZE,
+    },
+  });
+}
+
+function getListControls(element: TestInstance): Control[] {
+  const { onScrollToTop, refreshControl } = element.props;
+  // Only a virtualized list has this handler. Any other scroll view renders all of its content.
+  if (element.type !== 'RCTScrollView' || !onScrollToTop) return [];
+  const controls = [{ element, name: 'Scroll', operate: (random) => scrollList(element, random) }];
+  if (refreshControl) {
+    const operate = () => act(() => refreshControl.props.onRefresh());
+    controls.push({ element, name: 'Pull to refresh', operate });
+  }
+  return controls;
 }
 
 /** Everything that a user could operate now. */
 export function findControls(): Control[] {
   return findVisibleElements()
     .filter((element) => !isDisabled(element))
-    .flatMap((element) =>
-      getOperations(element).map((operate) => ({ element, name: getText(element), operate })),
-    );
+    .flatMap((element) => [
+      ...getOperations(element).map((operate) => ({ element, name: getText(element), operate })),
+      ...getListControls(element),
+    ]);
 }

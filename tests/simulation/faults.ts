@@ -7,10 +7,10 @@ import type { World } from './world';
 /** The largest makes some requests time out. */
 const MAXIMUM_DELAYS_MS = [0, 0, 50, 300, 300, 2000, 8000];
 const MAXIMUM_RESTART_DURATION_MS = 4000;
-const ROOM_IDS = ['kitchen', 'dining-room', 'living-room', 'study', 'tv'];
 
-function drawOtherClientCommand({ drawElement, drawInteger, drawBoolean }: Random) {
-  const roomId = drawElement(ROOM_IDS);
+function drawOtherClientCommand(random: Random, roomIds: string[]) {
+  const { drawElement, drawInteger, drawBoolean } = random;
+  const roomId = drawElement(roomIds);
   const albumId = String(1 + drawInteger(12));
   const albumUri = `library://album/${albumId}`;
   const option = drawElement(['replace', 'next', 'add']);
@@ -20,7 +20,7 @@ function drawOtherClientCommand({ drawElement, drawInteger, drawBoolean }: Rando
     ['players/cmd/volume_mute', { player_id: roomId, muted: drawBoolean() }],
     [
       'players/cmd/set_members',
-      { target_player: roomId, player_ids_to_add: [drawElement(ROOM_IDS)] },
+      { target_player: roomId, player_ids_to_add: [drawElement(roomIds)] },
     ],
     ['player_queues/play_media', { queue_id: roomId, media: [albumUri], option }],
     ['player_queues/shuffle', { queue_id: roomId, shuffle_enabled: drawBoolean() }],
@@ -34,13 +34,28 @@ function drawOtherClientCommand({ drawElement, drawInteger, drawBoolean }: Rando
   ]);
 }
 
-async function sendAsOtherClient(world: World) {
+async function sendAsOtherClient(world: World, command: string, args: object) {
   const { server } = world.getActiveSite();
   if (!server.isReachable()) return;
   const { client } = await connectToServer(server);
   // The server may refuse a random command.
-  await client.sendCommand(...drawOtherClientCommand(world.random)).catch(() => undefined);
+  await client.sendCommand(command, args).catch(() => undefined);
   client.close();
+}
+
+const getAvailablePlayers = (world: World) =>
+  [...world.getActiveSite().server.state.players.values()].filter(({ available }) => available);
+
+function sendRandomCommand(world: World) {
+  const roomIds = getAvailablePlayers(world).map(({ player_id }) => player_id);
+  return sendAsOtherClient(world, ...drawOtherClientCommand(world.random, roomIds));
+}
+
+async function startPhoneStream(world: World) {
+  const phone = getAvailablePlayers(world).find((player) => player.private);
+  if (!phone) return;
+  const args = { queue_id: phone.player_id, media: ['library://album/2'], option: 'replace' };
+  await sendAsOtherClient(world, 'player_queues/play_media', args);
 }
 
 /** Playback stops and tasks are forgotten, with no event for either. */
@@ -56,14 +71,29 @@ function restartServer(world: World) {
 }
 
 function changeLatency(world: World) {
-  world.getActiveSite().host.conditions.maximumDelayMs =
-    world.random.drawElement(MAXIMUM_DELAYS_MS);
+  world.getActiveSite().latency.maximumDelayMs = world.random.drawElement(MAXIMUM_DELAYS_MS);
 }
 
 function switchAccount(world: World) {
   const { accounts } = world.getServices();
   const { id } = world.getSession();
-  accounts.switchAccount(accounts.store.getState().accounts.find((other) => other.id !== id).id);
+  const otherAccounts = accounts.store.getState().accounts.filter((other) => other.id !== id);
+  // Account ids are random, so the order of storage is not the same in each run.
+  const serverIds = otherAccounts.map(({ serverId }) => serverId).sort();
+  accounts.switchAccount(world.findAccount(world.random.drawElement(serverIds)).id);
+}
+
+function closeConnections(world: World) {
+  const { hubSite, random } = world;
+  const site = world.getActiveSite();
+  (site === hubSite && random.drawBoolean() ? hubSite.hub : site.server).closeConnections();
+}
+
+/** Changes between the home network and a cellular one. The open sockets do not survive that. */
+function changeLocation({ homeSite, platform }: World) {
+  homeSite.setAtHome(!homeSite.isAtHome());
+  homeSite.host.silenceSockets();
+  platform.networkMonitor.changeNetwork(homeSite.isAtHome() ? 'wifi' : 'cellular');
 }
 
 function leaveAndReturn({ platform }: World) {
@@ -75,12 +105,10 @@ const wrapInAct = (inject: (world: World) => unknown) => (world: World) => act((
 
 /** `probability` is for each user action. */
 export const FAULTS = {
-  otherClientChange: { probability: 0.15, inject: wrapInAct(sendAsOtherClient) },
+  otherClientChange: { probability: 0.15, inject: wrapInAct(sendRandomCommand) },
+  phoneStream: { probability: 0.015, inject: wrapInAct(startPhoneStream) },
   latencyChange: { probability: 0.05, inject: changeLatency },
-  disconnect: {
-    probability: 0.025,
-    inject: wrapInAct((world) => world.getActiveSite().server.closeConnections()),
-  },
+  disconnect: { probability: 0.025, inject: wrapInAct(closeConnections) },
   silentSocket: {
     probability: 0.003,
     inject: (world: World) => world.getActiveSite().host.silenceSockets(),
@@ -89,6 +117,7 @@ export const FAULTS = {
     probability: 0.01,
     inject: wrapInAct(({ platform }) => platform.networkMonitor.changeNetwork('wifi')),
   },
+  locationChange: { probability: 0.006, inject: wrapInAct(changeLocation) },
   backgrounding: { probability: 0.02, inject: wrapInAct(leaveAndReturn) },
   serverRestart: { probability: 0.008, inject: wrapInAct(restartServer) },
   accountSwitch: { probability: 0.008, inject: wrapInAct(switchAccount) },

@@ -1,6 +1,9 @@
+import { getNowPlaying } from '../../src/connection/now-playing';
 import { getGroupSpeakers } from '../../src/connection/rooms';
 import { getRoomSelection } from '../../src/connection/selected-room';
+import type { Session } from '../../src/connection/session';
 import { getSceneService } from '../../src/features/scenes/scene-service';
+import type { RoomFilter } from './action-context';
 import { findVisibleElements, getText, type Control } from './controls';
 import type { World } from './world';
 
@@ -19,6 +22,13 @@ function findEnclosingRoomIds(world: World, { element }: Control): string[] {
   return [];
 }
 
+function findPlayingRoomIds(world: World): string[] {
+  const data = world.getSession().playback.getState();
+  return Object.keys(data.players).filter(
+    (id) => getNowPlaying(data, id)?.playbackState === 'playing',
+  );
+}
+
 function findCheckedRoomIds(world: World): string[] {
   return findVisibleElements()
     .filter(({ props }) => props['aria-checked'] ?? props.accessibilityState?.checked)
@@ -28,40 +38,72 @@ function findCheckedRoomIds(world: World): string[] {
 function findSceneRoomIds(world: World, { name }: Control): string[] {
   const { repository } = getSceneService(world.getSession(), world.platform);
   return [...repository.store.getState().values()]
-    .flatMap(({ record: { scene } }) => (scene && name.includes(scene.name) ? scene.rooms : []))
+    .flatMap(({ record: { scene } }) =>
+      scene && name === `Apply ${scene.name}` ? scene.rooms : [],
+    )
     .map(({ playerId }) => playerId);
 }
 
-function findRoomIds(world: World, control: Control): string[] {
-  const { activeTab, sheets, modals, stacks } = world.getServices().navigator.store.getState();
-  const sheet = sheets.at(-1);
-  const currentRoomId =
-    sheet?.params.roomId ?? getRoomSelection(world.getSession()).store.getState().roomId;
-  const namedRoomIds = findNamedRoomIds(world, control.name);
-  const rootScreen = sheet || modals.length + stacks[activeTab].length > 0 ? null : activeTab;
+/** The commands that take a room out of a group, or move the music that this group keeps. */
+const REGROUPING_COMMAND_PATTERN =
+  /^(players\/cmd\/(set_members|ungroup)|player_queues\/transfer)$/;
 
-  if (control.name === 'Pause all') return getPlayers(world).map(({ id }) => id);
-  if (modals.at(-1)?.name === 'saveQueue') return [modals.at(-1).params.queueId];
-  if (sheet?.name === 'transfer') return [currentRoomId, ...namedRoomIds];
-  if (sheet?.name === 'speakerPicker') {
-    return [currentRoomId, ...namedRoomIds, ...findCheckedRoomIds(world)];
-  }
-  const sceneRoomIds = rootScreen === 'scenes' ? findSceneRoomIds(world, control) : [];
-  if (sceneRoomIds.length > 0) return sceneRoomIds;
-  // Elsewhere a room's name in a control is a coincidence, as in the track "Kitchen Tape".
-  if (namedRoomIds.length > 0 && /volume|mute/i.test(control.name)) return namedRoomIds;
-  return rootScreen === 'rooms' ? findEnclosingRoomIds(world, control) : [currentRoomId];
+function getGroupIds({ playback }: Session, roomIds: string[]): string[] {
+  const speakers = roomIds.flatMap((id) => getGroupSpeakers(playback.getState(), id));
+  return [...roomIds, ...speakers.map(({ id }) => id)];
+}
+
+const createListFilter = (roomIds: string[]) => (roomId: string) => roomIds.includes(roomId);
+
+/**
+ * A scene and the speaker picker state a whole group. To form it they must release whichever rooms
+ * are grouped with `roomIds` at each step, including those that another client has added since the
+ * press. Any other command goes to `roomIds` alone.
+ */
+function createRegroupingFilter(session: Session, roomIds: string[]): RoomFilter {
+  const groupedIds = new Set(getGroupIds(session, roomIds));
+  return (roomId, command) => {
+    for (const id of getGroupIds(session, roomIds)) groupedIds.add(id);
+    const isRegrouping = REGROUPING_COMMAND_PATTERN.test(command);
+    return isRegrouping ? groupedIds.has(roomId) : roomIds.includes(roomId);
+  };
 }
 
 /**
- * Returns a test for the rooms that a user expects `control` to affect. That includes their groups,
- * both at the press and when a later step runs, since another client can regroup them in between.
+ * A command from outside the app names one room and can wait for the connection, so it applies to
+ * the group that the room has when the command is sent.
  */
-export function createRoomFilter(world: World, control: Control): (roomId: string) => boolean {
-  const { playback } = world.getSession();
-  const roomIds = findRoomIds(world, control);
-  const getGroupIds = () =>
-    roomIds.flatMap((id) => getGroupSpeakers(playback.getState(), id).map((speaker) => speaker.id));
-  const initialIds = [...roomIds, ...getGroupIds()];
-  return (roomId) => initialIds.includes(roomId) || getGroupIds().includes(roomId);
+export function createRemoteRoomFilter(world: World, targetId: string): RoomFilter {
+  const session = world.getSession();
+  const initialIds = getGroupIds(session, [targetId]);
+  return (roomId) =>
+    initialIds.includes(roomId) || getGroupIds(session, [targetId]).includes(roomId);
+}
+
+/** Returns a test for the rooms that a user expects `control` to affect, as they are grouped now. */
+export function createRoomFilter(world: World, control: Control): RoomFilter {
+  const session = world.getSession();
+  const { activeTab, sheets, modals, stacks } = world.getServices().navigator.store.getState();
+  const sheet = sheets.at(-1);
+  const currentRoomId = sheet?.params.roomId ?? getRoomSelection(session).store.getState().roomId;
+  const namedRoomIds = findNamedRoomIds(world, control.name);
+  const rootScreen = sheet || modals.length + stacks[activeTab].length > 0 ? null : activeTab;
+  const createGroupFilter = (roomIds: string[]) => createListFilter(getGroupIds(session, roomIds));
+
+  // Elsewhere a room's name in a control is a coincidence, as in the track "Kitchen Tape".
+  if (namedRoomIds.length > 0 && /volume$|^(un)?mute/i.test(control.name)) {
+    return createListFilter(namedRoomIds);
+  }
+  if (control.name === 'Pause all') return createListFilter(findPlayingRoomIds(world));
+  if (modals.at(-1)?.name === 'saveQueue') return createListFilter([modals.at(-1).params.queueId]);
+  if (sheet?.name === 'transfer') return createGroupFilter([currentRoomId, ...namedRoomIds]);
+  if (sheet?.name === 'speakerPicker') {
+    const roomIds = [...getGroupIds(session, [currentRoomId]), ...findCheckedRoomIds(world)];
+    return createRegroupingFilter(session, roomIds);
+  }
+  const sceneRoomIds = rootScreen === 'scenes' ? findSceneRoomIds(world, control) : [];
+  if (sceneRoomIds.length > 0) return createRegroupingFilter(session, sceneRoomIds);
+  return createGroupFilter(
+    rootScreen === 'rooms' ? findEnclosingRoomIds(world, control) : [currentRoomId],
+  );
 }

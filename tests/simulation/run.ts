@@ -19,7 +19,7 @@ mkdirSync('build/simulation', { recursive: true });
 writeFileSync(logPath, '');
 console.log(`Writing each action and fault to ${logPath}`);
 
-const { status } = spawnSync('npx', ['jest', '--runInBand', 'tests/simulation'], {
+const { status } = spawnSync('npx', ['jest', '--runInBand', 'tests/simulation/simulation.test'], {
   stdio: 'inherit',
   env: {
     ...process.env,

@@ -10,7 +10,8 @@ export async function readStoredRecords({ platform, sites }: World): Promise<str
   const repository = createAccountRepository(platform);
   const records: string[] = [];
   for (const { id } of repository.readAccounts()) {
-    if ((await repository.readSecrets(id)).token) records.push(`account ${id}`);
+    const { token, hub } = await repository.readSecrets(id);
+    if (token ?? hub) records.push(`account ${id}`);
   }
   for (const { serverId } of sites) {
     const { store } = createSceneRepository(platform.keyValueStore, serverId);

@@ -1,33 +1,55 @@
-import type { TestServer } from '../../dev/server/test-server';
 import type { SocketHost } from '../../dev/stand-ins/memory-network';
 import { actionContext } from './action-context';
+import type { Request } from './command-invariants';
 import type { Random } from './random';
 
 const DELAY_PROBABILITY = 0.5;
 
-export interface Request {
-  message_id: string;
-  command: string;
-  args?: Record<string, unknown>;
+/** The requests of one socket that have no final reply, by id. */
+type PendingRequests = Map<string | number, Request>;
+
+interface RequestListener {
+  onRequest: (request: Request) => void;
+  /** The socket closed before the reply. */
+  onInterruptedRequest: (request: Request) => void;
 }
+
+/** Music Assistant's frames have a `message_id`, and Home Assistant's an `id`. */
+const getRequestId = (frame) => frame.message_id ?? frame.id;
+
+function decodeRequest({ command, args, type, id, ...fields }): Request {
+  return command ? { command, args } : { command: type, args: fields };
+}
+
+/** The latency of one site, which all its sockets and HTTP requests share. */
+export function createLatency(random: Random) {
+  const latency = {
+    maximumDelayMs: 0,
+    drawDelayMs: () =>
+      random.drawBoolean(DELAY_PROBABILITY) ? random.drawInteger(latency.maximumDelayMs) : 0,
+  };
+  return latency;
+}
+
+export type Latency = ReturnType<typeof createLatency>;
 
 /**
  * Delays requests and replies independently, as a server that runs commands concurrently does.
  * Events keep their order, so a delayed reply can be older than an event that precedes it.
  */
 export function createUnreliableHost(
-  server: TestServer,
-  random: Random,
-  onRequest: (request: Request) => void,
+  host: SocketHost,
+  { drawDelayMs }: Latency,
+  { onRequest, onInterruptedRequest }: RequestListener,
 ) {
-  const conditions = { maximumDelayMs: 0 };
-  const totals = { requestCount: 0, delayedFrameCount: 0, reorderedReplyCount: 0 };
-  /** For each open socket, the commands without a final reply, by message id. */
-  const openSockets = new Set<Map<string, string>>();
-  const silentSockets = new WeakSet<Map<string, string>>();
-
-  const drawDelayMs = () =>
-    random.drawBoolean(DELAY_PROBABILITY) ? random.drawInteger(conditions.maximumDelayMs) : 0;
+  const totals = {
+    requestCount: 0,
+    laterPageCount: 0,
+    delayedFrameCount: 0,
+    reorderedReplyCount: 0,
+  };
+  const openSockets = new Set<PendingRequests>();
+  const silentSockets = new WeakSet<PendingRequests>();
 
   /** Leaves the action's context, so that what a frame triggers is not attributed to the user. */
   function runAfter(delayMs: number, callback: () => void) {
@@ -36,30 +58,35 @@ export function createUnreliableHost(
   }
 
   const openSocket: SocketHost['openSocket'] = (listener) => {
-    const pendingCommands = new Map<string, string>();
+    const pendingRequests: PendingRequests = new Map();
     // The `partial` frames of one reply share a delay, which keeps their order.
-    const replyDelays = new Map<string, number>();
-    openSockets.add(pendingCommands);
+    const replyDelays = new Map<string | number, number>();
+    openSockets.add(pendingRequests);
 
-    function deliverFrame(data: string, { message_id, partial }) {
-      if (!openSockets.has(pendingCommands) || silentSockets.has(pendingCommands)) return;
-      if (pendingCommands.has(message_id) && !partial) {
-        if (pendingCommands.keys().next().value !== message_id) totals.reorderedReplyCount += 1;
-        pendingCommands.delete(message_id);
-        replyDelays.delete(message_id);
+    function deliverFrame(data: string, frame) {
+      if (!openSockets.has(pendingRequests) || silentSockets.has(pendingRequests)) return;
+      const id = getRequestId(frame);
+      if (pendingRequests.has(id) && !frame.partial) {
+        if (pendingRequests.keys().next().value !== id) totals.reorderedReplyCount += 1;
+        pendingRequests.delete(id);
+        replyDelays.delete(id);
       }
       listener.onMessage(data);
     }
 
+    function removeSocket() {
+      if (openSockets.delete(pendingRequests)) pendingRequests.forEach(onInterruptedRequest);
+    }
+
     const socket = actionContext.run(undefined, () =>
-      server.openSocket({
+      host.openSocket({
         ...listener,
         onMessage(data: string) {
           const frame = JSON.parse(data);
-          runAfter(replyDelays.get(frame.message_id) ?? 0, () => deliverFrame(data, frame));
+          runAfter(replyDelays.get(getRequestId(frame)) ?? 0, () => deliverFrame(data, frame));
         },
         onClose(reason) {
-          openSockets.delete(pendingCommands);
+          removeSocket();
           listener.onClose(reason);
         },
       }),
@@ -67,15 +94,21 @@ export function createUnreliableHost(
 
     return {
       send(data: string) {
-        const request: Request = JSON.parse(data);
+        const frame = JSON.parse(data);
+        const id = getRequestId(frame);
+        const request = decodeRequest(frame);
         totals.requestCount += 1;
-        pendingCommands.set(request.message_id, request.command);
-        replyDelays.set(request.message_id, drawDelayMs());
+        if (request.args?.offset) totals.laterPageCount += 1;
+        // The hub's `auth` message has no id.
+        if (id !== undefined) {
+          pendingRequests.set(id, request);
+          replyDelays.set(id, drawDelayMs());
+        }
         onRequest(request);
         runAfter(drawDelayMs(), () => socket.send(data));
       },
       close() {
-        openSockets.delete(pendingCommands);
+        removeSocket();
         socket.close();
       },
     };
@@ -83,12 +116,14 @@ export function createUnreliableHost(
 
   return {
     openSocket,
-    conditions,
     totals,
     /** The open sockets stay open but receive nothing more. */
     silenceSockets: () => openSockets.forEach((socket) => silentSockets.add(socket)),
     isSilent: () => [...openSockets].some((socket) => silentSockets.has(socket)),
     getOpenSocketCount: () => openSockets.size,
-    getPendingCommands: () => [...openSockets].flatMap((commands) => [...commands.values()]),
+    getPendingCommands: () =>
+      [...openSockets].flatMap((requests) => [...requests.values()].map(({ command }) => command)),
   };
 }
+
+export type UnreliableHost = ReturnType<typeof createUnreliableHost>;

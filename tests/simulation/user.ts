@@ -1,23 +1,44 @@
 import { act } from '@testing-library/react-native';
-import { actionContext, type UserAction } from './action-context';
+import type { SurfaceState } from '../../dev/stand-ins/memory-surfaces';
+import { actionContext, type RoomFilter, type UserAction } from './action-context';
 import { findControls, type Control } from './controls';
+import { findExternalControls, type ExternalControl } from './external-controls';
 import { createRoomFilter } from './intended-rooms';
 import type { World } from './world';
 
-const BACK_BUTTON_PROBABILITY = 0.05;
+/** The probability grows with each action on one screen, so that no form takes most of a run. */
+const BACK_BUTTON_PROBABILITY_STEP = 0.015;
 /** A small sheet would otherwise be closed more often than used. */
 const CLOSING_CONTROL_PATTERN = /^(Close|Back|Cancel)/;
 const CLOSING_CONTROL_PROBABILITY = 0.4;
 /** Without a bias, most presses would be on the rows of long lists. */
-const FREQUENT_CONTROL_PATTERN =
-  /^(Play|Pause|Next|Previous|Shuffle|Undo|Done|Save|Apply|Queue|Rooms|Add to|Speakers)|volume/i;
-const FREQUENT_CONTROL_PROBABILITY = 0.25;
+const FREQUENT_CONTROL_PATTERNS = [
+  /^(Play|Pause|Next|Previous|Shuffle|Undo|Done|Apply|Add to|Save$|Discard)/,
+  /^(Queue|Rooms|Scenes|Library|Speakers|Tracks|Long mix|Scroll|This phone)/,
+  /volume|alarm|favorite/i,
+];
+const FREQUENT_CONTROL_PROBABILITY = 0.35;
 
-/** A user who operates a random control of the current screen. */
+/** The probability of each source for one action, while that source has a control. */
+const EXTERNAL_SOURCE_PROBABILITIES = {
+  phoneAudio: 0.1,
+  watch: 0.05,
+  liveActivity: 0.04,
+  widget: 0.005,
+  deepLink: 0.005,
+};
+/** A surface can miss an update, and then still shows an earlier account. */
+const OUTDATED_SURFACE_PROBABILITY = 0.2;
+
+/** A user who operates a random control of the current screen, or one outside the app. */
 export function createUser(world: World) {
-  const { random } = world;
-  const actionCountsByScreen: Record<string, number> = {};
-  const undoRoomFilters = new WeakMap<object, UserAction['isIntendedRoom']>();
+  const { random, platform } = world;
+  const actionCountsBySource: Record<string, number> = {};
+  const undoRoomFilters = new WeakMap<object, RoomFilter>();
+
+  let visit = { screenName: '', actionCount: 0 };
+  /** What the surfaces last showed of each account. */
+  const surfacesByAccountId = new Map<string, SurfaceState>();
 
   function getScreenName() {
     const { sheets, modals, stacks, activeTab } = world.getServices().navigator.store.getState();
@@ -25,12 +46,19 @@ export function createUser(world: World) {
   }
 
   function drawControl(): Control | undefined {
-    if (random.drawBoolean(BACK_BUTTON_PROBABILITY)) return undefined;
+    const screenName = getScreenName();
+    visit = {
+      screenName,
+      actionCount: visit.screenName === screenName ? visit.actionCount + 1 : 1,
+    };
+    if (random.drawBoolean(BACK_BUTTON_PROBABILITY_STEP * visit.actionCount)) return undefined;
     const canClose = random.drawBoolean(CLOSING_CONTROL_PROBABILITY);
     const controls = findControls().filter(
       ({ name }) => canClose || !CLOSING_CONTROL_PATTERN.test(name),
     );
-    const frequentControls = controls.filter(({ name }) => FREQUENT_CONTROL_PATTERN.test(name));
+    const frequentControls = controls.filter(({ name }) =>
+      FREQUENT_CONTROL_PATTERNS.some((pattern) => pattern.test(name)),
+    );
     const isBiased =
       frequentControls.length > 0 && random.drawBoolean(FREQUENT_CONTROL_PROBABILITY);
     return random.drawElement(isBiased ? frequentControls : controls);
@@ -41,6 +69,34 @@ export function createUser(world: World) {
     return (
       (control.name === 'Undo' && undoRoomFilters.get(toast)) || createRoomFilter(world, control)
     );
+  }
+
+  function drawExternalControl(): (ExternalControl & { source: string }) | undefined {
+    const currentSurfaces = platform.surfaces.store.getState();
+    surfacesByAccountId.set(world.getSession().id, currentSurfaces);
+    const surfaces = random.drawBoolean(OUTDATED_SURFACE_PROBABILITY)
+      ? random.drawElement([...surfacesByAccountId.values()])
+      : currentSurfaces;
+    const controlsBySource = findExternalControls(world, surfaces);
+    const source = Object.keys(EXTERNAL_SOURCE_PROBABILITIES).find(
+      (name) =>
+        controlsBySource[name].length > 0 &&
+        random.drawBoolean(EXTERNAL_SOURCE_PROBABILITIES[name]),
+    );
+    return source && { source, ...random.drawElement(controlsBySource[source]) };
+  }
+
+  async function drawScreenControl() {
+    if (!platform.appLifecycle.isActive()) await act(() => platform.appLifecycle.setActive(true));
+    const control = drawControl();
+    const goBack = () => act(() => world.getServices().navigator.goBack());
+    return {
+      source: getScreenName(),
+      name: control?.name ?? 'system back',
+      serverId: world.getSession().serverId,
+      isIntendedRoom: control ? getRoomFilter(control) : () => false,
+      operate: control ? () => control.operate(random) : goBack,
+    };
   }
 
   /** Undo applies to the rooms of the action that offered it. */
@@ -56,22 +112,19 @@ export function createUser(world: World) {
     // A relaunch replaces the toast store.
     stopTrackingToasts();
     stopTrackingToasts = trackToasts();
-    const screenName = getScreenName();
-    actionCountsByScreen[screenName] = (actionCountsByScreen[screenName] ?? 0) + 1;
+    const { source, name, operate, ...intent } =
+      drawExternalControl() ?? (await drawScreenControl());
+    actionCountsBySource[source] = (actionCountsBySource[source] ?? 0) + 1;
 
-    const control = drawControl();
     const action = {
       index,
-      name: `${screenName}: ${control?.name ?? 'system back'}`,
-      serverId: world.getSession().serverId,
-      isIntendedRoom: control ? getRoomFilter(control) : () => false,
+      name: `${source}: ${name}`,
       sentCommands: new Set<string>(),
+      ...intent,
     };
-    await actionContext.run(action, async () => {
-      await (control ? control.operate(random) : act(() => world.getServices().navigator.goBack()));
-    });
+    await actionContext.run(action, operate);
     return action;
   }
 
-  return { performAction, actionCountsByScreen };
+  return { performAction, actionCountsBySource };
 }

@@ -1,61 +1,40 @@
 import { act } from '@testing-library/react-native';
 import { createMemoryServices } from '../../dev/stand-ins/memory-services';
-import { createSceneRepository } from '../../src/features/scenes/scene-repository';
-import { startDemoPlayback } from '../../src/simulated-server/demo/demo-server';
-import { getSocketUrl } from '../support/account-steps';
-import { addServer, launchApp, SERVER_URL } from '../support/render-app';
-import { createScene } from '../support/scenes';
-import { findCommandViolations } from './command-invariants';
+import { launchApp } from '../support/render-app';
+import { createCommandMonitor } from './command-monitor';
+import { createHomeSite } from './home-site';
+import { createHubSite } from './hub-site';
 import { createRandom } from './random';
-import { createUnreliableHost } from './unreliable-host';
+import { createDirectSite } from './site';
 
-const SITES = [
-  { label: 'Home', serverId: 'home', url: SERVER_URL, version: '2.11' },
-  { label: 'Cabin', serverId: 'cabin', url: 'http://192.168.1.30:8095', version: '2.7' },
-] as const;
+const CABIN = { serverId: 'cabin', version: '2.7', url: 'http://192.168.1.30:8095' } as const;
 
-/** The app with two accounts, whose servers use the same player ids and media URIs. */
+/** The app with one account for each of three sites. */
 export async function createWorld(seed: number) {
   const random = createRandom(seed);
   const platform = createMemoryServices();
   const violations: string[] = [];
-  const totals = { userCommandCount: 0 };
+  const monitor = createCommandMonitor(violations);
   platform.crashReporter.reportError = (error) => violations.push(`Rendering threw ${error}`);
 
-  const sites = SITES.map(({ label, serverId, url, version }) => {
-    const server = addServer(platform, url, { serverId, version });
-    startDemoPlayback(server);
-    const host = createUnreliableHost(server, random, (request) => {
-      const commandViolations = findCommandViolations(serverId, request);
-      if (commandViolations) totals.userCommandCount += 1;
-      violations.push(...(commandViolations ?? []));
-    });
-    platform.network.hosts.set(getSocketUrl(url), host);
-
-    const scenes = createSceneRepository(platform.keyValueStore, serverId);
-    scenes.saveScene(`${serverId}-1`, createScene('Morning'), true);
-    scenes.saveScene(`${serverId}-2`, createScene('Evening', { 'living-room': 20 }), false);
-    return { label, serverId, url, server, host };
-  });
+  const dependencies = { platform, random, monitor };
+  const homeSite = createHomeSite(dependencies);
+  const hubSite = createHubSite(dependencies);
+  const sites = [hubSite, createDirectSite(dependencies, CABIN), homeSite];
+  const serverIdsByAccountId = new Map<string, string>();
 
   let { services } = await launchApp(platform);
   const getSession = () => services.accounts.store.getState().session;
+  const findAccount = (serverId: string) =>
+    services.accounts.store.getState().accounts.find((account) => account.serverId === serverId);
 
   /** Signs in to each server that has no account, at the start and after the user deletes one. */
   async function addMissingAccounts() {
-    for (const { label, serverId, url, server } of sites) {
-      const { accounts } = services.accounts.store.getState();
-      if (accounts.some((account) => account.serverId === serverId)) continue;
-      await act(() =>
-        services.accounts.addAccount({
-          label,
-          serverId,
-          serverUrl: url,
-          authMethod: 'token',
-          username: 'listener',
-          secrets: { token: server.token },
-        }),
-      );
+    for (const { serverId, createSignIn } of sites) {
+      if (findAccount(serverId)) continue;
+      const signIn = { label: serverId, serverId, username: 'listener', ...createSignIn() };
+      await act(() => services.accounts.addAccount(signIn));
+      serverIdsByAccountId.set(findAccount(serverId).id, serverId);
     }
   }
   await addMissingAccounts();
@@ -64,9 +43,17 @@ export async function createWorld(seed: number) {
     random,
     platform,
     sites,
+    homeSite,
+    hubSite,
+    hosts: [...sites.map(({ host }) => host), hubSite.hubHost],
     violations,
-    totals,
+    monitor,
+    /** The commands of the watch and the live activity that have no reply. */
+    pendingSurfaceCommands: new Set<{ action: string }>(),
+    /** Includes the deleted accounts. */
+    serverIdsByAccountId,
     addMissingAccounts,
+    findAccount,
     getSession,
     getServices: () => services,
     getActiveSite: () => sites.find(({ serverId }) => serverId === getSession().serverId),
