@@ -1,9 +1,7 @@
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodeList, decodeValue } from './decoding';
 import { CommandError } from './errors';
-import { mediaItemSchema, type MediaItem, type MediaReference } from './media-item';
-
-type ItemKey = Pick<MediaReference, 'itemId' | 'provider'>;
+import { encodeItemKey, mediaItemSchema, type ItemKey, type MediaItem } from './media-item';
 
 /** Requests a whole detail list. Servers that page these lists read a limit of 0 as "all". */
 export async function getWholeList(client: Client, command: string, args: object) {
@@ -16,10 +14,7 @@ export async function getWholeList(client: Client, command: string, args: object
 }
 
 function getContents(client: Client, command: string, item: ItemKey): Promise<MediaItem[]> {
-  return getWholeList(client, command, {
-    item_id: item.itemId,
-    provider_instance_id_or_domain: item.provider,
-  });
+  return getWholeList(client, command, encodeItemKey(item));
 }
 
 /** Returns the library's version of the item when there is one, whose `uri` differs. */

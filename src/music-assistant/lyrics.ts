@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { allowMissing, decodeValue, optionalString } from './decoding';
 import { parseLrc, type TimedLine } from './lrc';
-import type { MediaReference } from './media-item';
+import { encodeItemKey, type MediaReference } from './media-item';
 
 export type Lyrics =
   { isSynchronized: true; lines: TimedLine[] } | { isSynchronized: false; text: string };
@@ -21,10 +21,7 @@ function createLyrics(plain?: string | null, lrc?: string | null): Lyrics | null
 
 /** Returns null when the server has no lyrics for `track`. */
 export async function getLyrics(client: Client, track: MediaReference): Promise<Lyrics | null> {
-  const wireTrack = await client.sendCommand('music/tracks/get', {
-    item_id: track.itemId,
-    provider_instance_id_or_domain: track.provider,
-  });
+  const wireTrack = await client.sendCommand('music/tracks/get', encodeItemKey(track));
   const { metadata } = decodeValue(storedLyricsSchema, wireTrack);
   const storedLyrics = createLyrics(metadata?.lyrics, metadata?.lrc_lyrics);
   if (storedLyrics?.isSynchronized || !client.capabilities.canLookUpLyrics) return storedLyrics;

@@ -31,6 +31,13 @@ export interface MediaReference {
   image: ImageReference | null;
 }
 
+export type ItemKey = Pick<MediaReference, 'itemId' | 'provider'>;
+
+/** The arguments that name an item in a command. */
+export function encodeItemKey({ itemId, provider }: ItemKey) {
+  return { item_id: itemId, provider_instance_id_or_domain: provider };
+}
+
 /** The identity of an item on one account of a music service. */
 interface ProviderMapping {
   instanceId: string;

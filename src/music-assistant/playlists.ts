@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { SLOW_COMMAND_TIMEOUT_MS, type Client } from './client';
 import { decodeList, decodeValue } from './decoding';
 import { getLibraryPage } from './library';
-import { mediaItemSchema, type MediaItem, type MediaReference } from './media-item';
+import { encodeItemKey, mediaItemSchema, type MediaItem, type MediaReference } from './media-item';
 import { decodeTask, type ServerTask } from './tasks';
 
 /** The instance id of the provider that holds the server's own playlists. */
@@ -20,15 +20,15 @@ export function canBeAddedToPlaylist({ mediaType }: MediaReference): boolean {
   return ['track', 'album', 'playlist'].includes(mediaType);
 }
 
-function getItemKey(playlist: MediaReference) {
-  return { item_id: playlist.itemId, provider_instance_id_or_domain: playlist.provider };
-}
-
 /** Returns the library's version of the playlist when there is one. */
 export async function getPlaylist(client: Client, playlist: MediaReference): Promise<MediaItem> {
   return decodeValue(
     mediaItemSchema,
-    await client.sendCommand('music/playlists/get', getItemKey(playlist), SLOW_COMMAND_TIMEOUT_MS),
+    await client.sendCommand(
+      'music/playlists/get',
+      encodeItemKey(playlist),
+      SLOW_COMMAND_TIMEOUT_MS,
+    ),
   );
 }
 
@@ -64,7 +64,7 @@ export async function getPlaylistTracks(
     const result = await client.sendCommand(
       'music/playlists/playlist_tracks',
       {
-        ...getItemKey(playlist),
+        ...encodeItemKey(playlist),
         // The first page refills the server's cache, and the later pages read that cache.
         force_refresh: bypassesCache && offset === 0,
         ...(isPaged && { offset, limit: PAGE_SIZE }),
@@ -150,7 +150,7 @@ export async function renamePlaylist(
 ): Promise<MediaItem> {
   const fullItem = decodeValue(
     v.looseObject({ item_id: v.string() }),
-    await client.sendCommand('music/playlists/get', getItemKey(playlist)),
+    await client.sendCommand('music/playlists/get', encodeItemKey(playlist)),
   );
   const result = await client.sendCommand('music/playlists/update', {
     item_id: fullItem.item_id,

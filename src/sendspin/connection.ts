@@ -1,6 +1,10 @@
 import type { Socket, SocketListener } from '../platform/socket';
 import { createPlainChannel } from './channel';
-import { createConversation, type ConversationOptions, type GoodbyeReason } from './conversation';
+import {
+  createMessageSequence,
+  type SequenceOptions,
+  type GoodbyeReason,
+} from './message-sequence';
 import { ProtocolError } from './errors';
 import { decodeServerMessage } from './messages';
 import { getLocalTimeUs } from './monotonic-clock';
@@ -9,12 +13,12 @@ import { createNoiseChannel } from './noise-channel';
 /** From opening the socket to the first state report, pairing included. */
 const SETUP_TIMEOUT_MS = 30_000;
 /** JavaScript cannot see WebSocket pings, so unanswered clock probes reveal a dead socket. */
-const MAXIMUM_SILENT_PROBE_COUNT = 3;
+const MAXIMUM_UNANSWERED_PROBE_COUNT = 3;
 
 /** Identifies the API connection to Music Assistant's Sendspin proxy. */
 export type ProxyCredential = { token: string } | { ingressClientKey: string };
 
-export interface ConnectionOptions extends ConversationOptions {
+export interface ConnectionOptions extends SequenceOptions {
   openSocket: (listener: SocketListener) => Socket;
   /** Null where the peer expects no `auth` message. */
   credential: ProxyCredential | null;
@@ -43,7 +47,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
   let isClosed = false;
   let isAuthenticated = credential === null;
   let receiveTimeUs = 0;
-  let silentProbeCount = 0;
+  let unansweredProbeCount = 0;
 
   const socket = options.openSocket({
     onOpen() {
@@ -57,7 +61,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
     () => reportFailure(new Error(`The player was not activated within ${SETUP_TIMEOUT_MS} ms.`)),
     SETUP_TIMEOUT_MS,
   );
-  const conversation = createConversation(options, {
+  const sequence = createMessageSequence(options, {
     send: (message) => channel.send(message),
     getReceiveTimeUs: () => receiveTimeUs,
     onReady() {
@@ -65,18 +69,20 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
       options.onReady();
     },
     onReplyTimeout() {
-      silentProbeCount += 1;
-      if (silentProbeCount < MAXIMUM_SILENT_PROBE_COUNT) return;
-      reportFailure(new Error(`The server sent nothing during ${silentProbeCount} clock probes.`));
+      unansweredProbeCount += 1;
+      if (unansweredProbeCount < MAXIMUM_UNANSWERED_PROBE_COUNT) return;
+      reportFailure(
+        new Error(`The server sent nothing during ${unansweredProbeCount} clock probes.`),
+      );
     },
-    leave(reason) {
-      conversation.sendGoodbye(reason);
-      throw new ProtocolError(`The client left with reason "${reason}".`);
+    abortConnection(reason) {
+      sequence.sendGoodbye(reason);
+      throw new ProtocolError(`The client disconnected with reason "${reason}".`);
     },
   });
   const channel = options.isEncrypted
-    ? createNoiseChannel(socket, conversation.channelListener, identity, cryptography)
-    : createPlainChannel(socket, conversation.channelListener);
+    ? createNoiseChannel(socket, sequence.channelListener, identity, cryptography)
+    : createPlainChannel(socket, sequence.channelListener);
 
   function handleAuthReply(data: string | ArrayBuffer) {
     isAuthenticated = typeof data === 'string' && decodeServerMessage(data)?.type === 'auth_ok';
@@ -87,7 +93,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
   function handleData(data: string | ArrayBuffer) {
     if (isClosed) return;
     receiveTimeUs = getLocalTimeUs();
-    silentProbeCount = 0;
+    unansweredProbeCount = 0;
     try {
       if (isAuthenticated) channel.receive(data);
       else handleAuthReply(data);
@@ -99,7 +105,7 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
   function releaseResources() {
     isClosed = true;
     clearTimeout(setupTimer);
-    conversation.stop();
+    sequence.stop();
     socket.close();
   }
 
@@ -110,11 +116,11 @@ export function openSendspinConnection(options: ConnectionOptions): SendspinConn
   }
 
   return {
-    convertToLocalTime: conversation.convertToLocalTime,
-    reportState: conversation.reportState,
+    convertToLocalTime: sequence.convertToLocalTime,
+    reportState: sequence.reportState,
     close(reason) {
       if (isClosed) return;
-      conversation.sendGoodbye(reason);
+      sequence.sendGoodbye(reason);
       releaseResources();
     },
   };

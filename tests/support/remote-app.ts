@@ -12,6 +12,8 @@ import { getSocketUrl } from './account-steps';
 import { nodeCryptography } from './node-cryptography';
 import { addServer, launchApp, press, SERVER_URL, typeText } from './render-app';
 
+export const REMOTE_ROUTE = 'Connected by Remote ID';
+
 const POLL_INTERVAL_MS = 10;
 const MAXIMUM_POLL_COUNT = 1400;
 
@@ -104,3 +106,6 @@ export async function submitRemoteId(remoteId: string) {
   await typeText('Password', 'listener-password');
   await press('Test');
 }
+
+export const hasContactedSignaling = ({ platform }) =>
+  platform.network.attempts.some(({ url }) => url === platform.signalingUrl);

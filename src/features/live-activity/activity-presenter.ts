@@ -43,20 +43,20 @@ export function createActivityPresenter(liveActivity: LiveActivity) {
     cancelIdleTimeout,
 
     /** Takes over the activity of an earlier launch. */
-    adopt() {
+    adoptActivity() {
       if (status !== 'none') return;
       status = 'running';
       trackIdleTime(null);
     },
 
-    start(snapshot: PlaybackSnapshot) {
+    startActivity(snapshot: PlaybackSnapshot) {
       status = 'running';
       shownSnapshot = snapshot;
       trackIdleTime(snapshot);
       liveActivity.start(snapshot);
     },
 
-    update(snapshot: PlaybackSnapshot) {
+    updateActivity(snapshot: PlaybackSnapshot) {
       if (isSameContent(snapshot, shownSnapshot)) return;
       shownSnapshot = snapshot;
       trackIdleTime(snapshot);

@@ -31,7 +31,7 @@ export function startLiveActivityUpdates(
     getNowPlaying(session.playback.getState(), roomId)?.playbackState === 'playing';
 
   /** A playing room, the selected one first. Otherwise the shown room, while it is watched. */
-  function chooseRoomId(): string | null {
+  function selectRoomId(): string | null {
     const selectedId = getRoomSelection(session).store.getState().roomId;
     const watchedIds = [selectedId, getWidgetRoomId(session)];
     const shownId = presenter.getShownRoomId() ?? commandRoomId ?? selectedId;
@@ -46,7 +46,7 @@ export function startLiveActivityUpdates(
     }
     if (!snapshots.isReady()) return;
 
-    const roomId = chooseRoomId();
+    const roomId = selectRoomId();
     const shouldStart =
       mayStart &&
       (needsRestart || !presenter.isRunning()) &&
@@ -60,9 +60,9 @@ export function startLiveActivityUpdates(
       presenter.endActivity();
     } else if (shouldStart) {
       needsRestart = false;
-      presenter.start(snapshot);
+      presenter.startActivity(snapshot);
     } else {
-      presenter.update(snapshot);
+      presenter.updateActivity(snapshot);
     }
   }
 
@@ -91,7 +91,7 @@ export function startLiveActivityUpdates(
 
   void surfaces.liveActivity.isRunning().then((isRunning) => {
     if (!isRunning || isDisposed) return;
-    presenter.adopt();
+    presenter.adoptActivity();
     updateActivity();
   });
 

@@ -62,11 +62,13 @@ test('the final position gives the displayed order, also with gaps', async () =>
 });
 
 test('the second copy of a track is found after other tracks were inserted', () => {
-  const chosenEntry = createEntries(['a', 'b', 'a'])[2]!;
-  expect(findEntry(createEntries(['c', 'd', 'a', 'b', 'a']), chosenEntry)?.track.position).toBe(5);
+  const selectedEntry = createEntries(['a', 'b', 'a'])[2]!;
+  expect(findEntry(createEntries(['c', 'd', 'a', 'b', 'a']), selectedEntry)?.track.position).toBe(
+    5,
+  );
 });
 
 test('a copy is not identified after another copy was removed', () => {
-  const chosenEntry = createEntries(['a', 'b', 'a'])[0]!;
-  expect(findEntry(createEntries(['b', 'a']), chosenEntry)).toBeUndefined();
+  const selectedEntry = createEntries(['a', 'b', 'a'])[0]!;
+  expect(findEntry(createEntries(['b', 'a']), selectedEntry)).toBeUndefined();
 });

@@ -34,13 +34,13 @@ export function countOccurrences(entries: PlaylistEntry[], uri: string): number 
 }
 
 /**
- * Finds `chosenEntry` in a newer listing. Returns undefined when it is gone, and when the number of
+ * Finds `selectedEntry` in a newer listing. Returns undefined when it is gone, and when the number of
  * its copies has changed, because the chosen copy can then no longer be identified.
  */
-export function findEntry(entries: PlaylistEntry[], chosenEntry: PlaylistEntry) {
+export function findEntry(entries: PlaylistEntry[], selectedEntry: PlaylistEntry) {
   return entries.find(
     ({ key, occurrenceCount }) =>
-      key === chosenEntry.key && occurrenceCount === chosenEntry.occurrenceCount,
+      key === selectedEntry.key && occurrenceCount === selectedEntry.occurrenceCount,
   );
 }
 

@@ -111,10 +111,10 @@ function restoreEntry(
 export function removeEntry(
   session: Session,
   playlist: MediaReference,
-  chosenEntry: PlaylistEntry,
+  selectedEntry: PlaylistEntry,
   canReorder: boolean,
 ) {
-  const { name, uri } = chosenEntry.track;
+  const { name, uri } = selectedEntry.track;
   const failureTitle = t('playlists.remove.failed', { name });
 
   function createUndoAction(entry: PlaylistEntry, entries: PlaylistEntry[]): Toast['action'] {
@@ -128,13 +128,13 @@ export function removeEntry(
   }
 
   return runTrackEdit(session, playlist, {
-    edit: { type: 'remove', entry: chosenEntry },
+    edit: { type: 'remove', entry: selectedEntry },
     failureTitle,
     async run(entries) {
       if (countOccurrences(entries, uri) === 0) {
         return { title: t('playlists.remove.alreadyRemoved', { name }) };
       }
-      const entry = findEntry(entries, chosenEntry);
+      const entry = findEntry(entries, selectedEntry);
       if (!entry) return { title: failureTitle, detail: t('playlists.changedElsewhere') };
 
       const task = await removePlaylistTrack(session.getClient(), playlist, entry.track);

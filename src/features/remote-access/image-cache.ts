@@ -36,7 +36,7 @@ export function openImageCache({ imageStore }: PlatformServices, remoteId: strin
 }
 
 /** Returns `endpoint` with its deferred images read from `cache` first. */
-export function withImageCache(
+export function addImageCache(
   endpoint: Endpoint,
   cache: ReturnType<typeof openImageCache>,
 ): Endpoint {
@@ -61,5 +61,5 @@ export function withImageCache(
 
 /** Serves the cached images of `remoteId` until the first connection opens. */
 export function createOfflineEndpoint(platform: PlatformServices, remoteId: string): Endpoint {
-  return withImageCache(CLOSED_ENDPOINT, openImageCache(platform, remoteId));
+  return addImageCache(CLOSED_ENDPOINT, openImageCache(platform, remoteId));
 }

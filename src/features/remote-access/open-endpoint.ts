@@ -2,7 +2,7 @@ import type { Endpoint } from '../../music-assistant/endpoint';
 import type { PlatformServices } from '../../platform/platform-services';
 import { RemoteAccessError } from '../../remote-access/errors';
 import { t } from '../../text/translate';
-import { openImageCache, withImageCache } from './image-cache';
+import { openImageCache, addImageCache } from './image-cache';
 
 interface Target {
   remoteId: string;
@@ -28,7 +28,7 @@ export async function openEndpointById(
     );
     const imageCache = openImageCache(platform, remoteId);
     signal.addEventListener('abort', imageCache.writeChanges);
-    return withImageCache(endpoint, imageCache);
+    return addImageCache(endpoint, imageCache);
   } catch (error) {
     // The service gives one answer for a mistyped ID and for a server that is not running.
     const isUnknown = error instanceof RemoteAccessError && error.failure === 'unknownId';

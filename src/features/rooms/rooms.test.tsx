@@ -5,6 +5,7 @@ import {
   launchSignedInApp,
   press,
 } from '../../../tests/support/render-app';
+import { changePlayer } from '../../../tests/support/server-changes';
 import { dragSlider, getSliderValue, tapSlider } from '../../../tests/support/sliders';
 import { getRoomSelection } from '../../connection/selected-room';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
@@ -24,8 +25,6 @@ async function openRooms(changeServer: (server) => unknown = () => undefined, op
   return app;
 }
 
-const changePlayer = (id, fields) => (server) =>
-  Object.assign(server.state.players.get(id), fields);
 const getQueueStates = (server) =>
   ['kitchen', 'study'].map((id) => server.state.queues.get(id).playbackState);
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });

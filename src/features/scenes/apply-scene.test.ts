@@ -1,5 +1,6 @@
 import { openSimulatedSession } from '../../../tests/support/open-session';
 import { createScene } from '../../../tests/support/scenes';
+import { changePlayer } from '../../../tests/support/server-changes';
 import { updateCompatibility } from '../../simulated-server/commands/grouping';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
 import { createQueue } from '../../simulated-server/queue-state';
@@ -39,9 +40,6 @@ async function applyToRooms(
   await jest.advanceTimersByTimeAsync(11_000);
   return { server, firstVolumes, roomsWithOldMusic, lastToast: toasts.at(-1) };
 }
-
-const changePlayer = (id, fields) => (server) =>
-  Object.assign(server.state.players.get(id), fields);
 
 function addGroupPlayer({ state }) {
   const group_members = ['living-room', 'study'];

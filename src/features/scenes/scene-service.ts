@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { Session } from '../../connection/session';
 import { useSession } from '../../connection/session-context';
+import { defineSessionService } from '../../connection/session-service';
 import type { PlatformServices } from '../../platform/platform-services';
 import { t } from '../../text/translate';
 import { usePlatform } from '../../ui/platform-context';
@@ -70,14 +71,8 @@ function createSceneService(session: Session, platform: ScenePlatform) {
   return { repository, sync, application, startScene, deleteScene };
 }
 
-const services = new WeakMap<Session, ReturnType<typeof createSceneService>>();
-
 /** The session's scenes. The first call starts their synchronization. */
-export function getSceneService(session: Session, platform: ScenePlatform) {
-  const service = services.get(session) ?? createSceneService(session, platform);
-  services.set(session, service);
-  return service;
-}
+export const getSceneService = defineSessionService(createSceneService);
 
 export function useSceneService() {
   return getSceneService(useSession(), usePlatform());

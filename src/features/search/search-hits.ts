@@ -22,7 +22,9 @@ export function rankHits(hits: MediaItem[], query: string): MediaItem[] {
       groupSizes.set(groupKey, groupIndex + 1);
       return { hit, matchRank, groupIndex };
     })
-    .sort((a, b) => a.matchRank - b.matchRank || a.groupIndex - b.groupIndex)
+    .sort(
+      (first, second) => first.matchRank - second.matchRank || first.groupIndex - second.groupIndex,
+    )
     .map(({ hit }) => hit);
 }
 

@@ -29,7 +29,7 @@ export interface SearchSection {
   retry: () => void;
 }
 
-function getLibraryOptions(session: Session, request: SearchRequest) {
+function createLibraryQueryOptions(session: Session, request: SearchRequest) {
   return queryOptions({
     ...CACHE_OPTIONS,
     queryKey: ['search', request, LIBRARY_SOURCE_ID],
@@ -37,7 +37,7 @@ function getLibraryOptions(session: Session, request: SearchRequest) {
   });
 }
 
-function getAccountOptions(session: Session, request: SearchRequest, account: Provider) {
+function createAccountQueryOptions(session: Session, request: SearchRequest, account: Provider) {
   return queryOptions({
     ...CACHE_OPTIONS,
     queryKey: ['search', request, account.instanceId],
@@ -79,9 +79,9 @@ export function useSearchSections(request: SearchRequest, onlySourceId?: string)
     (provider) => provider.canSearch && provider.isAvailable && isIncluded(provider.instanceId),
   );
 
-  const libraryQuery = useQuery(getLibraryOptions(session, request));
+  const libraryQuery = useQuery(createLibraryQueryOptions(session, request));
   const accountQueries = useQueries({
-    queries: accounts.map((account) => getAccountOptions(session, request, account)),
+    queries: accounts.map((account) => createAccountQueryOptions(session, request, account)),
   });
   const libraryHits = libraryQuery.data ?? [];
 

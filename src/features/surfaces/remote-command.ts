@@ -13,7 +13,7 @@ import {
   type RemoteCommand,
 } from '../../platform/surface-messages';
 import { t } from '../../text/translate';
-import { reachServer } from './reach-server';
+import { ensureConnection } from './ensure-connection';
 
 /** Shorter than the native reply timeout of 8 s, so no command runs after that timeout. */
 const COMMAND_TIMEOUT_MS = 7000;
@@ -89,7 +89,7 @@ export async function runRemoteCommand(
   isAppActive: boolean,
 ): Promise<string | null> {
   const deadline = Math.min(command.sentAt, Date.now()) + COMMAND_TIMEOUT_MS;
-  const isReachable = await reachServer(session, { deadline, isAppActive });
+  const isReachable = await ensureConnection(session, { deadline, isAppActive });
   if (command.action === 'refresh') return null;
   if (command.accountId !== session.id) return t('surfaces.commandErrors.otherAccount');
   if (!isReachable) return t('common.errors.unreachable');

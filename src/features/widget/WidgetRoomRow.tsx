@@ -4,17 +4,17 @@ import { usePlayback } from '../../connection/session-context';
 import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { LinkRow } from '../settings';
-import { useChosenRoomId } from './widget-room';
+import { useStoredRoomId } from './widget-room';
 
-function describeChoice(data: PlaybackData, roomId: string | null): string {
+function describeSelection(data: PlaybackData, roomId: string | null): string {
   if (roomId === null) return t('surfaces.widget.followApp');
   return data.players[roomId]?.name ?? t(data.isLoaded ? 'rooms.missing' : 'common.loading');
 }
 
 export function WidgetRoomRow() {
   const navigator = useNavigator();
-  const roomId = useChosenRoomId();
-  const choice = usePlayback((data) => describeChoice(data, roomId));
+  const roomId = useStoredRoomId();
+  const choice = usePlayback((data) => describeSelection(data, roomId));
 
   return (
     <LinkRow

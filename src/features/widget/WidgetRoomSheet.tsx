@@ -12,7 +12,7 @@ import { IconBadge } from '../../ui/IconBadge';
 import { Row } from '../../ui/Row';
 import { describeRoomStatus, RoomIcon } from '../rooms';
 import { useSaveSetting } from '../settings';
-import { getWidgetRoomSetting, useChosenRoomId } from './widget-room';
+import { getWidgetRoomSetting, useStoredRoomId } from './widget-room';
 
 interface OptionRowProps {
   roomId: string | null;
@@ -24,14 +24,14 @@ interface OptionRowProps {
 function OptionRow({ roomId, ...rowProps }: OptionRowProps) {
   const { close } = useEntry();
   const saveRoomId = useSaveSetting(getWidgetRoomSetting(useSession()));
-  const isChosen = useChosenRoomId() === roomId;
+  const isSelected = useStoredRoomId() === roomId;
 
   return (
     <Row
       {...rowProps}
       role="radio"
-      aria-checked={isChosen}
-      trailing={isChosen && <Icon icon={Check} color="accent" />}
+      aria-checked={isSelected}
+      trailing={isSelected && <Icon icon={Check} color="accent" />}
       onPress={() => {
         saveRoomId(roomId);
         close();
@@ -40,15 +40,15 @@ function OptionRow({ roomId, ...rowProps }: OptionRowProps) {
   );
 }
 
-function RoomOption({ roomId, isChosen }: { roomId: string; isChosen: boolean }) {
+function RoomOption({ roomId, isSelected }: { roomId: string; isSelected: boolean }) {
   const name = usePlayback((data) => data.players[roomId]?.name ?? '');
   const status = usePlayback((data) => describeRoomStatus(data, roomId));
-  const icon = <RoomIcon roomId={roomId} isSelected={isChosen} />;
+  const icon = <RoomIcon roomId={roomId} isSelected={isSelected} />;
   return <OptionRow roomId={roomId} title={name} subtitle={status} leading={icon} />;
 }
 
 export function WidgetRoomSheet() {
-  const chosenId = useChosenRoomId();
+  const storedId = useStoredRoomId();
   const roomIds = usePlayback(useShallow((data) => getVisiblePlayers(data).map(({ id }) => id)));
 
   return (
@@ -57,10 +57,10 @@ export function WidgetRoomSheet() {
         roomId={null}
         title={t('surfaces.widget.followApp')}
         subtitle={t('surfaces.widget.followAppDetail')}
-        leading={<IconBadge icon={Smartphone} color={chosenId === null ? 'accent' : undefined} />}
+        leading={<IconBadge icon={Smartphone} color={storedId === null ? 'accent' : undefined} />}
       />
       {roomIds.map((roomId) => (
-        <RoomOption key={roomId} roomId={roomId} isChosen={roomId === chosenId} />
+        <RoomOption key={roomId} roomId={roomId} isSelected={roomId === storedId} />
       ))}
     </Sheet>
   );

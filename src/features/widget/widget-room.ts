@@ -17,14 +17,14 @@ export const getWidgetRoomSetting = defineSessionService((session) =>
 );
 
 export function getWidgetRoomId(session: Session): string | null {
-  const chosenId = getWidgetRoomSetting(session).getState();
-  return chosenId === null
+  const storedId = getWidgetRoomSetting(session).getState();
+  return storedId === null
     ? getRoomSelection(session).store.getState().roomId
-    : resolvePlayerId(session.playback.getState(), chosenId);
+    : resolvePlayerId(session.playback.getState(), storedId);
 }
 
 /** The current id of the room chosen in Settings, or null. */
-export function useChosenRoomId(): string | null {
-  const chosenId = useStore(getWidgetRoomSetting(useSession()));
-  return usePlayback((data) => (chosenId === null ? null : resolvePlayerId(data, chosenId)));
+export function useStoredRoomId(): string | null {
+  const storedId = useStore(getWidgetRoomSetting(useSession()));
+  return usePlayback((data) => (storedId === null ? null : resolvePlayerId(data, storedId)));
 }

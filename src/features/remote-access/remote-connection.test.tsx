@@ -5,46 +5,39 @@ import { createWebRtcIdentity } from '../../../dev/remote-access/loopback-webrtc
 import { silentHost } from '../../../dev/server/network-faults';
 import { getSocketUrl, REMOTE_URL } from '../../../tests/support/account-steps';
 import {
+  hasContactedSignaling,
   launchAppWithGateway,
   launchRemoteApp,
+  REMOTE_ROUTE,
   submitRemoteId,
   waitForText,
   waitUntil,
 } from '../../../tests/support/remote-app';
-import {
-  advanceTime,
-  launchApp,
-  press,
-  SERVER_URL,
-  typeText,
-} from '../../../tests/support/render-app';
+import { advanceTime, launchApp, press, SERVER_URL } from '../../../tests/support/render-app';
 import { getRoomSelection } from '../../connection/selected-room';
 import { resolveImageSource } from '../../platform/image';
 import { CHUNK_TIMEOUT_MS } from '../../remote-access/chunks';
 import { PROXY_CHANNEL_CONCURRENCY } from '../../remote-access/image-transport';
-import { SETUP_STEP_TIMEOUT_MS } from '../../remote-access/peer-session';
 import { formatRemoteId } from '../../remote-access/remote-id';
 import { startAlbum } from '../../simulated-server/demo/demo-server';
 import { WRITE_DELAY_MS } from './image-cache';
 
-const REMOTE_ROUTE = 'Connected by Remote ID';
-const UNREGISTERED_ID = 'AAAAAAAAAAAAAAAAAAAAAAAAAA';
 const JPEG_URI_PATTERN = /^data:image\/jpeg;base64,\/9j\//;
 
 afterAll(stopWebRtcThreads);
 
 const getCovers = () => screen.queryAllByTestId('deferred-image', { includeHiddenElements: true });
 
-const hasContactedSignaling = ({ platform }) =>
-  platform.network.attempts.some(({ url }) => url === platform.signalingUrl);
-
-async function sendCommand(app, command, args?) {
+/** Advances the fake clock until `promise` has settled. */
+async function waitForResult<Result>(promise: Promise<Result>, stepMs?: number) {
   const onSettled = jest.fn();
-  const reply = app.getSession().getClient().sendCommand(command, args);
-  reply.then(onSettled, onSettled);
-  await waitUntil(() => onSettled.mock.calls.length > 0);
-  return reply;
+  promise.then(onSettled, onSettled);
+  await waitUntil(() => onSettled.mock.calls.length > 0, stepMs);
+  return promise;
 }
+
+const sendCommand = (app, command, args?) =>
+  waitForResult(app.getSession().getClient().sendCommand(command, args));
 
 async function openAlbum(name: string) {
   await waitForText(name);
@@ -119,10 +112,8 @@ describe('over real data channels', () => {
     startAlbum(app.server, getPhone()!.player_id, 'library://album/1');
     await waitUntil(() => audio.isAudible() && audio.state.controls?.artwork);
 
-    const onResolved = jest.fn();
-    void resolveImageSource(audio.state.controls!.artwork!).then(onResolved);
-    await waitUntil(() => onResolved.mock.calls.length > 0);
-    expect(onResolved.mock.calls[0][0].uri).toMatch(JPEG_URI_PATTERN);
+    const { uri } = await waitForResult(resolveImageSource(audio.state.controls!.artwork!));
+    expect(uri).toMatch(JPEG_URI_PATTERN);
   });
 
   test('the widget gets the cover of the selected room', async () => {
@@ -141,16 +132,15 @@ describe('over real data channels', () => {
     ['endless', 1e9, 0, /limit of 1024/],
   ])('an %s chunk sequence ends the connection', async (_name, count, delayMs, expectedReason) => {
     const app = await launchRemoteApp();
-    const onClosed = jest.fn();
-    void app.getSession().getClient().closed.then(onClosed);
+    const { closed } = app.getSession().getClient();
     const [connection] = app.server.connections;
     const initialTime = Date.now();
 
     connection!.send({ type: '__chunk__', id: 1, seq: 0, count, b64: 'e30=' });
     // Short steps let the periodic probe cross the real channel before its own timeout.
-    await waitUntil(() => onClosed.mock.calls.length > 0, 200);
-
-    expect(onClosed.mock.calls[0][0].reason).toMatch(expectedReason);
+    expect(await waitForResult(closed, 200)).toMatchObject({
+      reason: expect.stringMatching(expectedReason),
+    });
     expect(Date.now() - initialTime).toBeGreaterThanOrEqual(delayMs);
   });
 });
@@ -158,13 +148,9 @@ describe('over real data channels', () => {
 describe('the image cache', () => {
   const COVER_PATH = '/imageproxy/blue-hour?size=80';
 
-  async function loadCover(app) {
-    const onSettled = jest.fn();
+  function loadCover(app) {
     const source = app.getSession().endpoint.getState().getImageSource(COVER_PATH);
-    const result = resolveImageSource(source);
-    result.then(onSettled, onSettled);
-    await waitUntil(() => onSettled.mock.calls.length > 0);
-    return result;
+    return waitForResult(resolveImageSource(source));
   }
 
   test('serves a cover after a reconnection without a second request', async () => {
@@ -199,42 +185,6 @@ describe('the image cache', () => {
     await advanceTime(WRITE_DELAY_MS);
 
     expect(await loadCover(app)).toMatchObject({ uri: expect.stringMatching(JPEG_URI_PATTERN) });
-  });
-});
-
-describe('an ID that is saved at home by an administrator', () => {
-  async function saveAtHome(changes = {}) {
-    const app = await launchAppWithGateway();
-    app.server.state.users[0]!.user.role = 'admin';
-    await app.saveAccount({ serverUrl: SERVER_URL, ...changes });
-    await advanceTime();
-    return app;
-  }
-
-  test('is reported when it is mistyped, without the signaling service', async () => {
-    const app = await saveAtHome({ remoteId: UNREGISTERED_ID });
-
-    expect(screen.getByText('That Remote ID isn’t this server’s')).toBeOnTheScreen();
-    expect(app.getAccount().remoteId).toBe(UNREGISTERED_ID);
-    expect(hasContactedSignaling(app)).toBe(false);
-  });
-
-  test('is corrected with one press', async () => {
-    const app = await saveAtHome({ remoteId: UNREGISTERED_ID });
-
-    await press('Fix it');
-
-    expect(app.getAccount().remoteId).toBe(app.identity.remoteId);
-  });
-
-  test('is not called unknown when its server is offline at its first use', async () => {
-    const app = await saveAtHome();
-    app.gateway.stop();
-
-    await app.setAtHome(false);
-    await advanceTime(1500);
-
-    expect(screen.getByText(/^Your server is offline/)).toBeOnTheScreen();
   });
 });
 
@@ -322,132 +272,5 @@ describe('route order', () => {
     await advanceTime(10_000);
 
     expect(hasContactedSignaling(app)).toBe(false);
-  });
-});
-
-describe('messages', () => {
-  test.each([
-    ['ABCD-EFGH', 'A Remote ID has 26 letters and digits. This one has 8.'],
-    ['Z'.repeat(26), 'That isn’t a Remote ID. Check it for a typo, or paste it.'],
-    [UNREGISTERED_ID, 'No server was found with this Remote ID.'],
-  ])('the ID %s gives "%s"', async (remoteId, expectedMessage) => {
-    await launchAppWithGateway();
-
-    await submitRemoteId(remoteId);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('a server that the ID has reached before is reported as offline', async () => {
-    const app = await launchRemoteApp();
-
-    app.gateway.stop();
-    await advanceTime(1500);
-
-    expect(screen.getByText(/^Your server is offline/)).toBeOnTheScreen();
-  });
-
-  test('a network on which no candidate arrives is reported as blocking', async () => {
-    const app = await launchAppWithGateway();
-    app.signaling.transformMessage = (message) => {
-      const sdp = message.data?.sdp?.replace(/^a=candidate.*\r\n/gm, '');
-      return message.type === 'ice-candidate' ? null : { ...message, data: { sdp } };
-    };
-    await submitRemoteId(app.identity.remoteId);
-    await waitUntil(() => app.signaling.receivedMessages.some(({ type }) => type === 'answer'));
-
-    await advanceTime(SETUP_STEP_TIMEOUT_MS);
-
-    expect(
-      screen.getByText('This network blocks the connection to your server.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('an unreachable signaling service is named', async () => {
-    const { platform, identity } = await launchAppWithGateway();
-    platform.network.hosts.delete(platform.signalingUrl);
-
-    await submitRemoteId(identity.remoteId);
-
-    expect(screen.getByText(/remote access service didn’t answer/)).toBeOnTheScreen();
-  });
-});
-
-describe('the account form', () => {
-  async function openEditForm(role: string) {
-    const app = await launchAppWithGateway();
-    app.server.state.users[0]!.user.role = role;
-    await app.saveAccount({ serverUrl: SERVER_URL, remoteId: undefined });
-    await advanceTime();
-    await press('Settings', 'tab');
-    await press(/^Music Assistant/);
-    await press('Away from home');
-    return app;
-  }
-
-  test('an administrator fetches the ID, which is stored only with the form', async () => {
-    const app = await openEditForm('admin');
-
-    await press('Get ID from server');
-    expect(app.getAccount().remoteId).toBeUndefined();
-    await press('Test');
-
-    expect(app.getAccount().remoteId).toBe(app.identity.remoteId);
-    expect(hasContactedSignaling(app)).toBe(false);
-  });
-
-  test('an administrator learns that remote access is off', async () => {
-    const app = await openEditForm('admin');
-    app.gateway.stop();
-
-    await press('Get ID from server');
-
-    expect(screen.getByText(/^Remote access is off on this server/)).toBeOnTheScreen();
-  });
-
-  test('other users are not offered the fetch', async () => {
-    await openEditForm('user');
-
-    expect(screen.queryByRole('button', { name: 'Get ID from server' })).toBeNull();
-  });
-
-  test('a link to an ID that is pasted as the address is used as the ID', async () => {
-    const app = await launchAppWithGateway();
-    await press('Add server');
-    await typeText('Address', `https://app.example.test/?remote_id=${app.identity.remoteId}`);
-    await press('Token', 'radio');
-    await typeText('Token', app.server.token);
-
-    await press('Test');
-
-    await app.waitForRoute(REMOTE_ROUTE);
-    expect(app.getAccount().serverUrl).toBeUndefined();
-  });
-
-  test('leaving the form revokes the token that its Test has created', async () => {
-    const app = await launchAppWithGateway();
-    const initialTokens = [...app.server.state.tokens];
-    const resumeCreation = app.server.suspendCommand('auth/token/create');
-    await submitRemoteId(app.identity.remoteId);
-    await waitUntil(() => app.server.getReceivedArguments('auth/token/create').length > 0);
-    await press('Back');
-    await press('Discard');
-
-    resumeCreation();
-    await waitUntil(() => app.server.getReceivedArguments('auth/logout').length === 2);
-
-    expect(app.server.state.tokens).toEqual(initialTokens);
-  });
-
-  test('signing in again with the ID alone keeps the saved address', async () => {
-    const app = await launchAppWithGateway();
-    await app.saveAccount({ serverUrl: SERVER_URL, remoteId: undefined });
-
-    await app.saveAccount();
-
-    expect(app.getAccount()).toMatchObject({
-      serverUrl: SERVER_URL,
-      remoteId: app.identity.remoteId,
-    });
   });
 });

@@ -8,7 +8,7 @@ import { subscribeToSession } from './subscribe-to-session';
 const PROBE_TIMEOUT_MS = 2000;
 
 /** The system can close the socket of a suspended app without a close event. */
-async function replaceSilentConnection(session: Session) {
+async function replaceUnresponsiveConnection(session: Session) {
   const getConnection = () => session.connectionActor.getSnapshot().context.connection;
   const connection = getConnection();
   if (!connection) return;
@@ -21,13 +21,13 @@ async function replaceSilentConnection(session: Session) {
 }
 
 /** Connects without backoff. Resolves to false when the attempt fails or `deadline` passes. */
-export async function reachServer(
+export async function ensureConnection(
   session: Session,
   { deadline, isAppActive }: { deadline: number; isAppActive: boolean },
 ): Promise<boolean> {
   const { connectionActor, playback } = session;
   if (getConnectionStatus(connectionActor.getSnapshot()) === 'needsSignIn') return false;
-  if (!isAppActive) await replaceSilentConnection(session);
+  if (!isAppActive) await replaceUnresponsiveConnection(session);
   if (connectionActor.getSnapshot().matches('waitingToRetry')) {
     connectionActor.send({ type: 'connect' });
   }

@@ -17,7 +17,7 @@ import type { PlayerState } from './player-state';
 export type GoodbyeReason =
   'user_request' | 'restart' | 'another_server' | 'unpaired' | 'pairing_required';
 
-export interface ConversationOptions {
+export interface SequenceOptions {
   identity: Identity;
   cryptography: Cryptography;
   client: Omit<ClientDescription, 'clientId'>;
@@ -27,18 +27,18 @@ export interface ConversationOptions {
   onPairingPossible: () => void;
 }
 
-interface ConversationHost {
+interface SequenceHost {
   send: Channel['send'];
   /** When the frame that is being handled arrived, before it was decrypted. */
   getReceiveTimeUs: () => number;
   /** Called after the first state report of each activation. Audio can follow. */
   onReady: () => void;
   onReplyTimeout: () => void;
-  leave: (reason: GoodbyeReason) => void;
+  abortConnection: (reason: GoodbyeReason) => void;
 }
 
 /** The message sequence on an established channel: hello, pairing, activation, clock and state. */
-export function createConversation(options: ConversationOptions, host: ConversationHost) {
+export function createMessageSequence(options: SequenceOptions, host: SequenceHost) {
   const { identity, cryptography } = options;
   const playerRole = createPlayerRole(options.player);
   const clock = createClockSynchronizer({
@@ -88,7 +88,7 @@ export function createConversation(options: ConversationOptions, host: Conversat
       suspendPlayer();
       playerRole.endStream();
     } else if (getLink().peer.security && !isPaired()) {
-      host.leave('pairing_required');
+      host.abortConnection('pairing_required');
     } else if (phase === 'inactive') {
       phase = 'synchronizing';
       clock.startBurst();
@@ -123,7 +123,7 @@ export function createConversation(options: ConversationOptions, host: Conversat
       case 'server/unpair':
         if (!peer.security || !isPaired()) break;
         identity.removePairing(peer.security.serverId);
-        host.leave('unpaired');
+        host.abortConnection('unpaired');
         break;
       case 'server/time':
         clock.handleReply(message.payload, host.getReceiveTimeUs());
