@@ -1,5 +1,6 @@
 import type { Player } from '../music-assistant/player';
 import type { Queue } from '../music-assistant/queue';
+import { compareNames } from '../text/compare-names';
 import { t } from '../text/translate';
 import type { PlaybackData } from './playback-state';
 
@@ -44,7 +45,7 @@ export function getRoomLabel(data: PlaybackData, playerId: string | null): strin
 export function getVisiblePlayers(data: PlaybackData): Player[] {
   return Object.values(data.players)
     .filter((player) => !player.isHidden)
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
 }
 
 /** The physical speakers that play together with `playerId`, hidden ones included, leader first. */

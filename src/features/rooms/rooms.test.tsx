@@ -72,6 +72,18 @@ describe('the Rooms tab', () => {
   });
 });
 
+test('Transfer orders numbered rooms as the Rooms tab does', async () => {
+  await openRooms((server) => {
+    changePlayer('living-room', { name: 'Zone 10' })(server);
+    changePlayer('tv', { name: 'Zone 2' })(server);
+  });
+  const getZoneNames = () => screen.getAllByText(/^Zone/).map(({ children }) => children[0]);
+  expect(getZoneNames()).toEqual(['Zone 2', 'Zone 10']);
+  await press('Open player');
+  await press('Transfer');
+  expect(getZoneNames()).toEqual(['Zone 2', 'Zone 10']);
+});
+
 describe('the selected room', () => {
   test('survives a relaunch', async () => {
     const { platform } = await openRooms();

@@ -2,8 +2,7 @@ import { useShallow } from 'zustand/shallow';
 import type { PlaybackData } from '../../connection/playback-state';
 import { usePlayback } from '../../connection/session-context';
 import type { Player } from '../../music-assistant/player';
-
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
+import { compareNames } from '../../text/compare-names';
 
 /**
  * The ids of the selected players, by name, with the unavailable ones last. The sort runs when a
@@ -21,6 +20,6 @@ export function useSortedIds(selectPlayers: (data: PlaybackData) => Player[]): s
     ),
   );
   return Object.entries(sortKeys)
-    .sort(([, first], [, second]) => nameCollator.compare(first, second))
+    .sort(([, first], [, second]) => compareNames(first, second))
     .map(([id]) => id);
 }

@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useNavigator } from '../../navigation/navigator';
+import { compareNames } from '../../text/compare-names';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -18,7 +19,7 @@ export function ScenesScreen({ children }: { children?: ReactNode }) {
   const localScenes = useStore(useSceneService().repository.store);
   const scenes = [...localScenes.values()]
     .flatMap(({ record: { id, scene } }) => (scene ? { id, scene } : []))
-    .sort((first, second) => first.scene.name.localeCompare(second.scene.name));
+    .sort((first, second) => compareNames(first.scene.name, second.scene.name));
   const openEditor = () => navigator.openModal({ name: 'sceneEditor', params: {} });
 
   return (

@@ -3,6 +3,7 @@ import type { PlaybackData } from '../../connection/playback-state';
 import { getActiveQueue, getGroupSpeakers, getLeader } from '../../connection/rooms';
 import { getGroupVolume, getPlayerVolume } from '../../connection/volume';
 import type { MediaReference } from '../../music-assistant/media-item';
+import { normalizeText } from '../../text/normalize-text';
 import { t } from '../../text/translate';
 import { resolveRooms } from './plan-scene';
 import { sceneSchema, type LocalScene, type SceneRoom } from './scene';
@@ -12,6 +13,7 @@ const DEFAULT_VOLUME = 20;
 
 export const sceneFormSchema = v.object({
   ...sceneSchema.entries,
+  name: v.pipe(v.string(), v.transform(normalizeText), sceneSchema.entries.name),
   media: v.pipe(
     v.nullable(sceneSchema.entries.media),
     v.guard((media) => media !== null, t('scenes.editor.musicMissing')),

@@ -73,6 +73,12 @@ describe('the editor', () => {
     expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
   });
 
+  test('a pasted name of only invisible characters is refused', async () => {
+    await openScenes();
+    await saveCurrentAs('\u200b\u200e');
+    expect(screen.getByText('Give the scene a name.')).toBeOnTheScreen();
+  });
+
   test('a pasted name of 40 emoji with spaces around it is saved', async () => {
     await openScenes();
     await saveCurrentAs(` ${'🎷'.repeat(40)}\n`);

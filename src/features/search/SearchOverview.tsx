@@ -4,7 +4,7 @@ import { useIsOffline } from '../../connection/session-context';
 import type { MediaItem } from '../../music-assistant/media-item';
 import type { SearchableType } from '../../music-assistant/search';
 import { t } from '../../text/translate';
-import { useAnnouncement } from '../../ui/accessibility';
+import { joinSentences, useAnnouncement } from '../../ui/accessibility';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { getFilterTypes, type SearchFilter } from './search-filter';
@@ -44,11 +44,7 @@ function SectionPreview({
     accessibleName: t('search.seeAllIn', { source: sourceName }),
     onPress: () => onSeeAll(section),
   };
-  const hitCount = section.isLoading ? 0 : section.hits.length;
-  const hasMore = hitCount > PREVIEW_ROW_COUNT;
-  useAnnouncement(
-    hitCount > 0 ? t('search.resultCount', { count: hitCount, source: sourceName }) : null,
-  );
+  const hasMore = !section.isLoading && section.hits.length > PREVIEW_ROW_COUNT;
 
   return (
     <View role="group" aria-label={sourceName}>
@@ -71,11 +67,24 @@ function SectionPreview({
   );
 }
 
+/** Null until every section has loaded. It is short, because it follows each typed character. */
+function describeOutcome(sections: SearchSection[]): string | null {
+  if (sections.some((section) => section.isLoading)) return null;
+  const count = new Set(sections.flatMap(({ hits }) => hits.map(({ uri }) => uri))).size;
+  return joinSentences([
+    count === 0 ? t('search.noResults.title') : t('search.resultCount', { count }),
+    ...sections
+      .filter((section) => section.error)
+      .map((section) => t('search.failedIn', { source: getSourceName(section) })),
+  ]);
+}
+
 /** The first hits of the library and of each account. A section with no hits is omitted. */
 export function SearchOverview({ query, filter, offeredTypes, ...props }: SearchOverviewProps) {
   const isOffline = useIsOffline();
   const mediaTypes = getFilterTypes(filter, offeredTypes);
   const allSections = useSearchSections({ query, mediaTypes, limit: HITS_PER_TYPE });
+  useAnnouncement(describeOutcome(allSections));
   const sections = allSections.filter((section) =>
     section.isLoading ? !isOffline : section.hits.length > 0 || section.error,
   );

@@ -14,7 +14,6 @@ export function NoResults({ query, filter, onClearFilter }: NoResultsProps) {
   const isFiltered = filter !== 'all';
   return (
     <EmptyState
-      isAnnounced
       icon={SearchX}
       title={t('search.noResults.title')}
       message={

@@ -3,7 +3,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../connection/describe-error';
 import { t } from '../../text/translate';
-import { joinSentences, useAnnouncement } from '../../ui/accessibility';
 import { IconBadge } from '../../ui/IconBadge';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
@@ -11,9 +10,6 @@ import { sizes, spacing } from '../../ui/tokens';
 import { getSourceName, type SearchSection } from './use-search-sections';
 
 export function SectionError({ section }: { section: SearchSection }) {
-  const source = getSourceName(section);
-  useAnnouncement(joinSentences([source, t('search.sourceFailed')]));
-
   return (
     <Row
       title={t('search.sourceFailed')}
@@ -23,7 +19,7 @@ export function SectionError({ section }: { section: SearchSection }) {
       accessory={
         <IconButton
           icon={RotateCw}
-          label={t('search.retryIn', { source })}
+          label={t('search.retryIn', { source: getSourceName(section) })}
           color="accent"
           onPress={section.retry}
         />
