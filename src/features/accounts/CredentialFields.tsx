@@ -2,10 +2,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import User from 'lucide-react-native/icons/user';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { t } from '../../text/translate';
-import { Text } from '../../ui/Text';
 import type { Account } from './account';
 import { canKeepCredentials, type AccountFormValues } from './account-form';
 import { AccountField } from './AccountField';
+import { TokenField } from './TokenField';
 
 export interface MethodFieldsProps {
   form: UseFormReturn<AccountFormValues>;
@@ -46,21 +46,13 @@ export function PasswordFields({ form, account, onSubmit }: MethodFieldsProps) {
 export function TokenFields({ form, account, onSubmit }: MethodFieldsProps) {
   const isOptional = canKeepCredentials(account, { method: 'token', username: '' });
   return (
-    <>
-      <AccountField
-        control={form.control}
-        name="token"
-        label={t('accounts.form.token')}
-        placeholder={isOptional ? t('accounts.form.keepSignIn') : t('accounts.form.token')}
-        icon={KeyRound}
-        isSecret
-        autoComplete="off"
-        enterKeyHint="go"
-        onSubmitEditing={onSubmit}
-      />
-      <Text variant="secondary" color="textSecondary">
-        {t('accounts.form.tokenHint')}
-      </Text>
-    </>
+    <TokenField
+      control={form.control}
+      name="token"
+      label={t('accounts.form.token')}
+      placeholder={isOptional ? t('accounts.form.keepSignIn') : t('accounts.form.token')}
+      hint={t('accounts.form.tokenHint')}
+      onSubmit={onSubmit}
+    />
   );
 }

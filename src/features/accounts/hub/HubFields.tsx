@@ -1,12 +1,11 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../text/translate';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
-import { AccountField } from '../AccountField';
 import type { MethodFieldsProps } from '../CredentialFields';
 import { FormDisclosure } from '../FormDisclosure';
+import { TokenField } from '../TokenField';
 
 export function HubTokenFields({ form, onSubmit }: Omit<MethodFieldsProps, 'account'>) {
   const { errors } = useFormState({ control: form.control });
@@ -16,19 +15,13 @@ export function HubTokenFields({ form, onSubmit }: Omit<MethodFieldsProps, 'acco
       isInitiallyOpen={form.getValues('hubToken') !== ''}
       hasError={errors.hubToken !== undefined}
     >
-      <AccountField
+      <TokenField
         control={form.control}
         name="hubToken"
         label={t('hub.form.token')}
-        icon={KeyRound}
-        isSecret
-        autoComplete="off"
-        enterKeyHint="go"
-        onSubmitEditing={onSubmit}
+        hint={t('hub.form.tokenHint')}
+        onSubmit={onSubmit}
       />
-      <Text variant="secondary" color="textSecondary">
-        {t('hub.form.tokenHint')}
-      </Text>
     </FormDisclosure>
   );
 }
