@@ -41,3 +41,9 @@ export async function launchPlayingPhone() {
   await advanceTime(600);
   return app;
 }
+
+/** Sends a command of the lock screen or the headset. */
+export async function emitCommand({ audio }, command) {
+  await act(() => audio.emitCommand(command));
+  await advanceTime(600);
+}
