@@ -12,44 +12,75 @@ function getHostname(url = ''): string | undefined {
   return URL.parse(url)?.hostname.replace(/^\[|\]$/g, '');
 }
 
-/** A hub does not advertise its host's local names, so any hub on this network can have one. */
-function canServeUrl({ addresses, attributes }: DiscoveredService, url: string): boolean {
-  const hostname = getHostname(url) ?? '';
-  return (
-    addresses.includes(hostname) ||
-    getHostname(attributes.internal_url) === hostname ||
-    LOCAL_NAME_PATTERN.test(hostname)
-  );
+function advertisesHostname({ addresses, attributes }: DiscoveredService, hostname: string) {
+  return addresses.includes(hostname) || getHostname(attributes.internal_url) === hostname;
 }
 
-/** Browses until `select` returns a value. Resolves to undefined after the timeout. */
-function browseHubs<Selected>(
-  localNetwork: LocalNetwork,
-  url: string,
-  select: (instanceIds: string[]) => Selected | undefined,
-): Promise<Selected | undefined> {
-  return new Promise((resolve) => {
-    function finishDiscovery(selected?: Selected) {
+/** A hub does not advertise its host's local names, so any hub on this network can have one. */
+function canServeHostname(service: DiscoveredService, hostname: string): boolean {
+  return advertisesHostname(service, hostname) || LOCAL_NAME_PATTERN.test(hostname);
+}
+
+interface HubQuery {
+  url: string;
+  isMatch: (service: DiscoveredService, hostname: string) => boolean;
+  /** Ends the search before the timeout. */
+  isComplete: (instanceIds: string[]) => boolean;
+}
+
+/** Resolves to the ids of the advertised hubs that match the host of `url`. */
+function browseHubs(localNetwork: LocalNetwork, { url, isMatch, isComplete }: HubQuery) {
+  const hostname = getHostname(url) ?? '';
+  let instanceIds: string[] = [];
+  return new Promise<string[]>((resolve) => {
+    function finishDiscovery() {
       clearTimeout(timer);
       stopBrowsing();
-      resolve(selected);
+      resolve(instanceIds);
     }
     const timer = setTimeout(finishDiscovery, DISCOVERY_TIMEOUT_MS);
     const stopBrowsing = localNetwork.discoverServices(HUB_SERVICE_TYPE, (services) => {
-      const hubs = services.filter((service) => canServeUrl(service, url));
-      const selected = select(hubs.flatMap(({ attributes }) => attributes.uuid ?? []));
-      if (selected !== undefined) finishDiscovery(selected);
+      const hubs = services.filter((service) => isMatch(service, hostname));
+      instanceIds = hubs.flatMap(({ attributes }) => attributes.uuid ?? []);
+      if (isComplete(instanceIds)) finishDiscovery();
     });
   });
 }
 
-/** Returns the id of the hub that is advertised at `url`. HTTPS needs none: TLS identifies the host. */
-export async function discoverInstanceId(localNetwork: LocalNetwork, url: string) {
+/** HTTPS needs no id: TLS identifies the host. */
+async function findFirstId(localNetwork: LocalNetwork, url: string, isMatch: HubQuery['isMatch']) {
   if (!url.startsWith('http:')) return undefined;
-  return browseHubs(localNetwork, url, (instanceIds) => instanceIds[0]);
+  const isComplete = (instanceIds: string[]) => instanceIds.length > 0;
+  return (await browseHubs(localNetwork, { url, isMatch, isComplete }))[0];
 }
 
-export async function isHubAdvertised(localNetwork: LocalNetwork, url: string, instanceId: string) {
-  const match = await browseHubs(localNetwork, url, (ids) => ids.find((id) => id === instanceId));
-  return match !== undefined;
+/** Returns the id of a hub on this network that can be the one at `url`. */
+export function discoverInstanceId(localNetwork: LocalNetwork, url: string) {
+  return findFirstId(localNetwork, url, canServeHostname);
+}
+
+/**
+ * Like `discoverInstanceId`, for a phone that may reach `url` through a VPN from another hub's network.
+ * Of the local names it accepts only `.local`, which no VPN resolves.
+ */
+export function discoverExactInstanceId(localNetwork: LocalNetwork, url: string) {
+  const isMatch = (service: DiscoveredService, hostname: string) =>
+    advertisesHostname(service, hostname) || /\.local\.?$/.test(hostname);
+  return findFirstId(localNetwork, url, isMatch);
+}
+
+/** Says which hub can be at `url` on this network: the one with `instanceId`, another, or none. */
+export async function identifyAdvertisedHub(
+  localNetwork: LocalNetwork,
+  url: string,
+  instanceId: string,
+) {
+  const isComplete = (instanceIds: string[]) => instanceIds.includes(instanceId);
+  const instanceIds = await browseHubs(localNetwork, {
+    url,
+    isMatch: canServeHostname,
+    isComplete,
+  });
+  if (isComplete(instanceIds)) return 'same';
+  return instanceIds.length > 0 ? 'other' : 'none';
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { ConnectionClosedError } from '../music-assistant/errors';
 import type { PlatformServices } from '../platform/platform-services';
 import { createAccessTokens, type AccessTokens, type HubCredential } from './access-tokens';
-import { isHubAdvertised } from './discovery';
+import { identifyAdvertisedHub } from './discovery';
 import { openHubClient } from './hub-client';
 import { openHubSocket } from './hub-socket';
 import type { HubNetwork } from './network';
@@ -12,6 +12,8 @@ export const hubLinkSchema = v.object({
   url: v.string(),
   /** Present when `url` is HTTP and the hub was advertised there at sign-in. */
   instanceId: v.optional(v.string()),
+  /** Without `instanceId`: the id that was advertised at `url` during a later connection to it. */
+  observedInstanceId: v.optional(v.string()),
   /** The Home Assistant Cloud address, as the hub last reported it. */
   cloudUrl: v.optional(v.string()),
   /** The hub has rejected the credential, which is therefore never sent again. */
@@ -21,7 +23,7 @@ export const hubLinkSchema = v.object({
 export type HubLink = v.InferOutput<typeof hubLinkSchema>;
 
 export interface LinkContext {
-  platform: HubNetwork & Pick<PlatformServices, 'localNetwork'>;
+  platform: HubNetwork & Pick<PlatformServices, 'localNetwork' | 'networkMonitor'>;
   link: HubLink;
   credential: HubCredential;
 }
@@ -36,10 +38,21 @@ function getAccessTokens({ platform, credential }: LinkContext): AccessTokens {
   return tokens;
 }
 
+async function canTrustLinkUrl({ platform, link }: Omit<LinkContext, 'credential'>) {
+  const { localNetwork, networkMonitor } = platform;
+  const { url, instanceId, observedInstanceId } = link;
+  if (instanceId !== undefined)
+    return (await identifyAdvertisedHub(localNetwork, url, instanceId)) === 'same';
+  // Mobile data carries no multicast DNS, so a search there would only delay the connection.
+  if (observedInstanceId === undefined || networkMonitor.getConnectionType() === 'cellular')
+    return true;
+  // The user may have signed in through a VPN, where the hub is never advertised.
+  return (await identifyAdvertisedHub(localNetwork, url, observedInstanceId)) !== 'other';
+}
+
 /** On another network, another host can have the hub's local address. It must get no credential. */
-async function assertHubAtUrl({ platform, link }: Omit<LinkContext, 'credential'>, url: string) {
-  if (url !== link.url || link.instanceId === undefined) return;
-  if (!(await isHubAdvertised(platform.localNetwork, url, link.instanceId)))
+async function assertHubAtUrl(context: Omit<LinkContext, 'credential'>, url: string) {
+  if (url === context.link.url && !(await canTrustLinkUrl(context)))
     throw new ConnectionClosedError('The hub is not advertised on this network.');
 }
 

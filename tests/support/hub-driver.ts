@@ -4,6 +4,7 @@ import { attachHub, createTestHub, type TestHub } from '../../dev/hub/test-hub';
 import { createTestServer } from '../../dev/server/test-server';
 import { createMemoryServices } from '../../dev/stand-ins/memory-services';
 import { HUB_SERVICE_TYPE } from '../../src/home-assistant/discovery';
+import type { HubLink } from '../../src/home-assistant/hub-link';
 import { advanceTime, launchApp, type TestPlatform } from './render-app';
 
 export const HUB_HOST = '192.168.1.10';
@@ -34,14 +35,29 @@ export function logInOnHubPage(hub: TestHub, username: HubUsername = 'administra
   return redirectBrowser((pageUrl) => hub.authorization.completeSignIn(pageUrl, username));
 }
 
+export const getAccount = (services) => services.accounts.store.getState().accounts[0];
+export const getConnection = (services) =>
+  services.accounts.store.getState().session?.connectionActor.getSnapshot().context.connection;
+
+export async function openEditScreen(services) {
+  const params = { accountId: getAccount(services).id };
+  await act(() => services.navigator.openModal({ name: 'editAccount', params }));
+  await advanceTime();
+}
+
 interface HubAppOptions {
+  link?: HubLink;
   username?: HubUsername;
   /** Changes the hub or its server before the app connects. */
   prepareHub?: (hub: TestHub) => void;
 }
 
 /** Starts the app with one account, connected through the hub's ingress. */
-export async function launchHubApp({ username = 'administrator', prepareHub }: HubAppOptions = {}) {
+export async function launchHubApp({
+  link = { url: HUB_URL, instanceId: 'home-hub' },
+  username = 'administrator',
+  prepareHub,
+}: HubAppOptions = {}) {
   const network = createHubNetwork();
   const { platform, server, hub } = network;
   prepareHub?.(hub);
@@ -56,7 +72,7 @@ export async function launchHubApp({ username = 'administrator', prepareHub }: H
       authMethod: 'hub',
       username: 'listener',
       usesIngress: true,
-      hub: { url: HUB_URL, instanceId: 'home-hub' },
+      hub: link,
       secrets: { hub: { type: 'refreshToken', token } },
     }),
   );

@@ -14,7 +14,8 @@ import { connectAccount } from './account-connector';
 import type { AccountRepository } from './account-repository';
 import { createUrlEndpoint } from './account-routes';
 import { renewTokenIfDue } from './account-tokens';
-import { createAccountHub, trackCloudUrl } from './hub/hub-connection';
+import { createAccountHub } from './hub/hub-connection';
+import { trackHubLink } from './hub/track-hub-link';
 import type { LocalNetworkPermission } from './local-network-permission';
 
 interface SessionDependencies {
@@ -76,7 +77,7 @@ export function openAccountSession(account: Account, dependencies: SessionDepend
   superviseConnection(session, platform);
   revertTemporaryMutes(session);
   checkPermissionOnFailure(session, dependencies);
-  trackCloudUrl(session, dependencies);
+  trackHubLink(session, dependencies);
   verifyRemoteId(session, {
     readRemoteId: () => repository.readAccount(id)?.remoteId,
     saveConfirmedId: (remoteId) => updateAccount(id, { remoteId, confirmedRemoteId: remoteId }),

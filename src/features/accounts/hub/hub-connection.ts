@@ -1,6 +1,5 @@
-import type { Session } from '../../../connection/session';
 import { HubError, isHubFailure } from '../../../home-assistant/errors';
-import { runWithClient, type Hub } from '../../../home-assistant/hub';
+import type { Hub } from '../../../home-assistant/hub';
 import {
   openLinkedClient,
   probeLinkedUrl,
@@ -8,7 +7,6 @@ import {
 } from '../../../home-assistant/hub-link';
 import { openIngressEndpoint } from '../../../home-assistant/ingress';
 import { revokeRefreshToken } from '../../../home-assistant/oauth';
-import { getRemoteUrl } from '../../../home-assistant/remote-access';
 import { getCurrentUser } from '../../../music-assistant/authentication';
 import type { Client } from '../../../music-assistant/client';
 import { HandshakeError } from '../../../music-assistant/errors';
@@ -134,23 +132,4 @@ export function createAccountHub(accountId: string, dependencies: HubDependencie
       }
     },
   };
-}
-
-/** Once a session, asks the hub for its cloud address, which the user may have turned on since. */
-export function trackCloudUrl(session: Session, { repository, updateAccount }: HubDependencies) {
-  let isUpToDate = false;
-
-  async function updateCloudUrl() {
-    const cloudUrl = (await runWithClient(session.hub, getRemoteUrl)) ?? undefined;
-    const link = repository.readAccount(session.id)?.hub;
-    if (link && link.cloudUrl !== cloudUrl)
-      updateAccount(session.id, { hub: { ...link, cloudUrl } });
-    isUpToDate = true;
-  }
-
-  session.onConnection(() => {
-    // After a failure the stored address stays, and the next connection asks again.
-    if (!isUpToDate && repository.readAccount(session.id)?.hub)
-      updateCloudUrl().catch(() => undefined);
-  });
 }

@@ -99,7 +99,7 @@ async function renewCredential(
   const url = await findAccountHubUrl({ ...saved, platform }, signal).catch(() => null);
   if (url === null) return null;
   return runWithHubGrant(context, url, values.hubToken, (grant) => {
-    const link = { ...grant.link, url: savedLink.url, instanceId: savedLink.instanceId };
+    const link = { ...savedLink, cloudUrl: grant.link.cloudUrl, needsSignIn: undefined };
     return signInThroughIngress(context, values, { ...grant, link });
   });
 }
