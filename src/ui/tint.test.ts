@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import * as fc from 'fast-check';
-import { createTint } from './tint';
+import { createTint, INACTIVE_TEXT_OPACITY, setAlpha } from './tint';
 
 const channel = fc.integer({ min: 0, max: 255 });
 const color = fc.option(fc.tuple(channel, channel, channel).map((rgb) => `rgb(${rgb.join(', ')})`));
@@ -13,10 +13,34 @@ test('text and accents have a contrast of 4.5 for any palette', async () => {
       const contrasts = [
         colord(theme.colors.textPrimary).contrast(surface),
         colord(theme.colors.accent).contrast(surface),
+        colord(theme.colors.danger).contrast(surface),
         colord(theme.colors.accent).contrast(secondarySurface),
         colord(theme.colors.onAccent).contrast(theme.colors.accent),
         colord(lightAccent).contrast(lightSurface),
       ];
+      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+/** The opaque color that a translucent `front` has when it is drawn over `back`. */
+function drawOver(front: string, back: string): string {
+  const [top, bottom] = [colord(front).toRgb(), colord(back).toRgb()];
+  const blendChannel = (name) => bottom[name] + (top[name] - bottom[name]) * top.a;
+  return colord({ r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') }).toHex();
+}
+
+test('translucent text has a contrast of 4.5 for any palette', async () => {
+  await fc.assert(
+    fc.property(palette, (colors) => {
+      const { surface, secondarySurface, theme } = createTint(colors);
+      const { textPrimary, textSecondary, surfaceRaised } = theme.colors;
+      const measureContrast = (text, back) => colord(drawOver(text, back)).contrast(back);
+      const contrasts = [surface, secondarySurface].flatMap((back) => [
+        measureContrast(setAlpha(textPrimary, INACTIVE_TEXT_OPACITY), back),
+        measureContrast(textSecondary, drawOver(surfaceRaised, back)),
+      ]);
       expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
     }),
     { numRuns: 1000 },

@@ -19,6 +19,9 @@ const BROWN_HUES = { minimum: 10, maximum: 75 };
 const NEUTRAL_SURFACES = ['#2c2b36', '#3b2f36'] as const;
 const MINIMUM_ACCENT_SATURATION = 70;
 
+/** The opacity at which primary text still has the minimum contrast on every surface. */
+export const INACTIVE_TEXT_OPACITY = 0.65;
+
 /** Colors derived from artwork. */
 export interface Tint {
   /** The two ends of a dark gradient. */
@@ -49,6 +52,12 @@ function ensureContrast(color: Colord, background: string, minimumContrast: numb
   }
   return adjusted.toHex();
 }
+
+const TINTED_DANGER = ensureContrast(
+  colord(darkTheme.colors.danger),
+  LIGHTEST_SURFACE,
+  MINIMUM_TEXT_CONTRAST,
+);
 
 function isBrownWhenDark(color: Colord): boolean {
   return color.hue() >= BROWN_HUES.minimum && color.hue() <= BROWN_HUES.maximum;
@@ -105,6 +114,7 @@ export function createTint(palette: Palette | null): Tint {
         surfaceRaised: 'rgba(255, 255, 255, 0.14)',
         textSecondary: 'rgba(255, 255, 255, 0.78)',
         accent: ensureContrast(accentBase, LIGHTEST_SURFACE, MINIMUM_TEXT_CONTRAST),
+        danger: TINTED_DANGER,
       },
     },
     lightSurface,

@@ -7,6 +7,7 @@ import { seekTo } from '../../connection/transport';
 import type { TimedLine } from '../../music-assistant/lrc';
 import { t } from '../../text/translate';
 import { Text } from '../../ui/Text';
+import { INACTIVE_TEXT_OPACITY } from '../../ui/tint';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useViewport } from '../../ui/viewport';
@@ -16,8 +17,6 @@ import { usePosition } from './use-position';
 const MANUAL_SCROLL_TIMEOUT_MS = 4000;
 /** The distance of the current line from the top, as a fraction of the screen's height. */
 const CURRENT_LINE_OFFSET = 0.22;
-/** Keeps a contrast of 3, the minimum for large text, on the lightest tint. */
-const INACTIVE_LINE_OPACITY = 0.5;
 
 interface SynchronizedLyricsProps {
   roomId: string;
@@ -89,5 +88,5 @@ export function SynchronizedLyrics({ roomId, nowPlaying, lines }: SynchronizedLy
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   line: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.md },
-  inactiveText: { opacity: INACTIVE_LINE_OPACITY },
+  inactiveText: { opacity: INACTIVE_TEXT_OPACITY },
 });
