@@ -1,7 +1,7 @@
 import { use, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Icon, type IconShape } from './Icon';
-import { InlineError } from './InlineError';
+import { FieldError } from './FieldError';
 import { MAXIMUM_FONT_SCALE, TextSystemContext } from './text-system';
 import { useTheme } from './theme';
 import { radii, sizes, spacing, typography } from './tokens';
@@ -35,6 +35,7 @@ export function TextField({
       <View
         style={[
           styles.field,
+          !trailing && styles.withoutTrailing,
           {
             backgroundColor: colors.surface,
             borderColor: error ? colors.danger : validBorderColor,
@@ -62,7 +63,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error !== undefined && <InlineError message={error} hint={errorHint} />}
+      {error !== undefined && <FieldError message={error} hint={errorHint} />}
     </View>
   );
 }
@@ -78,11 +79,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
   },
+  withoutTrailing: { paddingRight: 14 },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: sizes.button - 2,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
     fontSize: typography.body.fontSize,
   },
 });

@@ -68,7 +68,7 @@ export function AccountForm({ saved, header, children }: AccountFormProps) {
   });
   const { control } = form;
   const [method, address] = useWatch({ control, name: ['method', 'address'] });
-  const { errors, dirtyFields } = useFormState({ control });
+  const { errors, dirtyFields, submitCount } = useFormState({ control });
   const { submitForm, isSubmitting, isOnlyRenamed } = useAccountSubmission(form, saved);
   const { Fields, firstField } = SIGN_IN_METHODS[method];
   useDiscardConfirmation(Object.keys(dirtyFields).some((name) => name !== 'method'));
@@ -80,6 +80,7 @@ export function AccountForm({ saved, header, children }: AccountFormProps) {
 
   return (
     <FormLayout
+      submitCount={submitCount}
       footer={
         <>
           {errors.root?.message !== undefined && (

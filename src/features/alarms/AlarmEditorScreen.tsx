@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { Alarm } from '../../home-assistant/alarm';
 import type { AlarmOverview } from '../../home-assistant/alarm-overview';
@@ -26,6 +27,7 @@ import { useAlarmEditor } from './use-alarm-editor';
 function AlarmForm({ alarm, overview }: { alarm: Alarm | undefined; overview: AlarmOverview }) {
   const { control, runningAction, failure, isSaved, saveAlarm, testAlarm, deleteAlarm } =
     useAlarmEditor(alarm, overview.playerEntityIds);
+  const { submitCount } = useFormState({ control });
   const getButtonState = (action: typeof runningAction) => ({
     isBusy: runningAction === action,
     disabled: runningAction !== null && runningAction !== action,
@@ -33,6 +35,7 @@ function AlarmForm({ alarm, overview }: { alarm: Alarm | undefined; overview: Al
 
   return (
     <FormLayout
+      submitCount={submitCount}
       footer={
         <>
           {failure !== null && <InlineError message={failure} />}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../text/translate';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/ChipGroup';
+import { FieldError } from '../../ui/FieldError';
 import { Icon } from '../../ui/Icon';
-import { InlineError } from '../../ui/InlineError';
 import { usePlatform } from '../../ui/platform-context';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Slider } from '../../ui/Slider';
@@ -29,15 +29,6 @@ const FADE_IN_OPTIONS = [
 
 interface FieldProps {
   control: Control<AlarmFormValues, unknown, AlarmSettings>;
-}
-
-function FieldError({ message }: { message: string | undefined }) {
-  if (message === undefined) return null;
-  return (
-    <View style={styles.error}>
-      <InlineError message={message} />
-    </View>
-  );
 }
 
 export function TimeField({ control, timeZone }: FieldProps & { timeZone: string }) {
@@ -69,7 +60,9 @@ export function WeekdaysField({ control }: FieldProps) {
     <>
       <SectionLabel>{t('alarms.form.repeat')}</SectionLabel>
       <WeekdayPicker weekdays={field.value} onChange={field.onChange} />
-      <FieldError message={fieldState.error?.message} />
+      {fieldState.error?.message !== undefined && (
+        <FieldError message={fieldState.error.message} style={styles.error} />
+      )}
     </>
   );
 }
@@ -97,7 +90,9 @@ export function RoomsField({
         onChange={field.onChange}
         getRestriction={(id) => (id in playerEntityIds ? undefined : t('alarms.form.notExposed'))}
       />
-      <FieldError message={fieldState.error?.message} />
+      {fieldState.error?.message !== undefined && (
+        <FieldError message={fieldState.error.message} style={styles.error} />
+      )}
     </>
   );
 }

@@ -43,7 +43,7 @@ export function useAlarmEditor(
     >,
     defaultValues: getFormValues(initialAlarm),
   });
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   useDiscardConfirmation(isDirty);
 
   async function runAction(action: EditorAction, run: () => Promise<void>) {
@@ -103,13 +103,11 @@ export function useAlarmEditor(
   }
 
   const unchangedAlarm = isDirty ? undefined : savedAlarm;
-  // The field itself can be scrolled out of view.
-  const hasFieldError = Object.keys(errors).length > 0;
 
   return {
     control: form.control,
     runningAction,
-    failure: hasFieldError ? t('alarms.errors.incomplete') : failure,
+    failure,
     isSaved: unchangedAlarm !== undefined,
     saveAlarm: () => submitForm('save', closeAfterSave),
     testAlarm: () => {

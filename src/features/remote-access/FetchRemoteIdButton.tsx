@@ -8,7 +8,7 @@ import { canReadRemoteId, getRemoteAccessInfo } from '../../music-assistant/remo
 import { formatRemoteId } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
-import { InlineError } from '../../ui/InlineError';
+import { FieldError } from '../../ui/FieldError';
 
 interface FetchRemoteIdButtonProps {
   session: Session;
@@ -43,7 +43,7 @@ export function FetchRemoteIdButton({ session, onFetched }: FetchRemoteIdButtonP
         isBusy={isFetching}
         onPress={() => fetchRemoteId(connection.client)}
       />
-      {errorMessage !== undefined && <InlineError message={errorMessage} />}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </>
   );
 }

@@ -60,7 +60,7 @@ export function SceneEditorScreen({ sceneId, playingRoomId }: ModalParams['scene
     resolver: valibotResolver(sceneFormSchema),
     defaultValues,
   });
-  const { isDirty, errors } = useFormState({ control });
+  const { isDirty, errors, submitCount } = useFormState({ control });
   useDiscardConfirmation(isDirty);
 
   function saveScene({ syncEnabled, ...scene }: ValidValues) {
@@ -94,6 +94,7 @@ export function SceneEditorScreen({ sceneId, playingRoomId }: ModalParams['scene
       }
     >
       <FormLayout
+        submitCount={submitCount}
         footer={
           <>
             {errors.root && (

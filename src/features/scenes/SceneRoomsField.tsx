@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePlayback, useSession } from '../../connection/session-context';
-import { InlineError } from '../../ui/InlineError';
+import { FieldError } from '../../ui/FieldError';
 import { spacing } from '../../ui/tokens';
 import { RoomChecklist } from '../rooms';
 import { VolumeControl } from '../volume';
@@ -43,7 +43,7 @@ export function SceneRoomsField({ rooms, onChange, error }: SceneRoomsFieldProps
 
   return (
     <View style={styles.field}>
-      {error !== undefined && <InlineError message={error} />}
+      {error !== undefined && <FieldError message={error} />}
       <RoomChecklist
         selectedIds={rooms.map(({ playerId }) => playerId)}
         onChange={(ids) =>

@@ -7,7 +7,7 @@ import { t } from '../../text/translate';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { IconBadge } from '../../ui/IconBadge';
-import { InlineError } from '../../ui/InlineError';
+import { FieldError } from '../../ui/FieldError';
 import { Row } from '../../ui/Row';
 import { sizes, spacing } from '../../ui/tokens';
 import { ItemArtwork } from '../media-items';
@@ -49,7 +49,7 @@ export function MediaField({ value, onChange, error }: MediaFieldProps) {
           style={styles.row}
         />
       </Card>
-      {error !== undefined && <InlineError message={error} />}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

@@ -42,7 +42,6 @@ export const alarms = {
     weekdayRequired: 'Choose at least one day.',
     mediaRequired: 'Choose what to play.',
     roomRequired: 'Choose at least one room.',
-    incomplete: 'Something is missing. Check the days, the music and the rooms.',
     noAvailableRoom: 'None of this alarm’s rooms is available right now.',
   },
   replace: {
