@@ -9,21 +9,27 @@ import { useNavigationState } from '../navigation/navigator';
 import { SheetHost } from '../navigation/SheetHost';
 import { StackView } from '../navigation/StackView';
 import type { ToastStore } from '../ui/toast-store';
-import { ToastHost } from '../ui/ToastHost';
-import { spacing } from '../ui/tokens';
-import { useViewport } from '../ui/viewport';
+import { ToastHost, type ToastPosition } from '../ui/ToastHost';
+import { sizes, spacing } from '../ui/tokens';
 import { Home } from './Home';
 import { MODALS, SHEETS } from './route-tables';
 
-/** In the portrait player, a toast at this fraction of the height covers only the artwork. */
-const PLAYER_TOAST_OFFSET = 0.52;
-
-function useToastOffset(): number {
+/** A toast avoids the controls: the dock, the player's header and the buttons at the end of a sheet. */
+function useToastPosition(): ToastPosition {
   const topSheetName = useNavigationState((state) => state.sheets.at(-1)?.name);
-  const { width, height } = useViewport();
+  const insets = useSafeAreaInsets();
   const dockHeight = useDockHeight();
-  if (topSheetName === undefined) return dockHeight;
-  return topSheetName === 'player' && height > width ? height * PLAYER_TOAST_OFFSET : 0;
+  switch (topSheetName) {
+    case undefined:
+      return { bottom: insets.bottom + dockHeight + spacing.sm };
+    case 'queue':
+    case 'lyrics':
+      return { bottom: insets.bottom + spacing.sm };
+    case 'player':
+      return { top: insets.top + sizes.playerHeader };
+    default:
+      return { top: insets.top + spacing.sm };
+  }
 }
 
 /** From back to front: Welcome or Home, modals, sheets, the toast. */
@@ -32,8 +38,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
   const sessionKey = useAccountState((state) => state.sessionKey);
   const modals = useNavigationState((state) => state.modals);
   const hasSheet = useNavigationState((state) => state.sheets.length > 0);
-  const safeAreaBottom = useSafeAreaInsets().bottom;
-  const toastOffset = useToastOffset();
+  const toastPosition = useToastPosition();
 
   const layers = (
     <FocusManager>
@@ -43,7 +48,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
         </StackView>
       </Layer>
       <SheetHost table={SHEETS} />
-      <ToastHost toasts={toasts} bottom={safeAreaBottom + toastOffset + spacing.sm} />
+      <ToastHost toasts={toasts} position={toastPosition} />
     </FocusManager>
   );
 

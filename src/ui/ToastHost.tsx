@@ -11,6 +11,9 @@ import type { Toast, ToastStore } from './toast-store';
 import { darkTheme, lightTheme, radii, shadows, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
+/** A toast covers content, so its text grows less than the screen's. */
+const MAXIMUM_TEXT_SCALE = 1.5;
+
 function describeToast({ title, detail, action }: Toast): string {
   return joinSentences([title, detail, action && t('common.toastAction', { label: action.label })]);
 }
@@ -37,11 +40,16 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         style={[styles.toast, { backgroundColor: inverseTheme.colors.surface }, entryStyle]}
       >
         <View role="alert" accessible style={styles.text}>
-          <Text variant="row" numberOfLines={2}>
+          <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
             {toast.title}
           </Text>
           {toast.detail !== undefined && (
-            <Text variant="secondary" color="textSecondary" numberOfLines={4}>
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={4}
+              maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+            >
               {toast.detail}
             </Text>
           )}
@@ -54,7 +62,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
               action.onPress();
             }}
           >
-            <Text variant="button" color="accent">
+            <Text variant="button" color="accent" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
               {action.label}
             </Text>
           </Touchable>
@@ -64,11 +72,13 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   );
 }
 
-export function ToastHost({ toasts, bottom }: { toasts: ToastStore; bottom: number }) {
+export type ToastPosition = { top: number } | { bottom: number };
+
+export function ToastHost({ toasts, position }: { toasts: ToastStore; position: ToastPosition }) {
   const toast = useStore(toasts.store, (state) => state.toast);
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom }]}>
+    <View style={[styles.host, position]}>
       <ToastView toast={toast} onDismiss={() => toasts.hideToast(toast)} />
     </View>
   );

@@ -56,6 +56,7 @@ export const sizes = {
   thumbnail: 48,
   row: 51,
   rowWithArtwork: 62,
+  playerHeader: 60,
   /** Forms and sheets stop growing at this width on tablets and in landscape. */
   maximumContentWidth: 640,
 } as const;

@@ -7,6 +7,9 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 
+/** With the margin below it. */
+export const OFFLINE_NOTICE_HEIGHT = 44;
+
 /** Explains the disabled controls where the player covers the connection banner. */
 export function OfflineNotice() {
   const backgroundColor = useColors().warningSurface;
@@ -14,7 +17,7 @@ export function OfflineNotice() {
   return (
     <View role="alert" accessible style={[styles.notice, { backgroundColor }]}>
       <Icon icon={WifiOff} size={16} color="onWarningSurface" />
-      <Text variant="label" color="onWarningSurface">
+      <Text variant="label" maxFontSizeMultiplier={1.35} color="onWarningSurface">
         {t('common.errors.unreachable')}
       </Text>
     </View>
@@ -24,13 +27,12 @@ export function OfflineNotice() {
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'center',
-    minHeight: 28,
+    height: OFFLINE_NOTICE_HEIGHT - spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.sm,
+    marginBottom: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
 });

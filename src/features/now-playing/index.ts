@@ -1,5 +1,5 @@
 export { MiniPlayer } from './MiniPlayer';
-export { OfflineNotice } from './OfflineNotice';
+export { OFFLINE_NOTICE_HEIGHT, OfflineNotice } from './OfflineNotice';
 export { PlayerPanel } from './PlayerPanel';
 export { PlayerSurface } from './PlayerSurface';
 export { PlayPauseButton } from './PlayPauseButton';

@@ -4,11 +4,12 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import type { NowPlaying } from '../../connection/now-playing';
 import { useSelectedRoomId } from '../../connection/selected-room';
 import { ServerArtwork } from '../../connection/ServerArtwork';
+import { useIsOffline } from '../../connection/session-context';
 import { useEntry } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { radii, shadows, spacing } from '../../ui/tokens';
-import { OfflineNotice, useNowPlaying } from '../now-playing';
+import { OFFLINE_NOTICE_HEIGHT, OfflineNotice, useNowPlaying } from '../now-playing';
 import { GroupVolume } from '../volume';
 import { ActionRow } from './ActionRow';
 import { PlayerHeader } from './PlayerHeader';
@@ -39,20 +40,18 @@ export function PlayerContent() {
   const roomId = useSelectedRoomId();
   const nowPlaying = useNowPlaying(roomId);
   const { isSideBySide, width, height, paddingBottom, artworkSize } = usePlayerLayout();
+  // The artwork gives up the notice's height, so that no control moves.
+  const noticeHeight = useIsOffline() ? OFFLINE_NOTICE_HEIGHT : 0;
 
   return (
     <View style={{ paddingBottom }}>
       <PlayerHeader roomId={roomId} />
-      <View
-        style={[styles.notice, { width, paddingRight: isSideBySide ? width - artworkSize : 0 }]}
-      >
-        <OfflineNotice />
-      </View>
       <View style={[styles.body, isSideBySide && styles.sideBySide, { width, minHeight: height }]}>
         {roomId !== null && nowPlaying ? (
           <>
-            <View style={[styles.artworkArea, !isSideBySide && styles.grow]}>
-              <PlayerArtwork nowPlaying={nowPlaying} size={artworkSize} />
+            <View style={[styles.artworkArea, isSideBySide ? { width: artworkSize } : styles.grow]}>
+              <OfflineNotice />
+              <PlayerArtwork nowPlaying={nowPlaying} size={artworkSize - noticeHeight} />
             </View>
             <View style={[styles.controls, isSideBySide ? styles.fill : styles.grow]}>
               <View>
@@ -65,12 +64,15 @@ export function PlayerContent() {
             </View>
           </>
         ) : (
-          <EmptyState
-            icon={Music}
-            title={t('nowPlaying.nothingPlaying')}
-            message={t('player.idleMessage')}
-            action={{ label: t('common.back'), onPress: close }}
-          />
+          <View>
+            <OfflineNotice />
+            <EmptyState
+              icon={Music}
+              title={t('nowPlaying.nothingPlaying')}
+              message={t('player.idleMessage')}
+              action={{ label: t('common.back'), onPress: close }}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -78,8 +80,6 @@ export function PlayerContent() {
 }
 
 const styles = StyleSheet.create({
-  // With no height of its own, the notice lies over the artwork and moves no control.
-  notice: { alignSelf: 'center', height: 0, top: spacing.md, zIndex: 1 },
   body: { alignSelf: 'center', justifyContent: 'center' },
   sideBySide: { flexDirection: 'row', gap: spacing.xxl },
   grow: { flexGrow: 1 },

@@ -12,7 +12,6 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { HEADER_HEIGHT } from './use-player-layout';
 
 function SpeakersButton({ roomId }: { roomId: string }) {
   const navigator = useNavigator();
@@ -28,7 +27,12 @@ function SpeakersButton({ roomId }: { roomId: string }) {
     >
       <View style={[styles.room, { backgroundColor }]}>
         <Icon icon={Speaker} size={16} />
-        <Text variant="label" numberOfLines={1} style={styles.roomLabel}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.roomLabel}
+        >
           {roomLabel}
         </Text>
         <Icon icon={ChevronDown} size={16} />
@@ -61,7 +65,7 @@ export function PlayerHeader({ roomId }: { roomId: string | null }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: sizes.playerHeader,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

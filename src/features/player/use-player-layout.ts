@@ -3,7 +3,6 @@ import { sizes, spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/text-system';
 import { useViewport } from '../../ui/viewport';
 
-export const HEADER_HEIGHT = 60;
 /** From the title to the action row, at a font scale of 1. Controls that do not fit scroll. */
 const CONTROLS_HEIGHT = 336;
 const LARGE_TEXT_CONTROLS_HEIGHT = 460;
@@ -15,7 +14,7 @@ export function usePlayerLayout() {
   const insets = useSafeAreaInsets();
   const controlsHeight = useHasLargeText() ? LARGE_TEXT_CONTROLS_HEIGHT : CONTROLS_HEIGHT;
   const paddingBottom = Math.max(insets.bottom, spacing.sm);
-  const height = viewport.height - insets.top - paddingBottom - HEADER_HEIGHT;
+  const height = viewport.height - insets.top - paddingBottom - sizes.playerHeader;
   const availableWidth = viewport.width - insets.left - insets.right - 2 * spacing.xl;
   const isSideBySide = viewport.width > viewport.height;
   const width = Math.min(availableWidth, sizes.maximumContentWidth * (isSideBySide ? 1.5 : 1));
