@@ -48,10 +48,9 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingLeft: 14,
     borderRadius: radii.field,
   },
-  text: { flex: 1, paddingVertical: spacing.sm },
+  text: { flex: 1, marginLeft: spacing.md, paddingVertical: spacing.sm },
   action: { minHeight: sizes.touchTarget, paddingHorizontal: 14, justifyContent: 'center' },
 });

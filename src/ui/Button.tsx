@@ -18,6 +18,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof VARIANTS;
   icon?: IconShape;
   isIconFilled?: boolean;
+  /** Draws a circle around `icon`. `label` is then only the accessible name. */
+  isIconOnly?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
 }
@@ -27,13 +29,16 @@ export function Button({
   variant = 'filled',
   icon,
   isIconFilled,
+  isIconOnly = false,
   isBusy = false,
   onPress,
   style,
   ...props
 }: ButtonProps) {
   const colors = useColors();
-  const lineCount = useHasLargeText() ? 2 : 1;
+  const hasLargeText = useHasLargeText();
+  // A large label needs the icon's width.
+  const hasIcon = !isBusy && (isIconOnly || !hasLargeText);
   const { background, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -41,19 +46,26 @@ export function Button({
       aria-busy={isBusy}
       {...props}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isIconOnly && styles.circle,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} size={18} />}
-      {!isBusy && icon && <Icon icon={icon} size={18} color={content} isFilled={isIconFilled} />}
-      <Text
-        variant="button"
-        color={content}
-        isCentered
-        numberOfLines={lineCount}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {hasIcon && icon && <Icon icon={icon} size={18} color={content} isFilled={isIconFilled} />}
+      {!isIconOnly && (
+        <Text
+          variant="button"
+          color={content}
+          isCentered
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -69,5 +81,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  circle: { width: sizes.button, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

@@ -15,6 +15,10 @@ interface ChipGroupProps<Value> {
   isCompact?: boolean;
 }
 
+/** The offset that puts a chip in the middle of the viewport. */
+const getScrollOffset = (chipCenter: number, viewportWidth: number) =>
+  Math.max(0, chipCenter - viewportWidth / 2);
+
 /** A single choice, as a row that scrolls from edge to edge of the screen. */
 export function ChipGroup<Value extends string>({
   label,
@@ -32,7 +36,7 @@ export function ChipGroup<Value extends string>({
   useEffect(() => {
     const center = chipCenters.current.get(selectedValue);
     if (center !== undefined)
-      scrollViewRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+      scrollViewRef.current?.scrollTo({ x: getScrollOffset(center, width) });
   }, [selectedValue, width]);
 
   return (
@@ -55,7 +59,13 @@ export function ChipGroup<Value extends string>({
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
             onLayout={({ nativeEvent: { layout } }) => {
-              chipCenters.current.set(option.value, layout.x + layout.width / 2);
+              const center = layout.x + layout.width / 2;
+              chipCenters.current.set(option.value, center);
+              if (isSelected)
+                scrollViewRef.current?.scrollTo({
+                  x: getScrollOffset(center, width),
+                  animated: false,
+                });
             }}
             style={styles.target}
           >
@@ -82,6 +92,6 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.screen, gap: spacing.sm },
   compactRow: { gap: 6 },
   compactChip: { paddingHorizontal: 11 },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs, justifyContent: 'center' },
   chip: { paddingHorizontal: 14, paddingVertical: spacing.sm, borderRadius: radii.round },
 });

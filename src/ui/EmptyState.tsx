@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinSentences, useAnnouncement } from './accessibility';
 import { Button } from './Button';
@@ -5,8 +6,13 @@ import type { IconShape } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { useHasLargeText } from './text-system';
-import { spacing } from './tokens';
-import { useIsShortViewport } from './viewport';
+import { sizes, spacing } from './tokens';
+import { useIsShortViewport, useViewport } from './viewport';
+
+/** True where a header takes most of the screen. An empty state then omits its icon. */
+export const CompactEmptyStateContext = createContext(false);
+
+const SMALL_PHONE_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconShape;
@@ -21,14 +27,26 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action, isAnnounced }: EmptyStateProps) {
   useAnnouncement(isAnnounced ? joinSentences([title, message]) : null);
   const hasLargeText = useHasLargeText();
-  const isCompact = useIsShortViewport() || hasLargeText;
+  const isShortViewport = useIsShortViewport();
+  const isCompact = use(CompactEmptyStateContext) || isShortViewport || hasLargeText;
+  const isSpacious = useViewport().height > SMALL_PHONE_HEIGHT && !isCompact;
   return (
-    <View style={[styles.container, !isCompact && styles.spacious]}>
-      {!isCompact && <IconBadge icon={icon} diameter={64} color="textSecondary" />}
-      <Text role="heading" variant="section" isCentered style={styles.title}>
+    <View
+      style={[styles.container, isSpacious && styles.spacious, isShortViewport && styles.short]}
+    >
+      {!isCompact && (
+        <View style={styles.icon}>
+          <IconBadge icon={icon} diameter={64} color="textSecondary" />
+        </View>
+      )}
+      <Text role="heading" variant="section" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
+      <Text
+        color="textSecondary"
+        isCentered
+        style={[styles.message, isShortViewport && styles.wideMessage]}
+      >
         {message}
       </Text>
       {action && (
@@ -44,9 +62,11 @@ export function EmptyState({ icon, title, message, action, isAnnounced }: EmptyS
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  container: { alignItems: 'center', padding: spacing.lg },
   spacious: { paddingHorizontal: spacing.xxl, paddingVertical: 48 },
-  title: { marginTop: spacing.lg },
+  short: { paddingTop: spacing.xs },
+  icon: { marginBottom: spacing.lg },
   message: { marginTop: spacing.sm, maxWidth: 340 },
-  action: { marginTop: spacing.screen, minWidth: 140 },
+  wideMessage: { maxWidth: sizes.maximumContentWidth },
+  action: { marginTop: spacing.lg, minWidth: 140 },
 });

@@ -42,7 +42,7 @@ export function Row({
   const content = (
     <>
       {leading && <View style={dimmedStyle}>{leading}</View>}
-      <View style={styles.text}>
+      <View style={[styles.text, !isFixedHeight && styles.wrappingText]}>
         <Text
           variant="row"
           color={props.disabled ? 'textSecondary' : titleColor}
@@ -100,4 +100,6 @@ const styles = StyleSheet.create({
   trailing: { gap: spacing.md },
   dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1, gap: 1 },
+  // Two lines and this padding fill the row's minimum height, so only wrapped text adds to it.
+  wrappingText: { paddingVertical: spacing.xs },
 });

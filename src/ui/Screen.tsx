@@ -9,6 +9,8 @@ import { useIsShortViewport } from './viewport';
 
 interface ScreenProps {
   title: string;
+  /** One line below the title, or after it in landscape. */
+  subtitle?: string;
   /** A row above the title, for the back button of a pushed screen and at most one action. */
   topBar?: ReactNode;
   /** Buttons beside the title. */
@@ -19,11 +21,21 @@ interface ScreenProps {
 }
 
 /** A screen with a large title, clear of the status bar and of a notch at either side. */
-export function Screen({ title, topBar, actions, isFullWidth = false, children }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { title, subtitle, topBar, actions, isFullWidth = false, children } = props;
   const insets = useSafeAreaInsets();
   const setFocusTarget = useFocusTargetSetter();
   const backgroundColor = useColors().background;
   const isTitleInTopBar = useIsShortViewport() && topBar !== undefined;
+  const subtitleText = subtitle !== undefined && (
+    <Text
+      color="textSecondary"
+      numberOfLines={1}
+      style={isTitleInTopBar ? styles.inlineSubtitle : styles.subtitle}
+    >
+      {subtitle}
+    </Text>
+  );
   return (
     <View
       style={[
@@ -47,12 +59,14 @@ export function Screen({ title, topBar, actions, isFullWidth = false, children }
             variant={isTitleInTopBar ? 'title' : 'largeTitle'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
-            style={styles.title}
+            style={isTitleInTopBar ? styles.inlineTitle : styles.title}
           >
             {title}
           </Text>
+          {isTitleInTopBar && subtitleText}
           {actions}
         </View>
+        {!isTitleInTopBar && subtitleText}
       </View>
       {children}
     </View>
@@ -80,5 +94,8 @@ const styles = StyleSheet.create({
     marginHorizontal: sizes.touchTarget + spacing.screen,
     paddingLeft: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
+  inlineTitle: { flexShrink: 1 },
+  subtitle: { paddingHorizontal: spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.sm },
+  inlineSubtitle: { flex: 1, marginLeft: spacing.md, marginTop: spacing.xs },
 });

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   // Nested text would otherwise impose its own, smaller line height on the title.
   detail: { lineHeight: typography.section.lineHeight, letterSpacing: 0 },
   action: {

@@ -14,7 +14,10 @@ interface TextProps extends NativeTextProps {
 }
 
 /** As in the system's own apps, text that is already large grows less. */
-const MAXIMUM_TITLE_SCALE = 1.5;
+const MAXIMUM_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  title: 1.5,
+  section: 1.7,
+};
 
 export function Text({
   variant = 'body',
@@ -28,7 +31,7 @@ export function Text({
   const { Text: SystemText } = use(TextSystemContext);
   return (
     <SystemText
-      maxFontSizeMultiplier={variant === 'title' ? MAXIMUM_TITLE_SCALE : MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={MAXIMUM_SCALES[variant] ?? MAXIMUM_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

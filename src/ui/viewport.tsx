@@ -7,6 +7,7 @@ interface Viewport {
 }
 
 const SHORT_VIEWPORT_HEIGHT = 480;
+const NARROW_VIEWPORT_WIDTH = 375;
 
 const ViewportContext = createContext<Viewport>({ width: 0, height: 0 });
 
@@ -28,6 +29,11 @@ export function useViewport(): Viewport {
 export function useIsShortViewport(): boolean {
   const { width, height } = useViewport();
   return height < SHORT_VIEWPORT_HEIGHT && width > height;
+}
+
+/** True on a small phone in portrait. */
+export function useIsNarrowViewport(): boolean {
+  return useViewport().width < NARROW_VIEWPORT_WIDTH;
 }
 
 const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

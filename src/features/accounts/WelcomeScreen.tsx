@@ -48,7 +48,12 @@ export function WelcomeScreen() {
         />
         <View style={styles.privacy}>
           <Icon icon={Lock} size={14} color="textSecondary" />
-          <Text variant="secondary" color="textSecondary" style={styles.privacyText}>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.privacyText}
+          >
             {t('accounts.welcome.privacy')}
           </Text>
         </View>

@@ -5,11 +5,13 @@ import { ALARM_REQUIREMENTS, type AlarmRequirement } from '../../home-assistant/
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useFontScale } from '../../ui/text-system';
 import { spacing } from '../../ui/tokens';
 
 export type Requirement = AlarmRequirement | 'players';
 
 function RequirementRow({ requirement, isMet }: { requirement: Requirement; isMet: boolean }) {
+  const fontScale = useFontScale();
   const name = t(`hub.requirements.${requirement}.name`);
   const advice = t(`hub.requirements.${requirement}.advice`);
   const label = isMet
@@ -20,7 +22,7 @@ function RequirementRow({ requirement, isMet }: { requirement: Requirement; isMe
     <View accessible aria-label={label} style={styles.row}>
       <Icon
         icon={isMet ? CircleCheck : CircleAlert}
-        size={20}
+        size={20 * fontScale}
         color={isMet ? 'textSecondary' : 'danger'}
       />
       <View style={styles.text}>

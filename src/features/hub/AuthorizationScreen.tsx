@@ -56,7 +56,13 @@ export function AuthorizationScreen(props: ModalParams['authorization']) {
         </View>
       </View>
       {redirectUrl === CLIENT_ID && (
-        <Text variant="secondary" color="textSecondary" isCentered style={styles.note}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={1.35}
+          style={styles.note}
+        >
           {t('hub.page.clientName', { name: new URL(CLIENT_ID).host })}
         </Text>
       )}

@@ -71,7 +71,7 @@ export function AlbumScreen(params: ScreenParams['album']) {
         />
       }
     >
-      <PlayButtons uri={params.album.uri} />
+      {query.data?.length !== 0 && <PlayButtons uri={params.album.uri} />}
     </DetailList>
   );
 }

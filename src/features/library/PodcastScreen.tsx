@@ -65,11 +65,13 @@ export function PodcastScreen(params: ScreenParams['podcast']) {
         />
       }
     >
-      <PlayButtons
-        uri={(nextEpisode ?? podcast).uri}
-        canShuffle={false}
-        isResuming={startedEpisode !== undefined}
-      />
+      {query.data?.length !== 0 && (
+        <PlayButtons
+          uri={(nextEpisode ?? podcast).uri}
+          canShuffle={false}
+          isResuming={startedEpisode !== undefined}
+        />
+      )}
       <Description text={podcast.description} />
     </DetailList>
   );

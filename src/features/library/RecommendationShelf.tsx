@@ -4,16 +4,19 @@ import { useIsOffline } from '../../connection/session-context';
 import { useCatalogQuery } from '../../connection/use-catalog-query';
 import { getRecommendationItems, type Recommendation } from '../../music-assistant/browse';
 import { Skeleton } from '../../ui/Skeleton';
+import { useHasLargeText } from '../../ui/text-system';
 import { spacing } from '../../ui/tokens';
 import { GRID_GAP, MediaTile, MediaTileSkeleton } from '../media-items';
 import { ShelfHeader } from './ShelfHeader';
 import { TileRow } from './TileRow';
 
 const TILE_SIZE = 136;
+const LARGE_TEXT_TILE_SIZE = 200;
 const MAXIMUM_TILE_COUNT = 20;
 
 /** A row of suggestions. It loads when it scrolls into view, and is hidden when it has none. */
 export function RecommendationShelf({ recommendation }: { recommendation: Recommendation }) {
+  const tileSize = useHasLargeText() ? LARGE_TEXT_TILE_SIZE : TILE_SIZE;
   const isOffline = useIsOffline();
   const { data: items = [], isPending } = useCatalogQuery(
     ['browse', 'recommendation', recommendation],
@@ -28,7 +31,7 @@ export function RecommendationShelf({ recommendation }: { recommendation: Recomm
         <Skeleton>
           <TileRow>
             {createRange(0, 3).map((index) => (
-              <MediaTileSkeleton key={index} size={TILE_SIZE} />
+              <MediaTileSkeleton key={index} size={tileSize} />
             ))}
           </TileRow>
         </Skeleton>
@@ -39,7 +42,7 @@ export function RecommendationShelf({ recommendation }: { recommendation: Recomm
           contentContainerStyle={styles.tiles}
         >
           {items.slice(0, MAXIMUM_TILE_COUNT).map((item, index) => (
-            <MediaTile key={index} item={item} size={TILE_SIZE} />
+            <MediaTile key={index} item={item} size={tileSize} />
           ))}
         </ScrollView>
       )}

@@ -45,18 +45,21 @@ export function SegmentHeader({ query, hasLoaded, itemCount, tileSize }: Segment
     query.isFavoritesOnly && t('library.favorites'),
     providers?.find(({ instanceId }) => instanceId === query.providerInstanceId)?.name,
   ]);
+  const hasSummaryRow = summary !== '' || itemCount !== 0;
 
   return (
     <View style={styles.header}>
       {query.mediaType === 'album' && !isFiltered(query) && (
         <RecentlyPlayed canLoad={hasLoaded} tileSize={tileSize} />
       )}
-      <View style={styles.summaryRow}>
-        <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.summary}>
-          {summary}
-        </Text>
-        {itemCount !== 0 && <SortButton {...query} />}
-      </View>
+      {hasSummaryRow && (
+        <View style={styles.summaryRow}>
+          <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.summary}>
+            {summary}
+          </Text>
+          {itemCount !== 0 && <SortButton {...query} />}
+        </View>
+      )}
       {query.mediaType === 'playlist' && <NewPlaylistRow />}
     </View>
   );

@@ -9,6 +9,7 @@ import {
   getPodcastEpisodes,
 } from '../../music-assistant/item-contents';
 import type { MediaItem } from '../../music-assistant/media-item';
+import { describeProvider } from '../playlists';
 
 export function useAlbumTracks(album: MediaItem) {
   return useCatalogQuery(['albumTracks', album.uri], (client) => getAlbumTracks(client, album));
@@ -52,5 +53,8 @@ export function useArtistServiceAlbums(artist: MediaItem): MediaItem[] {
 /** The name of the first account that holds `item`. */
 export function useProviderName(item: MediaItem): string | undefined {
   const { data: providers } = useProviders();
-  return providers?.find(({ instanceId }) => item.providerInstanceIds.includes(instanceId))?.name;
+  const provider = providers?.find(({ instanceId }) =>
+    item.providerInstanceIds.includes(instanceId),
+  );
+  return provider && describeProvider(provider);
 }

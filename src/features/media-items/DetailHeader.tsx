@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOffline } from '../../connection/session-context';
 import type { MediaReference } from '../../music-assistant/media-item';
 import { useFocusTargetSetter } from '../../ui/accessibility';
 import { Text } from '../../ui/Text';
@@ -10,7 +10,7 @@ import { radii, shadows, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsShortViewport } from '../../ui/viewport';
 import { ItemArtwork } from './ItemArtwork';
-import { useDetailArtworkSize } from './use-detail-screen';
+import { useDetailArtworkSize, useDetailTopInset } from './use-detail-screen';
 
 interface DetailHeaderProps {
   item: MediaReference;
@@ -40,16 +40,18 @@ export function DetailHeader(props: DetailHeaderProps) {
   const { item, tint, subtitle, onSubtitlePress, details, children } = props;
   const { isDark, colors } = useTheme();
   const setFocusTarget = useFocusTargetSetter();
-  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const paddingTop = useDetailTopInset() + spacing.sm;
   const artworkSize = useDetailArtworkSize();
   const isSideBySide = useIsShortViewport();
   const topColor = (isDark ? tint?.surface : tint?.lightSurface) ?? colors.background;
+  // Below the offline banner the tint fades in, where it would otherwise start with an edge.
+  const topStops = useIsOffline() ? `${colors.background}, ${topColor} 30%` : topColor;
 
   return (
     <View
       style={{
         paddingTop,
-        backgroundImage: `linear-gradient(180deg, ${topColor}, ${colors.background})`,
+        backgroundImage: `linear-gradient(180deg, ${topStops}, ${colors.background})`,
       }}
     >
       <View style={[styles.content, isSideBySide && styles.sideBySide]}>
@@ -57,7 +59,13 @@ export function DetailHeader(props: DetailHeaderProps) {
           <ItemArtwork item={item} size={artworkSize} radius={radii.cover} />
         </View>
         <View style={[styles.summary, isSideBySide && styles.fill]}>
-          <Text ref={setFocusTarget} role="heading" variant="title" isCentered numberOfLines={3}>
+          <Text
+            ref={setFocusTarget}
+            role="heading"
+            variant="title"
+            isCentered
+            numberOfLines={isSideBySide ? 2 : 3}
+          >
             {item.name}
           </Text>
           {subtitle !== '' && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
@@ -81,7 +89,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
   },
-  sideBySide: { flexDirection: 'row', gap: spacing.xl },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.xxl,
+    gap: spacing.xl,
+  },
   summary: { alignSelf: 'stretch', alignItems: 'center', gap: 3 },
   fill: { flex: 1 },
   artwork: { borderRadius: radii.cover, boxShadow: shadows.cover, marginBottom: spacing.md },

@@ -4,6 +4,7 @@ import type { MediaItem } from '../../music-assistant/media-item';
 import { useBottomInset } from '../../ui/bottom-inset';
 import { ThemeContext } from '../../ui/theme';
 import { sizes } from '../../ui/tokens';
+import { DetailFallback } from './DetailFallback';
 import { DetailHeader } from './DetailHeader';
 import { DetailRow } from './DetailRow';
 import { DetailTopBar } from './DetailTopBar';
@@ -42,7 +43,7 @@ export function DetailList<Row>({ rows, renderRow, fallback, ...header }: Detail
         contentContainerStyle={{ paddingBottom }}
         onScroll={onScroll}
         ListHeaderComponent={<DetailHeader {...header} tint={tint} />}
-        ListEmptyComponent={fallback}
+        ListEmptyComponent={<DetailFallback>{fallback}</DetailFallback>}
       />
       <DetailTopBar
         title={item.name}

@@ -6,6 +6,7 @@ import { BackButton } from '../../navigation/BackButton';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
+import { useDetailTopInset } from './use-detail-screen';
 
 const BAR_MARGIN = spacing.screen - 3;
 
@@ -19,6 +20,7 @@ interface DetailTopBarProps {
 /** Floats over a detail screen. It gains a background and the title once the header has scrolled. */
 export function DetailTopBar({ title, isSolid, actions }: DetailTopBarProps) {
   const insets = useSafeAreaInsets();
+  const paddingTop = useDetailTopInset();
   const backgroundColor = useColors().background;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSolid ? 1 : 0, { duration: 160 }),
@@ -29,7 +31,7 @@ export function DetailTopBar({ title, isSolid, actions }: DetailTopBarProps) {
       style={[
         styles.bar,
         {
-          paddingTop: insets.top,
+          paddingTop,
           paddingLeft: insets.left + BAR_MARGIN,
           paddingRight: insets.right + BAR_MARGIN,
         },
@@ -40,7 +42,7 @@ export function DetailTopBar({ title, isSolid, actions }: DetailTopBarProps) {
         style={[
           StyleSheet.absoluteFill,
           styles.background,
-          { backgroundColor, paddingTop: insets.top },
+          { backgroundColor, paddingTop },
           fadeStyle,
         ]}
       >

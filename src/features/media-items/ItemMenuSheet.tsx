@@ -3,7 +3,6 @@ import ListEnd from 'lucide-react-native/icons/list-end';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet, View } from 'react-native';
 import { useCanSendCommands } from '../../connection/session-context';
 import { useLibraryRights } from '../../connection/use-library-rights';
 import { canBeFavorite } from '../../music-assistant/favorites';
@@ -14,9 +13,9 @@ import type { MenuAction, SheetParams } from '../../navigation/routes';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
+import { MenuRows } from '../../ui/MenuRows';
 import { Row } from '../../ui/Row';
-import { useColors } from '../../ui/theme';
-import { sizes, spacing } from '../../ui/tokens';
+import { sizes } from '../../ui/tokens';
 import { usePlayMedia } from '../now-playing';
 import { describeItem } from './describe-item';
 import { useFavorite } from './favorites';
@@ -90,7 +89,6 @@ function FavoriteRow({ item }: { item: MediaItem }) {
 
 export function ItemMenuSheet(params: SheetParams['itemMenu']) {
   const { item } = useWholeItem(params.item);
-  const borderTopColor = useColors().separator;
   const linkTargets = [...(item.album ? [item.album] : []), ...item.artists].filter(
     (target) => target.uri !== params.parentUri,
   );
@@ -101,7 +99,7 @@ export function ItemMenuSheet(params: SheetParams['itemMenu']) {
       subtitle={describeItem(item)}
       leading={<ItemArtwork item={item} size={sizes.thumbnail} />}
     >
-      <View style={[styles.rows, { borderTopColor }]}>
+      <MenuRows>
         {item.isPlayable && <QueueRows item={item} />}
         {canBeAddedToPlaylist(item) && <AddToPlaylistRow item={item} />}
         {canBeFavorite(item) && <FavoriteRow item={item} />}
@@ -111,11 +109,7 @@ export function ItemMenuSheet(params: SheetParams['itemMenu']) {
         {params.extraActions?.map((action) => (
           <CommandRow key={action.label} {...action} />
         ))}
-      </View>
+      </MenuRows>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { marginTop: spacing.sm, paddingTop: spacing.xs, borderTopWidth: 1 },
-});

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { SkeletonBlock } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/text-system';
 import { radii, spacing, typography } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { describeItem } from './describe-item';
@@ -9,7 +10,7 @@ import { ItemArtwork } from './ItemArtwork';
 import { useItemMenu } from './use-item-menu';
 import { useOpenItem } from './use-open-item';
 
-/** The height of a tile below its artwork. */
+/** The height of a tile below its artwork, with a title of one line. */
 export function getTileCaptionHeight(fontScale: number): number {
   const textHeight = typography.row.lineHeight + typography.secondary.lineHeight;
   return spacing.sm + Math.ceil(textHeight * fontScale) + spacing.lg;
@@ -25,6 +26,7 @@ interface MediaTileProps {
 export function MediaTile({ item, size, subtitle }: MediaTileProps) {
   const openItem = useOpenItem();
   const { onLongPress } = useItemMenu({ item });
+  const titleLineCount = useHasLargeText() ? 2 : 1;
   const isCentered = item.mediaType === 'artist';
   return (
     <Touchable
@@ -33,7 +35,12 @@ export function MediaTile({ item, size, subtitle }: MediaTileProps) {
       onLongPress={onLongPress}
     >
       <ItemArtwork item={item} size={size} radius={radii.cover} />
-      <Text variant="row" numberOfLines={1} isCentered={isCentered} style={styles.title}>
+      <Text
+        variant="row"
+        numberOfLines={titleLineCount}
+        isCentered={isCentered}
+        style={styles.title}
+      >
         {item.name}
       </Text>
       <Text variant="secondary" color="textSecondary" numberOfLines={1} isCentered={isCentered}>

@@ -7,6 +7,7 @@ import { useSelectedRoomId } from '../../connection/selected-room';
 import { useCanSendCommands, usePlayback } from '../../connection/session-context';
 import { t } from '../../text/translate';
 import { Button } from '../../ui/Button';
+import { useIsNarrowViewport } from '../../ui/viewport';
 import { usePlayMedia } from '../now-playing';
 
 interface PlayButtonsProps {
@@ -22,6 +23,7 @@ export function PlayButtons({ uri, canShuffle = true, isResuming = false }: Play
   const canSendCommands = useCanSendCommands();
   const roomId = useSelectedRoomId();
   const room = usePlayback((data) => getRoomLabel(data, roomId));
+  const isNarrow = useIsNarrowViewport();
   const [pendingButton, setPendingButton] = useState<'play' | 'shuffle' | null>(null);
 
   async function startPlayback(button: 'play' | 'shuffle') {
@@ -31,7 +33,7 @@ export function PlayButtons({ uri, canShuffle = true, isResuming = false }: Play
   }
 
   return (
-    <View style={styles.buttons}>
+    <View style={[styles.buttons, !isNarrow && styles.wrapping]}>
       <Button
         label={
           room === null
@@ -50,10 +52,11 @@ export function PlayButtons({ uri, canShuffle = true, isResuming = false }: Play
           variant="tonal"
           label={t('mediaItems.shuffle')}
           icon={Shuffle}
+          isIconOnly={isNarrow}
           disabled={!canSendCommands}
           isBusy={pendingButton === 'shuffle'}
           onPress={() => void startPlayback('shuffle')}
-          style={styles.shuffle}
+          style={!isNarrow && styles.shuffle}
         />
       )}
     </View>
@@ -61,8 +64,9 @@ export function PlayButtons({ uri, canShuffle = true, isResuming = false }: Play
 }
 
 const styles = StyleSheet.create({
+  buttons: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10 },
   // The buttons wrap onto two lines before the room's name is cut.
-  buttons: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  play: { flexGrow: 100, maxWidth: '100%' },
+  wrapping: { flexWrap: 'wrap' },
+  play: { flexGrow: 100, flexShrink: 1, maxWidth: '100%' },
   shuffle: { flexGrow: 1 },
 });

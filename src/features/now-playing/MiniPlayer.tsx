@@ -62,6 +62,12 @@ export function MiniPlayer() {
   const nowPlaying = useNowPlaying(roomId);
   const tint = nowPlaying && createTint(nowPlaying.palette);
   const expandGesture = useExpandGesture(nowPlaying !== null);
+  // The border separates the idle card from the cards that scroll beneath it.
+  const idleStyle = {
+    backgroundColor: pageTheme.colors.surface,
+    borderColor: pageTheme.colors.border,
+    borderWidth: 1,
+  };
 
   function handlePress() {
     // The release of the drag that opened the player can also arrive as a press.
@@ -75,7 +81,7 @@ export function MiniPlayer() {
         <GestureDetector gesture={expandGesture}>
           <View
             collapsable={false}
-            style={[styles.card, { backgroundColor: tint?.surface ?? pageTheme.colors.surface }]}
+            style={[styles.card, tint ? { backgroundColor: tint.surface } : idleStyle]}
           >
             <Touchable
               style={styles.summary}

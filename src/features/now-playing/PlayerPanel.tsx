@@ -22,6 +22,7 @@ import { PLAYER_TIMING } from './use-expand-gesture';
 import { useNowPlaying } from './use-now-playing';
 
 const ARTWORK_SIZE = 56;
+const MAXIMUM_TEXT_SCALE = 1.35;
 const ENTRY_DISTANCE = 24;
 const CLOSE_DISTANCE = 100;
 const CLOSE_VELOCITY = 800;
@@ -38,10 +39,15 @@ function PanelHeader() {
         <ServerArtwork image={nowPlaying.image} name={nowPlaying.title} size={ARTWORK_SIZE} />
       )}
       <View ref={setFocusTarget} accessible style={styles.fill}>
-        <Text variant="button" numberOfLines={1}>
+        <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
           {nowPlaying?.title ?? t('nowPlaying.nothingPlaying')}
         </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+        >
           {joinDetails([roomLabel, nowPlaying?.artist])}
         </Text>
       </View>

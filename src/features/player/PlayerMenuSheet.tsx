@@ -7,6 +7,7 @@ import { useEntry, useNavigator } from '../../navigation/navigator';
 import { Sheet } from '../../navigation/Sheet';
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
+import { MenuRows } from '../../ui/MenuRows';
 import { Row } from '../../ui/Row';
 import { sizes } from '../../ui/tokens';
 import { ItemLinkRow } from '../media-items';
@@ -31,18 +32,20 @@ export function PlayerMenuSheet() {
         )
       }
     >
-      {linkTargets.map((target) => (
-        <ItemLinkRow key={target.uri} target={target} />
-      ))}
-      <Row
-        title={t('player.switchRoom')}
-        subtitle={roomLabel ?? undefined}
-        leading={<Icon icon={Speaker} />}
-        onPress={() => {
-          close();
-          navigator.openSheet({ name: 'roomPicker', params: {} });
-        }}
-      />
+      <MenuRows>
+        {linkTargets.map((target) => (
+          <ItemLinkRow key={target.uri} target={target} />
+        ))}
+        <Row
+          title={t('player.switchRoom')}
+          subtitle={roomLabel ?? undefined}
+          leading={<Icon icon={Speaker} />}
+          onPress={() => {
+            close();
+            navigator.openSheet({ name: 'roomPicker', params: {} });
+          }}
+        />
+      </MenuRows>
     </Sheet>
   );
 }

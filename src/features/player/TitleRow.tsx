@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsShortViewport } from '../../ui/viewport';
 import { useFavorite } from '../media-items';
 
 function FavoriteButton({ item }: { item: MediaItem }) {
@@ -35,6 +36,7 @@ export function TitleRow({ nowPlaying }: { nowPlaying: NowPlaying }) {
   const navigator = useNavigator();
   const setFocusTarget = useFocusTargetSetter();
   const { title, artist, mediaItem } = nowPlaying;
+  const titleLineCount = useIsShortViewport() ? 1 : 2;
   return (
     <View style={styles.row}>
       <Touchable
@@ -42,7 +44,7 @@ export function TitleRow({ nowPlaying }: { nowPlaying: NowPlaying }) {
         style={styles.names}
         onPress={() => navigator.openSheet({ name: 'playerMenu', params: {} })}
       >
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {artist !== '' && (

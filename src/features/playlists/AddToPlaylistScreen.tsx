@@ -18,7 +18,6 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { SkeletonRows } from '../../ui/Skeleton';
-import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { ItemArtwork } from '../media-items';
 import { describeProvider } from './describe-provider';
@@ -71,10 +70,12 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
   }
 
   return (
-    <Screen isFullWidth title={t('playlists.add.title')} topBar={<BackButton />}>
-      <Text color="textSecondary" numberOfLines={1} style={styles.itemName}>
-        {canSendCommands ? item.name : t('common.errors.unreachable')}
-      </Text>
+    <Screen
+      isFullWidth
+      title={t('playlists.add.title')}
+      subtitle={canSendCommands ? item.name : t('common.errors.unreachable')}
+      topBar={<BackButton />}
+    >
       {editablePlaylists.length > FILTER_THRESHOLD && (
         <SearchField
           label={t('playlists.add.filter')}
@@ -118,7 +119,6 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
 }
 
 const styles = StyleSheet.create({
-  itemName: { paddingHorizontal: spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.md },
   list: { flex: 1 },
   row: { paddingHorizontal: spacing.screen },
 });

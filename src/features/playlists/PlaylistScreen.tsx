@@ -17,6 +17,7 @@ import { ReorderableList } from '../../ui/reorder/ReorderableList';
 import { ThemeContext } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import {
+  DetailFallback,
   DetailHeader,
   DetailRow,
   DetailTopBar,
@@ -132,7 +133,9 @@ export function PlaylistScreen(params: ScreenParams['playlist']) {
           </DetailHeader>
         }
         ListFooterComponent={
-          <PlaylistFooter query={tracksQuery} canEditTracks={permissions.canEditTracks} />
+          <DetailFallback>
+            <PlaylistFooter query={tracksQuery} canEditTracks={permissions.canEditTracks} />
+          </DetailFallback>
         }
       />
       <DetailTopBar

@@ -50,7 +50,7 @@ function TargetRow({ roomId, isPending, ...props }: TargetRowProps) {
       subtitle={status}
       aria-busy={isPending}
       leading={<RoomIcon roomId={roomId} isSelected={false} />}
-      trailing={isPending && <ActivityIndicator aria-hidden color={accent} />}
+      accessory={isPending && <ActivityIndicator aria-hidden color={accent} />}
     />
   );
 }

@@ -26,7 +26,11 @@ function MemberRow({ playerId }: { playerId: string }) {
       {hasVolume ? (
         <SpeakerVolume playerId={playerId} style={volumeStyle} />
       ) : (
-        <Text variant="secondary" color="textSecondary" style={volumeStyle}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          style={isStacked ? styles.stackedNote : styles.volume}
+        >
           {t('rooms.fixedVolume')}
         </Text>
       )}
@@ -62,4 +66,5 @@ const styles = StyleSheet.create({
   name: { fontWeight: '500' },
   inlineName: { width: '28%' },
   volume: { flex: 1 },
+  stackedNote: { marginBottom: spacing.sm },
 });

@@ -13,6 +13,7 @@ import { IdleRoomRow } from './IdleRoomRow';
 import { NoRooms } from './NoRooms';
 import { PauseAllButton } from './PauseAllButton';
 import { getActiveLeaders, getIdleLeaders } from './room-selectors';
+import { RoomsSkeleton } from './RoomsSkeleton';
 import { useSortedIds } from './use-sorted-ids';
 
 function GroupSpeakersButton() {
@@ -58,7 +59,7 @@ export function RoomsScreen() {
             </Card>
           </>
         )}
-        {activeIds.length + idleIds.length === 0 && <NoRooms />}
+        {activeIds.length + idleIds.length === 0 && <NoRooms skeleton={<RoomsSkeleton />} />}
       </ScrollingContent>
     </Screen>
   );

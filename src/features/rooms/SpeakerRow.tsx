@@ -4,15 +4,12 @@ import { getNowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands, usePlayback } from '../../connection/session-context';
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
-import { useFontScale } from '../../ui/text-system';
+import { useHasLargeText } from '../../ui/text-system';
 import { spacing } from '../../ui/tokens';
 import { SpeakerVolume } from '../volume';
-import { CheckMark } from './CheckMark';
+import { CHECK_MARK_SIZE, CheckMark } from './CheckMark';
 import { describeRoomStatus } from './room-selectors';
 import { getLockReason, getMemberIds } from './speaker-selection';
-
-/** Above this font scale the slider moves below the name. */
-const STACKING_FONT_SCALE = 1.3;
 
 interface SpeakerRowProps {
   /** Any room of the group that the picker edits. */
@@ -33,7 +30,7 @@ function describeSpeakerStatus(data: PlaybackData, roomId: string, playerId: str
 
 export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }: SpeakerRowProps) {
   const canSendCommands = useCanSendCommands();
-  const isStacked = useFontScale() > STACKING_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const name = usePlayback((data) => data.players[playerId]?.name ?? '');
   const status = usePlayback((data) => describeSpeakerStatus(data, roomId, playerId));
   // A pending row passes through groups in which it would be locked.
@@ -57,7 +54,11 @@ export function SpeakerRow({ roomId, playerId, isChecked, isPending, onToggle }:
         style={!isStacked && styles.inlineRow}
       />
       {(lockReason === null || isChecked) && (
-        <SpeakerVolume playerId={playerId} isCompact style={!isStacked && styles.inlineVolume} />
+        <SpeakerVolume
+          playerId={playerId}
+          isCompact
+          style={isStacked ? styles.stackedVolume : styles.inlineVolume}
+        />
       )}
     </View>
   );
@@ -67,4 +68,5 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   inlineRow: { flex: 1 },
   inlineVolume: { width: '44%' },
+  stackedVolume: { marginLeft: CHECK_MARK_SIZE + spacing.md },
 });

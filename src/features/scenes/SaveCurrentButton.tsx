@@ -6,6 +6,7 @@ import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/text-system';
 import { useColors } from '../../ui/theme';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -15,6 +16,7 @@ import { getPlayingMedia } from './scene-form';
 export function SaveCurrentButton() {
   const navigator = useNavigator();
   const borderColor = useColors().border;
+  const hasLargeText = useHasLargeText();
   const roomId = useSelectedRoomId();
   const hasMedia = usePlayback((data) => getPlayingMedia(data, roomId) !== null);
   if (roomId === null || !hasMedia) return null;
@@ -26,8 +28,8 @@ export function SaveCurrentButton() {
       }
       style={[styles.button, { borderColor }]}
     >
-      <Icon icon={BookmarkPlus} size={18} />
-      <Text variant="label" style={styles.label}>
+      {!hasLargeText && <Icon icon={BookmarkPlus} size={18} />}
+      <Text variant="label" isCentered style={styles.label}>
         {t('scenes.saveCurrent')}
       </Text>
     </Touchable>

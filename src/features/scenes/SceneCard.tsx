@@ -13,14 +13,13 @@ import { TintedCard } from '../../ui/TintedCard';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useHasLargeText } from '../../ui/text-system';
-import { useViewport } from '../../ui/viewport';
+import { useIsNarrowViewport } from '../../ui/viewport';
 import { resolveRooms } from './plan-scene';
 import type { Scene } from './scene';
 import { useSceneService } from './scene-service';
 
 const ARTWORK_SIZE = 84;
-const NARROW_ARTWORK_SIZE = 56;
-const NARROW_WIDTH = 360;
+const SMALL_ARTWORK_SIZE = 56;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** "Kitchen 30 · Study 50", or the count of a longer list. */
@@ -42,7 +41,7 @@ export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene })
   const { name, media } = scene;
   const tint = useImageTint(media.image) ?? createTint(null);
   const isStacked = useHasLargeText();
-  const artworkSize = useViewport().width < NARROW_WIDTH ? NARROW_ARTWORK_SIZE : ARTWORK_SIZE;
+  const artworkSize = useIsNarrowViewport() || isStacked ? SMALL_ARTWORK_SIZE : ARTWORK_SIZE;
 
   return (
     <TintedCard tint={tint} style={[styles.card, isStacked ? styles.stacked : styles.inline]}>
@@ -61,7 +60,7 @@ export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene })
           <Text variant="cardTitle" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {scene.shuffle ? t('scenes.shuffled', { name: media.name }) : media.name}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>

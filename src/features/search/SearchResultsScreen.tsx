@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { SEARCHABLE_TYPES } from '../../music-assistant/search';
 import { BackButton } from '../../navigation/BackButton';
 import type { ScreenParams } from '../../navigation/routes';
 import { t } from '../../text/translate';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
 import { FilterChips } from './FilterChips';
 import { HitRow } from './HitRow';
 import { SourceResults } from './SourceResults';
@@ -15,10 +12,12 @@ import { SourceResults } from './SourceResults';
 export function SearchResultsScreen({ query, sourceId, ...props }: ScreenParams['searchResults']) {
   const [filter, setFilter] = useState(props.filter);
   return (
-    <Screen isFullWidth title={props.sourceName} topBar={<BackButton />}>
-      <Text color="textSecondary" numberOfLines={1} style={styles.query}>
-        {t('search.resultsFor', { query })}
-      </Text>
+    <Screen
+      isFullWidth
+      title={props.sourceName}
+      subtitle={t('search.resultsFor', { query })}
+      topBar={<BackButton />}
+    >
       <FilterChips mediaTypes={SEARCHABLE_TYPES} filter={filter} onSelect={setFilter} />
       <SourceResults
         sourceId={sourceId}
@@ -31,7 +30,3 @@ export function SearchResultsScreen({ query, sourceId, ...props }: ScreenParams[
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  query: { paddingHorizontal: spacing.screen, marginTop: -spacing.sm, marginBottom: spacing.sm },
-});

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollingContent } from '../../ui/ScrollingContent';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/text-system';
 import { spacing } from '../../ui/tokens';
 import { useAccountState } from '../accounts';
 import { LinkRow } from './LinkRow';
@@ -18,6 +19,7 @@ import { LinkRow } from './LinkRow';
 const PRIVACY_TOPICS = ['connections', 'secrets', 'crashReports'] as const;
 
 function VersionRow({ title, version }: { title: string; version: string }) {
+  if (useHasLargeText()) return <Row title={title} subtitle={version} />;
   return <Row title={title} trailing={<Text color="textSecondary">{version}</Text>} />;
 }
 

@@ -18,4 +18,4 @@ export function VolumeValue({ volume }: { volume: number }) {
   );
 }
 
-const styles = StyleSheet.create({ value: { width: 32, textAlign: 'right' } });
+const styles = StyleSheet.create({ value: { width: 36, textAlign: 'right' } });
