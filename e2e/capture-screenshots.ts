@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { runScenarios } from './support/run-scenarios';
 import { applyVariant, getVariant, PHONE, VARIANT_NAMES } from './support/variants';
 
@@ -37,7 +37,12 @@ async function findEditedField(page: Page) {
   return (await fields.count()) > 0 ? fields.first() : null;
 }
 
-async function captureVariants(page: Page, stateName: string, variantNames: string[]) {
+async function captureVariants(
+  page: Page,
+  stateName: string,
+  variantNames: string[],
+  subject?: Locator,
+) {
   // The panel of system surfaces has a window size of its own.
   if (!page.url().includes('fullscreen')) return saveScreenshot(page, `${stateName}.dark`);
 
@@ -46,6 +51,7 @@ async function captureVariants(page: Page, stateName: string, variantNames: stri
     if (field === null) continue;
     await applyVariant(page, getVariant(variantName));
     await waitForLayout(page);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await field?.scrollIntoViewIfNeeded();
     await saveScreenshot(page, `${stateName}.${variantName}`);
   }
@@ -67,7 +73,7 @@ async function captureScreenshots() {
   await runScenarios({
     fileNames: positionals,
     contextOptions: { deviceScaleFactor: Number(values.scale) },
-    onState: (page, stateName) => captureVariants(page, stateName, variantNames),
+    onState: (page, stateName, subject) => captureVariants(page, stateName, variantNames, subject),
   });
 }
 

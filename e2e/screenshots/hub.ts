@@ -1,12 +1,6 @@
 import { addDemoAlarms } from '../../src/simulated-server/hub/demo-hub';
-import type { AppDriver } from '../support/app-driver';
 import { startHub } from '../support/hub-driver';
 import type { Scenario } from '../support/scenario';
-
-async function scrollToEnd({ page }: AppDriver) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 2000);
-}
 
 export const scenarios: Scenario[] = [
   async (app, capture) => {
@@ -29,27 +23,25 @@ export const scenarios: Scenario[] = [
     await app.press('Settings', 'tab');
     await app.press(/^Accounts/);
     await app.press(/^Edit /);
-    await app.findControl('Delete account').scrollIntoViewIfNeeded();
-    await capture('hub-not-linked');
+    await capture('hub-not-linked', app.findControl('Link Home Assistant'));
     await app.press('Link Home Assistant');
     await app.typeText('Home Assistant address', hub.url);
     await capture('hub-link');
     await app.press('Log in');
     await hub.logInOnPage();
     await app.waitForText(/Alarms need/);
-    await app.findControl('Delete account').scrollIntoViewIfNeeded();
-    await capture('hub-requirements');
+    await capture(
+      'hub-requirements',
+      app.page.getByText('Music Assistant integration', { exact: true }),
+    );
   },
   async (app, capture) => {
     await app.press('Try demo');
     await app.press('Scenes', 'tab');
-    await app.findControl(/^Alarm at 9:00/).waitFor();
-    await scrollToEnd(app);
-    await capture('alarms');
+    await capture('alarms', app.findControl(/^Alarm at 6:45/));
     await app.press(/^Alarm at 6:45/);
     await capture('alarm-editor');
-    await app.findControl('Delete alarm').scrollIntoViewIfNeeded();
-    await capture('alarm-editor-end');
+    await capture('alarm-editor-end', app.findControl('Delete alarm'));
     await app.press('Delete alarm');
     await capture('alarm-deleted');
   },
@@ -60,8 +52,7 @@ export const scenarios: Scenario[] = [
     await hub.signIn();
     await app.press('Scenes', 'tab');
     await app.findControl('Add alarm').waitFor();
-    await scrollToEnd(app);
-    await capture('alarms-empty');
+    await capture('alarms-empty', app.findControl(/^Wake up to music/));
     await app.press('Add alarm');
     await app.press('Save');
     await capture('alarm-editor-invalid');
@@ -79,7 +70,6 @@ export const scenarios: Scenario[] = [
     hub.commands.call_service = hub.commands.get_config = hub.closeConnections;
     await app.press(/^Alarm at 9:00/, 'switch');
     await app.findControl('Retry Home Assistant').waitFor();
-    await scrollToEnd(app);
-    await capture('alarms-unreachable');
+    await capture('alarms-unreachable', app.findControl(/^Alarm at 9:00/));
   },
 ];

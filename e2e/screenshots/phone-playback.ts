@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
     await app.press('Try demo');
     await app.press('Settings', 'tab');
     await app.waitForText(/^Lossless on Wi-Fi/);
-    await capture('phone-settings');
+    await capture('phone-settings', app.findControl(/^Name/));
     await app.press('Use as a player', 'switch');
     await capture('phone-settings-off');
     await app.press('Use as a player', 'switch');

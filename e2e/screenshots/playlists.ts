@@ -43,14 +43,30 @@ export const scenarios: Scenario[] = [
     await app.press('More options');
     await app.press('Rename');
     await app.typeText('Name', LONG_NAME);
+    await capture('playlist-rename');
     await app.press('Save');
     await capture('playlist-empty');
     await app.press('More options');
     await app.press('Add to playlist');
     await app.press('New playlist');
+    await capture('playlist-create');
     app.server.refuseCommand('music/playlists/create_playlist', 3, 'The name is not allowed.');
     await app.typeText('Name', 'AC/DC');
     await app.press('Create');
     await capture('playlist-create-refused');
+  },
+  async (app, capture) => {
+    app.server.refuseCommand('music/playlists/playlist_tracks', 17, 'Try again later.');
+    await openPlaylist(app, 'Dinner at Eight');
+    await app.findControl('Retry').waitFor();
+    await capture('playlist-error');
+    app.server.refuseCommand('music/playlists/library_items', 17, 'Try again later.');
+    const resumePlaylists = app.server.suspendCommand('music/playlists/library_items');
+    await app.press('More options');
+    await app.press('Add to playlist');
+    await capture('playlist-add-loading');
+    resumePlaylists();
+    await app.waitForText('Couldn’t load your playlists');
+    await capture('playlist-add-error');
   },
 ];

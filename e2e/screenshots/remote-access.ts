@@ -1,22 +1,22 @@
 import { formatRemoteId } from '../../src/remote-access/remote-id';
-import type { AppDriver } from '../support/app-driver';
+import { enablePhonePlayback } from '../support/phone-playback';
 import { startRemoteAccess } from '../support/remote-access';
 import type { Scenario } from '../support/scenario';
 
-const revealFields = (app: AppDriver) => app.findControl('More options').scrollIntoViewIfNeeded();
-
 export const scenarios: Scenario[] = [
   async (app, capture) => {
+    enablePhonePlayback(app);
     const gateway = await startRemoteAccess(app);
     await gateway.fillForm('A'.repeat(26));
     await app.press('Test');
     await app.waitForText('No server was found with this Remote ID.');
-    await capture('remote-unknown-id');
+    await capture('remote-unknown-id', app.findControl('Remote ID', 'textbox'));
     await app.typeText('Remote ID', formatRemoteId(gateway.remoteId));
     await app.press('Test');
     await gateway.waitForCover();
     await capture('remote-library');
     await app.press('Settings', 'tab');
+    await app.waitForText(/^Lossless on Wi-Fi/);
     await capture('remote-settings');
     gateway.stop();
     await app.waitForText(/^Your server is offline/);
@@ -29,9 +29,9 @@ export const scenarios: Scenario[] = [
     await app.press('Settings', 'tab');
     await app.press(/^Music Assistant/);
     await app.press('Away from home');
-    await revealFields(app);
-    await capture('remote-fetch');
+    const remoteIdField = app.findControl('Remote ID', 'textbox');
+    await capture('remote-fetch', remoteIdField);
     await app.press('Get ID from server');
-    await capture('remote-fetched');
+    await capture('remote-fetched', remoteIdField);
   },
 ];

@@ -40,6 +40,17 @@ export const scenarios: Scenario[] = [
     await capture('speaker-picker-long-names');
   },
   async (app, capture) => {
+    startDemoPlayback(app.server);
+    app.server.refuseCommand('players/cmd/set_members', 17, 'Living room is busy.');
+    await app.signIn();
+    await app.press('Open player');
+    await app.press('Speakers');
+    await app.press(/Living room/, 'checkbox');
+    await app.press('Confirm');
+    await app.waitForText('Couldn’t change the speakers');
+    await capture('speaker-picker-refused');
+  },
+  async (app, capture) => {
     app.server.state.players.clear();
     await app.signIn();
     await app.press('Rooms', 'tab');

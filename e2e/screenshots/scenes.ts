@@ -24,8 +24,7 @@ export const scenarios: Scenario[] = [
     await app.typeText('Name', 'A long and lazy Sunday morning at home');
     await app.press(/^Garden/, 'checkbox');
     await app.press('TV', 'checkbox');
-    await app.findControl('Sync this scene', 'switch').scrollIntoViewIfNeeded();
-    await capture('scene-editor-options');
+    await capture('scene-editor-options', app.findControl('Sync this scene', 'switch'));
     await app.press('Save');
     const resumePlayback = app.server.suspendCommand('player_queues/play_media');
     await app.press(/^Apply/);
@@ -35,7 +34,6 @@ export const scenarios: Scenario[] = [
     app.server.refuseCommand('auth/user/update', 22, 'You don’t have permission to do this.');
     await app.press('Settings', 'tab');
     await app.press(/^Music server/, 'radio');
-    await app.findControl('Retry').scrollIntoViewIfNeeded();
-    await capture('scene-sync-failed');
+    await capture('scene-sync-failed', app.findControl('Retry'));
   },
 ];

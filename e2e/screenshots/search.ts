@@ -51,4 +51,16 @@ export const scenarios: Scenario[] = [
     await app.press('See all in Library');
     await capture('media-picker-see-all');
   },
+  async (app, capture) => {
+    app.server.refuseCommand('music/tracks/library_items', 17, 'Try again later.');
+    const resumeTracks = app.server.suspendCommand('music/tracks/library_items');
+    await app.signIn();
+    await app.press('Scenes', 'tab');
+    await app.press('New scene');
+    await app.press('Choose music');
+    await capture('media-picker-loading');
+    resumeTracks();
+    await app.findControl('Retry').waitFor();
+    await capture('media-picker-error');
+  },
 ];

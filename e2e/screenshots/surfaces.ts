@@ -7,8 +7,7 @@ export const scenarios: Scenario[] = [
     startDemoPlayback(app.server);
     await app.signIn();
     await app.press('Settings', 'tab');
-    await app.findControl(/Widget room/).evaluate((row) => row.scrollIntoView({ block: 'center' }));
-    await capture('surfaces-settings');
+    await capture('surfaces-settings', app.findControl(/Widget room/));
     await app.press(/Widget room/);
     await capture('surfaces-widget-room');
   },

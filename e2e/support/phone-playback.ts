@@ -1,3 +1,5 @@
+import { portableCryptography } from '../../dev/stand-ins/portable-cryptography';
+import { addSendspinHost } from '../../src/simulated-server/sendspin/sendspin-host';
 import type { AppDriver } from './app-driver';
 
 /** Runs in the page: connects an analyser to each new gain node, which carries all of the audio. */
@@ -24,4 +26,12 @@ export async function playDemoOnPhone(app: AppDriver) {
   await app.press('Library', 'tab');
   await app.press(/^Blue Hour/);
   await app.press('Play in This phone');
+}
+
+/** Gives the app's server the Sendspin provider, which it lacks by default. */
+export function enablePhonePlayback({ server, socketHosts }: AppDriver) {
+  socketHosts.set(
+    '/sendspin',
+    addSendspinHost(server, () => Promise.resolve(portableCryptography)),
+  );
 }

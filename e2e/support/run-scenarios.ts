@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { openApp } from './app-driver';
 import { launchPreview, type Preview } from './browser';
 import { holdTimers, installTimerHold } from './hold-timers';
@@ -15,7 +15,7 @@ interface RunOptions {
   fileNames: string[];
   contextOptions?: BrowserContextOptions;
   /** Called at each state that a scenario names, after its transition has ended. */
-  onState: (page: Page, stateName: string) => Promise<void>;
+  onState: (page: Page, stateName: string, subject?: Locator) => Promise<void>;
 }
 
 async function loadScenarios(fileNames: string[]) {
@@ -31,10 +31,10 @@ async function runScenario(preview: Preview, scenario: Scenario, options: RunOpt
   const app = await openApp(preview, options.contextOptions);
   try {
     await installTimerHold(app.page);
-    await scenario(app, (stateName) =>
+    await scenario(app, (stateName, subject) =>
       holdTimers(app.page, async () => {
         await app.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-        await options.onState(app.page, stateName);
+        await options.onState(app.page, stateName, subject);
       }),
     );
   } finally {

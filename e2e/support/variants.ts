@@ -20,12 +20,6 @@ const VARIANTS: Record<string, Variant> = {
   dark: PHONE,
   light: { ...PHONE, colorScheme: 'light' },
   'large-text': { ...PHONE, fontScale: 2 },
-  // The area that an open keyboard leaves.
-  keyboard: {
-    ...PHONE,
-    viewport: { width: 393, height: PHONE.viewport.height - KEYBOARD_HEIGHT },
-    insets: { ...PHONE.insets, bottom: 0 },
-  },
   narrow: { ...PHONE, viewport: { width: 320, height: 640 } },
   wide: { ...PHONE, viewport: { width: 430, height: 932 }, colorScheme: 'light' },
   tablet: {
@@ -38,6 +32,12 @@ const VARIANTS: Record<string, Variant> = {
     ...PHONE,
     viewport: { width: 852, height: 393 },
     insets: { top: 0, bottom: 21, left: 59, right: 59 },
+  },
+  // The area that an open keyboard leaves. It is last, because it scrolls to a field.
+  keyboard: {
+    ...PHONE,
+    viewport: { width: 393, height: PHONE.viewport.height - KEYBOARD_HEIGHT },
+    insets: { ...PHONE.insets, bottom: 0 },
   },
 };
 
