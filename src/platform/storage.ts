@@ -6,7 +6,10 @@ export interface KeyValueStore {
   getKeys: () => string[];
 }
 
-/** The Keychain or Keystore. `get` resolves to null only for a missing key; a read error rejects. */
+/**
+ * The Keychain or Keystore. `get` resolves to null only for a missing key; a read error rejects.
+ * A failed or interrupted `set` leaves the previous secret.
+ */
 export interface SecureStore {
   get: (key: string) => Promise<string | null>;
   set: (key: string, secret: string) => Promise<void>;

@@ -6,9 +6,10 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import { createAtomicSecureStore } from '../atomic-secure-store';
 import type { SecureStore } from '../storage';
 
-export const secureStore: SecureStore = {
+const keychain: SecureStore = {
   async get(key) {
     const credentials = await getGenericPassword({ service: key });
     return credentials ? credentials.password : null;
@@ -30,3 +31,5 @@ export const secureStore: SecureStore = {
 
   getKeys: () => getAllGenericPasswordServices(),
 };
+
+export const secureStore = createAtomicSecureStore(keychain);
