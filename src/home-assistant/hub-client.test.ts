@@ -3,6 +3,8 @@ import { createTestServer } from '../../dev/server/test-server';
 import { createMemoryNetwork } from '../../dev/stand-ins/memory-network';
 import { createAlarmDefinition } from '../../tests/support/alarm-definition';
 import { createHttpEndpoint } from '../music-assistant/endpoint';
+import { ReplyTooLargeError } from '../music-assistant/errors';
+import { MAXIMUM_FRAME_LENGTH } from '../music-assistant/frames';
 import { startHubLogin } from '../music-assistant/hub-login';
 import { createAccessTokens } from './access-tokens';
 import { encodeAutomation } from './alarm-automation';
@@ -149,6 +151,16 @@ test('the ingress session survives a cookie that iOS prepends with a comma', asy
 
   const cookieHeader = network.attempts.at(-1)?.headers?.Cookie;
   expect(hub.supervisor.acceptCookie(`proxy=stored,${cookieHeader}`)).toBe(true);
+});
+
+test('a frame over the limit fails the pending request at once', async () => {
+  const { network, connect } = setUpHub();
+  const openSocket = jest.spyOn(network, 'openSocket');
+  const reply = (await connect()).sendCommand('get_config');
+
+  openSocket.mock.calls[0][1].onMessage(' '.repeat(MAXIMUM_FRAME_LENGTH + 1));
+
+  await expect(reply).rejects.toThrow(ReplyTooLargeError);
 });
 
 describe('128 bits of the platform’s secure random source', () => {

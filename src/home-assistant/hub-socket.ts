@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { DEFAULT_TIMEOUT_MS } from '../music-assistant/client';
 import { allowMissing, optionalNumber, optionalString } from '../music-assistant/decoding';
-import { ConnectionClosedError, ErrorCode } from '../music-assistant/errors';
+import { ConnectionClosedError, ErrorCode, ReplyTooLargeError } from '../music-assistant/errors';
+import { MAXIMUM_FRAME_LENGTH } from '../music-assistant/frames';
 import { createRequestTracker } from '../music-assistant/request-tracker';
 import { HubError } from './errors';
 import { jsonSchema, type HubNetwork } from './network';
@@ -71,6 +72,11 @@ export async function openHubSocket(
   }
 
   function handleMessage(data: unknown) {
+    if (typeof data === 'string' && data.length > MAXIMUM_FRAME_LENGTH) {
+      // Its id is unknown without parsing it, so every pending request fails.
+      closeWithCause(new ReplyTooLargeError('/api/websocket'));
+      return;
+    }
     const parsed = v.safeParse(frameSchema, data);
     const frame = parsed.success ? parsed.output : null;
     const isHandshake = handshakeMessageId !== null;
