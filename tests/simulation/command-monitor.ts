@@ -1,3 +1,4 @@
+import type { KeyValueStore } from '../../src/platform/storage';
 import { actionContext, type UserAction } from './action-context';
 import {
   findCommandViolations,
@@ -5,11 +6,12 @@ import {
   isUserCommand,
   type Request,
 } from './command-invariants';
+import { isUndoCompletion } from './undo-completion';
 
 const DEFERRED_COMMAND_PATTERN = /^players\/cmd\/(play|pause)$/;
 
 /** Traces each user command to its action and adds what it violates to `violations`. */
-export function createCommandMonitor(violations: string[]) {
+export function createCommandMonitor(violations: string[], storage: KeyValueStore) {
   const totals = { userCommandCount: 0, hubCommandCount: 0 };
   /** The last press of the media controls or event of the audio session. */
   let audioAction: UserAction | undefined;
@@ -33,6 +35,7 @@ export function createCommandMonitor(violations: string[]) {
       if (!isUserCommand(request)) return;
       totals.userCommandCount += 1;
       if (HUB_COMMAND_PATTERN.test(request.command)) totals.hubCommandCount += 1;
+      if (isUndoCompletion(storage, request)) return;
       const action = actionContext.getStore() ?? findDeferredAction(request);
       violations.push(...findCommandViolations(serverId, request, action));
     },
