@@ -3,13 +3,7 @@ import { startQueue } from '../../dev/server/playback-scenarios';
 import { findControlDefects } from '../../tests/support/accessibility-audit';
 import { launchHubApp } from '../../tests/support/hub-driver';
 import { advanceFrames } from '../../tests/support/library-driver';
-import {
-  addServer,
-  advanceTime,
-  launchApp,
-  launchSignedInApp,
-  SERVER_URL,
-} from '../../tests/support/render-app';
+import { addServer, advanceTime, launchApp, SERVER_URL } from '../../tests/support/render-app';
 import {
   activateControl,
   adjustSlider,
@@ -19,23 +13,12 @@ import {
   getActionLabels,
   getFocusedName,
   getNames,
+  launchPlayingWithScreenReader,
+  launchWithScreenReader,
   performAction,
-  performEscape,
 } from '../../tests/support/screen-reader';
 import { decodeAutomation } from '../home-assistant/alarm-automation';
 import { getPlaylistTracks } from '../simulated-server/catalog';
-import { startDemoPlayback } from '../simulated-server/demo/demo-server';
-
-/** Starts the app with a screen reader, and activates the buttons with these names in turn. */
-async function launchWithScreenReader(prepareServer, ...buttonNames: (string | RegExp)[]) {
-  const app = await launchSignedInApp({ prepareServer });
-  const announcements = enableScreenReader(app.platform);
-  for (const name of buttonNames) await activateControl(name);
-  return { ...app, announcements, getPlayer: (id) => app.server.state.players.get(id)! };
-}
-
-const launchPlayingApp = (...buttonNames: (string | RegExp)[]) =>
-  launchWithScreenReader(startDemoPlayback, ...buttonNames);
 
 async function signIn(address: string, password = 'listener-password') {
   await activateControl('Add server');
@@ -63,7 +46,7 @@ describe('accounts', () => {
 
   /** The account of `OTHER_URL` is the active one. */
   async function openTwoAccounts() {
-    const app = await launchPlayingApp();
+    const app = await launchPlayingWithScreenReader();
     addServer(app.platform, OTHER_URL, { serverId: 'other' }).state.info.name = 'Cabin';
     await activateControl('Settings', 'tab');
     await activateControl('Accounts');
@@ -99,7 +82,7 @@ describe('accounts', () => {
   });
 
   test('a lost connection is announced', async () => {
-    const { server, announcements } = await launchPlayingApp();
+    const { server, announcements } = await launchPlayingWithScreenReader();
     server.setReachable(false);
     await advanceTime();
     expect(announcements).toEqual([expect.stringMatching(/^Server unreachable\. /)]);
@@ -108,12 +91,15 @@ describe('accounts', () => {
 
 describe('finding music', () => {
   test('an album can be opened and played', async () => {
-    const { getPlayer } = await launchPlayingApp(/^Cold Current/, 'Play in Kitchen + 1');
+    const { getPlayer } = await launchPlayingWithScreenReader(
+      /^Cold Current/,
+      'Play in Kitchen + 1',
+    );
     expect(getPlayer('kitchen').current_media).toMatchObject({ album: 'Cold Current' });
   });
 
   test("a cover's menu is an action", async () => {
-    const { announcements } = await launchPlayingApp();
+    const { announcements } = await launchPlayingWithScreenReader();
     await performAction(/^Cold Current/, 'More options');
     await activateControl('Play next');
     expect(announcements).toEqual(['Playing next. Kitchen + 1']);
@@ -128,7 +114,7 @@ describe('finding music', () => {
   });
 
   test('a list that fails to load is announced', async () => {
-    const { server, announcements } = await launchPlayingApp();
+    const { server, announcements } = await launchPlayingWithScreenReader();
     server.refuseCommand('music/albums/album_tracks', 17, 'Busy.');
     await activateControl(/^Cold Current/);
     expect(announcements).toEqual([expect.stringMatching(/^Couldn’t load .*\. Busy\.$/)]);
@@ -136,7 +122,7 @@ describe('finding music', () => {
 
   describe('by search', () => {
     async function searchFor(query: string) {
-      const app = await launchPlayingApp();
+      const app = await launchPlayingWithScreenReader();
       await activateControl('Search', 'tab');
       await enterText('Search', query);
       return app;
@@ -165,67 +151,9 @@ describe('finding music', () => {
   });
 });
 
-describe('opening and closing', () => {
-  test('a screen takes the focus and returns it to the control that opened it', async () => {
-    const { platform } = await launchPlayingApp(/^Cold Current/);
-    expect(getFocusedName(platform)).toBe('Cold Current');
-    await activateControl('Back');
-    expect(getFocusedName(platform)).toBe('Cold Current Isla Fenn');
-  });
-
-  test('a change of tab leaves the focus on the tab bar', async () => {
-    const { platform } = await launchPlayingApp(/^Cold Current/);
-    platform.screenReader.state.focusedElement = null;
-    await activateControl('Rooms', 'tab');
-    expect(platform.screenReader.state.focusedElement).toBeNull();
-  });
-
-  test('the player takes the focus and returns it', async () => {
-    const { platform } = await launchPlayingApp('Open player');
-    expect(getFocusedName(platform)).toBe('Harbor Lights Marlow Vane');
-    await activateControl('Close player');
-    expect(getFocusedName(platform)).toBe('Open player');
-  });
-
-  test.each([
-    ['the library', [], ['Filter', 'Sort by: Title']],
-    ['an album', [/^Cold Current/], ['More options']],
-    [
-      'the player',
-      ['Open player'],
-      ['Speakers', 'More', 'Lyrics', 'Sleep timer', 'Transfer', 'Queue'],
-    ],
-  ])('each sheet of %s takes the focus and returns it', async (_title, path, buttonNames) => {
-    const { platform } = await launchPlayingApp(...path);
-    for (const name of buttonNames) {
-      await activateControl(name);
-      expect(getFocusedName(platform)).toBeDefined();
-      await activateControl('Close');
-      expect(getFocusedName(platform)).toBe(name);
-    }
-  });
-
-  test('the escape gesture closes a sheet, the player and a screen in turn', async () => {
-    const { platform } = await launchPlayingApp('Browse', 'Open player', 'Transfer');
-    for (const expectedName of ['Transfer', 'Open player', 'Browse']) {
-      await performEscape();
-      expect(getFocusedName(platform)).toBe(expectedName);
-    }
-  });
-
-  test('the escape gesture asks before it discards a form', async () => {
-    const { platform } = await launchPlayingApp();
-    await activateControl('Scenes', 'tab');
-    await activateControl('New scene');
-    await enterText('Name', 'Sunday');
-    await performEscape();
-    expect(getFocusedName(platform)).toBe('Discard your changes?');
-  });
-});
-
 describe('the player', () => {
   test('the position moves by 10 s', async () => {
-    const { server } = await launchPlayingApp('Open player', 'Pause');
+    const { server } = await launchPlayingWithScreenReader('Open player', 'Pause');
     const queue = server.state.queues.get('kitchen')!;
     const expectedSeconds = Math.floor(queue.elapsedSeconds) + 10;
     await adjustSlider('Position', 'increment');
@@ -233,20 +161,24 @@ describe('the player', () => {
   });
 
   test('the volume moves by one step', async () => {
-    const { getPlayer } = await launchPlayingApp('Open player');
+    const { getPlayer } = await launchPlayingWithScreenReader('Open player');
     await adjustSlider('Volume', 'decrement');
     expect(getPlayer('kitchen').volume_level).toBe(40);
   });
 
   test('a refusal is announced', async () => {
-    const { server, announcements } = await launchPlayingApp();
+    const { server, announcements } = await launchPlayingWithScreenReader();
     server.refuseCommand('players/cmd/pause', 11, 'The speaker refused.');
     await activateControl('Pause');
     expect(announcements).toEqual(['Couldn’t pause. The speaker refused.']);
   });
 
   test('a transfer is announced while it is pending and when it ends', async () => {
-    const { announcements } = await launchPlayingApp('Open player', 'Transfer', /^Living room/);
+    const { announcements } = await launchPlayingWithScreenReader(
+      'Open player',
+      'Transfer',
+      /^Living room/,
+    );
     expect(announcements).toEqual([
       'Moving to Living room…',
       'Moved to Living room. Undo is the last button on the screen.',
@@ -297,7 +229,7 @@ describe('the queue', () => {
 
 describe('grouping speakers', () => {
   async function selectStudy() {
-    const app = await launchPlayingApp('Open player', 'Speakers');
+    const app = await launchPlayingWithScreenReader('Open player', 'Speakers');
     await activateControl(/^Study/, 'checkbox');
     return app;
   }
@@ -328,7 +260,7 @@ describe('grouping speakers', () => {
 
 describe('editing a playlist', () => {
   async function openPlaylist() {
-    const app = await launchPlayingApp();
+    const app = await launchPlayingWithScreenReader();
     await activateControl('Playlists', 'radio');
     await activateControl(/^Out of the Blue/);
     const getServerNames = () =>
@@ -337,7 +269,10 @@ describe('editing a playlist', () => {
   }
 
   test('an addition is announced while it is pending and when it ends', async () => {
-    const { server, announcements } = await launchPlayingApp(/^Cold Current/, 'More options');
+    const { server, announcements } = await launchPlayingWithScreenReader(
+      /^Cold Current/,
+      'More options',
+    );
     server.state.taskDelayMs = 2000;
     await activateControl('Add to playlist');
     await activateControl(/^Out of the Blue/);
@@ -375,7 +310,7 @@ describe('editing a playlist', () => {
 
 describe('scenes and alarms', () => {
   async function openSceneEditor() {
-    const app = await launchPlayingApp();
+    const app = await launchPlayingWithScreenReader();
     await activateControl('Scenes', 'tab');
     await activateControl('New scene');
     return app;

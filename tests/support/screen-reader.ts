@@ -1,8 +1,9 @@
 import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import type { TestInstance } from 'test-renderer';
+import { startDemoPlayback } from '../../src/simulated-server/demo/demo-server';
 import { TRANSITION_DURATION_MS } from '../../src/ui/tokens';
 import { getRole, getSpokenText, hasAccessibleAncestor } from './accessibility-audit';
-import { advanceTime, type TestPlatform } from './render-app';
+import { advanceTime, launchSignedInApp, type TestPlatform } from './render-app';
 
 type Name = string | RegExp;
 
@@ -97,3 +98,14 @@ export function getFocusedName({ screenReader }: TestPlatform): string | undefin
   );
   return element && isFocusable(element) ? getSpokenText(element) : undefined;
 }
+
+/** Starts the app with a screen reader, and activates the buttons with these names in turn. */
+export async function launchWithScreenReader(prepareServer, ...buttonNames: (string | RegExp)[]) {
+  const app = await launchSignedInApp({ prepareServer });
+  const announcements = enableScreenReader(app.platform);
+  for (const name of buttonNames) await activateControl(name);
+  return { ...app, announcements, getPlayer: (id) => app.server.state.players.get(id)! };
+}
+
+export const launchPlayingWithScreenReader = (...buttonNames: (string | RegExp)[]) =>
+  launchWithScreenReader(startDemoPlayback, ...buttonNames);
