@@ -20,8 +20,6 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isIconFilled?: boolean;
   /** Draws a circle around `icon`. `label` is then only the accessible name. */
   isIconOnly?: boolean;
-  /** Shows a spinner and ignores presses. */
-  isBusy?: boolean;
 }
 
 export function Button({
@@ -31,7 +29,6 @@ export function Button({
   isIconFilled,
   isIconOnly = false,
   isBusy = false,
-  onPress,
   style,
   ...props
 }: ButtonProps) {
@@ -43,9 +40,8 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
+      isBusy={isBusy}
       {...props}
-      onPress={isBusy ? undefined : onPress}
       style={[
         styles.button,
         isIconOnly && styles.circle,

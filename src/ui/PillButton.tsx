@@ -11,8 +11,6 @@ interface PillButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconShape;
   /** Uses the text color as the background, for a tinted card. */
   isInverted?: boolean;
-  /** Replaces the label with a spinner and ignores presses. */
-  isBusy?: boolean;
 }
 
 /** A small button for a header or a card. */
@@ -21,20 +19,13 @@ export function PillButton({
   icon,
   isInverted = false,
   isBusy = false,
-  onPress,
   ...props
 }: PillButtonProps) {
   const colors = useColors();
   const color = isInverted ? 'background' : 'textPrimary';
   const backgroundColor = isInverted ? colors.textPrimary : colors.surfaceRaised;
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      {...props}
-      onPress={isBusy ? undefined : onPress}
-      style={styles.target}
-    >
+    <Touchable aria-label={label} isBusy={isBusy} {...props} style={styles.target}>
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <Icon icon={icon} size={14} color={color} isFilled />}
         <Text

@@ -15,6 +15,8 @@ import { DISABLED_OPACITY } from './tokens';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onLongPress'> {
   ref?: Ref<HostInstance>;
   style?: StyleProp<ViewStyle>;
+  /** Reports the busy state and ignores presses. */
+  isBusy?: boolean;
   /** Opens a menu. A screen reader offers it as the action "More options". */
   onLongPress?: () => void;
 }
@@ -24,7 +26,7 @@ export const PRESSED_OPACITY = 0.6;
 const MENU_ACTIONS = [{ name: 'longpress', label: t('common.moreOptions') }];
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, isBusy, onPress, ...props }: TouchableProps) {
   const setFocusTarget = useFocusTargetSetter();
 
   function handlePress(event: GestureResponderEvent) {
@@ -40,11 +42,12 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
   return (
     <Pressable
       role="button"
+      aria-busy={isBusy}
       accessibilityActions={props.onLongPress && MENU_ACTIONS}
       onAccessibilityAction={props.onLongPress && handleMenuAction}
       {...props}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={isBusy ? undefined : handlePress}
       style={({ pressed }) => [
         disabled && { opacity: DISABLED_OPACITY },
         style,

@@ -20,7 +20,7 @@ import { usePlayMedia } from '../now-playing';
 import { describeItem } from './describe-item';
 import { useFavorite } from './favorites';
 import { ItemArtwork } from './ItemArtwork';
-import { ItemLinkRow } from './ItemLinkRow';
+import { ItemLinkRows } from './ItemLinkRows';
 import { useWholeItem } from './use-whole-item';
 
 /** A row that sends a command. It closes the menu, and is disabled while offline. */
@@ -89,9 +89,6 @@ function FavoriteRow({ item }: { item: MediaItem }) {
 
 export function ItemMenuSheet(params: SheetParams['itemMenu']) {
   const { item } = useWholeItem(params.item);
-  const linkTargets = [...(item.album ? [item.album] : []), ...item.artists].filter(
-    (target) => target.uri !== params.parentUri,
-  );
 
   return (
     <Sheet
@@ -103,9 +100,7 @@ export function ItemMenuSheet(params: SheetParams['itemMenu']) {
         {item.isPlayable && <QueueRows item={item} />}
         {canBeAddedToPlaylist(item) && <AddToPlaylistRow item={item} />}
         {canBeFavorite(item) && <FavoriteRow item={item} />}
-        {linkTargets.map((target) => (
-          <ItemLinkRow key={target.uri} target={target} />
-        ))}
+        <ItemLinkRows item={item} parentUri={params.parentUri} />
         {params.extraActions?.map((action) => (
           <CommandRow key={action.label} {...action} />
         ))}

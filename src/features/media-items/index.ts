@@ -6,7 +6,7 @@ export { DetailRow } from './DetailRow';
 export { DetailTopBar } from './DetailTopBar';
 export { useFavorite } from './favorites';
 export { ItemMenuButton } from './ItemMenuButton';
-export { ItemLinkRow } from './ItemLinkRow';
+export { ItemLinkRows } from './ItemLinkRows';
 export { ItemMenuSheet } from './ItemMenuSheet';
 export { ItemArtwork } from './ItemArtwork';
 export { MediaRow } from './MediaRow';

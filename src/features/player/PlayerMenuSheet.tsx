@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { MenuRows } from '../../ui/MenuRows';
 import { Row } from '../../ui/Row';
 import { sizes } from '../../ui/tokens';
-import { ItemLinkRow } from '../media-items';
+import { ItemLinkRows } from '../media-items';
 import { useNowPlaying } from '../now-playing';
 
 export function PlayerMenuSheet() {
@@ -20,7 +20,6 @@ export function PlayerMenuSheet() {
   const roomLabel = usePlayback((data) => getRoomLabel(data, roomId));
   const nowPlaying = useNowPlaying(roomId);
   const item = nowPlaying?.mediaItem;
-  const linkTargets = item ? [...(item.album ? [item.album] : []), ...item.artists] : [];
 
   return (
     <Sheet
@@ -33,9 +32,7 @@ export function PlayerMenuSheet() {
       }
     >
       <MenuRows>
-        {linkTargets.map((target) => (
-          <ItemLinkRow key={target.uri} target={target} />
-        ))}
+        {item && <ItemLinkRows item={item} />}
         <Row
           title={t('player.switchRoom')}
           subtitle={roomLabel ?? undefined}

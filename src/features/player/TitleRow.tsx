@@ -2,6 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
 import type { NowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands } from '../../connection/session-context';
+import { useLibraryRights } from '../../connection/use-library-rights';
 import { canBeFavorite } from '../../music-assistant/favorites';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { useNavigator } from '../../navigation/navigator';
@@ -16,6 +17,9 @@ import { useFavorite } from '../media-items';
 
 function FavoriteButton({ item }: { item: MediaItem }) {
   const { isFavorite, toggleFavorite } = useFavorite(item);
+  const canSendCommands = useCanSendCommands();
+  if (useLibraryRights()?.canWrite === false) return null;
+
   return (
     <IconButton
       icon={Heart}
@@ -24,7 +28,7 @@ function FavoriteButton({ item }: { item: MediaItem }) {
       iconSize={24}
       color={isFavorite ? 'accent' : 'textSecondary'}
       isFilled={isFavorite}
-      disabled={!useCanSendCommands()}
+      disabled={!canSendCommands}
       onPress={toggleFavorite}
       style={styles.favorite}
     />

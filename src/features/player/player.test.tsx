@@ -109,6 +109,16 @@ describe('music', () => {
     expect(queryButton('Next')).toBeEnabled();
   });
 
+  test('a guest is not offered Favorite, which the server would refuse', async () => {
+    await launchPlayer({
+      prepareServer(server) {
+        startDemoPlayback(server);
+        server.state.users[0].user.role = 'guest';
+      },
+    });
+    expect(queryButton('Favorite')).toBeNull();
+  });
+
   test('the audio format is shown', async () => {
     await launchPlayer();
     expect(screen.getByText('FLAC · 24-bit · 96 kHz')).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -12,8 +11,8 @@ import { useEntry } from '../../navigation/navigator';
 import type { ModalParams } from '../../navigation/routes';
 import { foldText } from '../../text/fold-text';
 import { t } from '../../text/translate';
-import { useBottomInset } from '../../ui/bottom-inset';
 import { EmptyState } from '../../ui/EmptyState';
+import { ResultList } from '../../ui/ResultList';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -36,7 +35,6 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
   const providersQuery = useProviders();
   const rights = useLibraryRights();
   const canSendCommands = useCanSendCommands();
-  const paddingBottom = useBottomInset();
   const [filterText, setFilterText] = useState('');
 
   const editablePlaylists = (playlistsQuery.data ?? []).filter(
@@ -55,7 +53,7 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
     void addItem(session, playlist, item);
   }
 
-  function renderPlaylist({ item: playlist }: { item: MediaItem }) {
+  function renderPlaylist(playlist: MediaItem) {
     const provider = findPlaylistProvider(playlist, providersQuery.data);
     return (
       <Row
@@ -87,18 +85,9 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
       <View style={styles.row}>
         <NewPlaylistRow onCreate={choosePlaylist} />
       </View>
-      <LegendList
-        data={playlists}
-        extraData={renderPlaylist}
-        keyExtractor={(playlist) => playlist.uri}
+      <ResultList
+        items={playlists}
         renderItem={renderPlaylist}
-        estimatedItemSize={sizes.rowWithArtwork}
-        recycleItems
-        showImmediately
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        contentContainerStyle={{ paddingBottom }}
         ListEmptyComponent={
           <QueryFallback
             query={providersQuery.data ? playlistsQuery : providersQuery}
@@ -118,7 +107,4 @@ export function AddToPlaylistScreen({ item }: ModalParams['addToPlaylist']) {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  row: { paddingHorizontal: spacing.screen },
-});
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.screen } });

@@ -1,12 +1,11 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../connection/session-context';
 import type { MediaItem } from '../../music-assistant/media-item';
 import { t } from '../../text/translate';
-import { useBottomInset } from '../../ui/bottom-inset';
+import { ResultList } from '../../ui/ResultList';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { sizes, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { getFilterTypes } from './search-filter';
 import type { SearchResultProps } from './SearchOverview';
 import { NoResults, SearchOffline } from './SearchStates';
@@ -32,7 +31,6 @@ export function SourceResults({
   onClearFilter,
 }: SearchResultProps & { sourceId: string }) {
   const isOffline = useIsOffline();
-  const paddingBottom = useBottomInset();
   const mediaTypes = getFilterTypes(filter, offeredTypes);
   const [section] = useSearchSections({ query, mediaTypes, limit: HITS_PER_TYPE }, sourceId);
   const hits = section?.isLoading ? [] : (section?.hits ?? []);
@@ -53,21 +51,13 @@ export function SourceResults({
   }
 
   return (
-    <LegendList
+    <ResultList
       key={filter}
-      data={hits}
-      keyExtractor={(hit) => hit.uri}
-      renderItem={({ item }) => renderHit(item)}
-      estimatedItemSize={sizes.rowWithArtwork}
-      recycleItems
-      showImmediately
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={{ paddingBottom }}
+      items={hits}
+      renderItem={renderHit}
       ListFooterComponent={renderFooter()}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, note: { padding: spacing.screen } });
+const styles = StyleSheet.create({ note: { padding: spacing.screen } });

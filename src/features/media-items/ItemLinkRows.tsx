@@ -1,7 +1,7 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Podcast from 'lucide-react-native/icons/podcast';
-import type { MediaReference } from '../../music-assistant/media-item';
+import type { MediaItem, MediaReference } from '../../music-assistant/media-item';
 import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -13,7 +13,7 @@ function getLinkAppearance({ mediaType }: MediaReference) {
   return { label: t('mediaItems.goToAlbum'), icon: Disc3 };
 }
 
-export function ItemLinkRow({ target }: { target: MediaReference }) {
+function ItemLinkRow({ target }: { target: MediaReference }) {
   const openItem = useOpenItem();
   const { label, icon } = getLinkAppearance(target);
   return (
@@ -24,4 +24,11 @@ export function ItemLinkRow({ target }: { target: MediaReference }) {
       onPress={() => openItem(target)}
     />
   );
+}
+
+/** A menu's links to the item's album and artists, except the one at `parentUri`. */
+export function ItemLinkRows({ item, parentUri }: { item: MediaItem; parentUri?: string }) {
+  return [...(item.album ? [item.album] : []), ...item.artists]
+    .filter((target) => target.uri !== parentUri)
+    .map((target) => <ItemLinkRow key={target.uri} target={target} />);
 }
