@@ -9,6 +9,8 @@ import { decodeTask, type ServerTask } from './tasks';
 export const BUILTIN_PROVIDER_ID = 'builtin';
 
 const PAGE_SIZE = 500;
+/** The server rebuilds one of its own playlists for each page, so few large pages are the fastest. */
+const TRACK_PAGE_SIZE = 5000;
 /** Schema 28 resolves every entry before it sends the first: 69 s for 1,100 entries. */
 const PLAYLIST_TIMEOUT_MS = 120_000;
 
@@ -48,7 +50,7 @@ export async function getLibraryPlaylists(client: Client): Promise<MediaItem[]> 
 interface PlaylistTrackOptions {
   /** Makes the server read the playlist from its service, not from its cache. */
   bypassesCache?: boolean;
-  /** Receives the tracks loaded so far, after each page but the last. */
+  /** Receives the tracks loaded so far, after each page but the last. It makes the first page small. */
   onProgress?: (tracks: PlaylistTrack[]) => void;
 }
 
@@ -59,15 +61,17 @@ export async function getPlaylistTracks(
 ): Promise<PlaylistTrack[]> {
   const isPaged = client.capabilities.canPageDetailLists;
   let tracks: PlaylistTrack[] = [];
+  let offset = 0;
 
-  for (let offset = 0; ; offset += PAGE_SIZE) {
+  for (;;) {
+    const limit = onProgress && offset === 0 ? PAGE_SIZE : TRACK_PAGE_SIZE;
     const result = await client.sendCommand(
       'music/playlists/playlist_tracks',
       {
         ...encodeItemKey(playlist),
         // The first page refills the server's cache, and the later pages read that cache.
         force_refresh: bypassesCache && offset === 0,
-        ...(isPaged && { offset, limit: PAGE_SIZE }),
+        ...(isPaged && { offset, limit }),
       },
       PLAYLIST_TIMEOUT_MS,
     );
@@ -77,8 +81,9 @@ export async function getPlaylistTracks(
         position: track.position ?? offset + index + 1,
       })),
     );
-    if (!isPaged || !Array.isArray(result) || result.length < PAGE_SIZE) return tracks;
+    if (!isPaged || !Array.isArray(result) || result.length < limit) return tracks;
     onProgress?.(tracks);
+    offset += limit;
   }
 }
 
