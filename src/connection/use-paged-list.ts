@@ -9,9 +9,10 @@ import {
   getPageWindow,
   type PageRecord,
 } from './page-window';
+import type { Session } from './session';
 import { useSession } from './session-context';
 
-interface PagedListOptions<Item> {
+export interface PagedListOptions<Item> {
   /** A page's key is `[...queryKey, 'page', pageIndex]`. Invalidating this reloads the window. */
   queryKey: QueryKey;
   /** At least twice the number of rows that fit on screen. If it can change, `queryKey` must contain it. */
@@ -40,13 +41,29 @@ export interface PagedList<Item> {
   refetch: () => Promise<void>;
 }
 
+function getPageQuery<Item>(session: Session, options: PagedListOptions<Item>, pageIndex: number) {
+  const { queryKey, pageSize, loadPage } = options;
+  return {
+    queryKey: [...queryKey, 'page', pageIndex],
+    queryFn: async () =>
+      loadPage(await session.waitForClient(), { offset: pageIndex * pageSize, limit: pageSize }),
+  };
+}
+
+/** Loads the first page unless the cache has it, however old. A failure is left to the list to report. */
+export async function prefetchFirstPage<Item>(session: Session, options: PagedListOptions<Item>) {
+  await session.queryClient
+    .query({ ...getPageQuery(session, options, 0), staleTime: 'static' })
+    .catch(() => undefined);
+}
+
 /**
  * A sparse list of any length. Only the one or two pages around the first visible row are
  * requested, so any position loads in one round trip. The window belongs to the calling component:
  * give that component a new `key` when `queryKey` names another list.
  */
 export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<Item> {
-  const { queryKey, pageSize, loadPage, totalCount, initialIndex = 0 } = options;
+  const { queryKey, pageSize, totalCount, initialIndex = 0 } = options;
   const session = useSession();
   const initialWindow = getPageWindow(initialIndex, pageSize);
   const [firstPageIndex, setFirstPageIndex] = useState(initialWindow.firstPageIndex);
@@ -62,9 +79,7 @@ export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<I
 
   const { pages, listLength, isPending, error } = useQueries({
     queries: pageIndexes.map((pageIndex) => ({
-      queryKey: [...queryKey, 'page', pageIndex],
-      queryFn: async () =>
-        loadPage(await session.waitForClient(), { offset: pageIndex * pageSize, limit: pageSize }),
+      ...getPageQuery(session, options, pageIndex),
       enabled: isRequested(pageIndex),
     })),
     combine(results) {

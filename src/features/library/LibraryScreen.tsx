@@ -15,6 +15,7 @@ import { followCatalogUpdates } from './catalog-updates';
 import { isFiltered, useLibraryFilter } from './library-options';
 import { useLibraryCount } from './library-queries';
 import { LibrarySegment } from './LibrarySegment';
+import { SegmentPrefetch } from './SegmentPrefetch';
 
 /** Radio, Podcasts and Audiobooks appear when the server has any. */
 function useSegmentTypes(canLoadCounts: boolean): LibraryType[] {
@@ -87,6 +88,8 @@ export function LibraryScreen() {
           </Layer>
         )}
       />
+      {hasLoadedSegment &&
+        segmentTypes.map((type) => <SegmentPrefetch key={type} mediaType={type} />)}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { useBottomInset } from '../../ui/bottom-inset';
 import { spacing } from '../../ui/tokens';
 import { createIndexEntries } from './index-entries';
 import { IndexBar } from './IndexBar';
-import { useLibraryFilter, useSortOrder } from './library-options';
+import { useLibraryQuery } from './library-options';
 import { useLibraryList } from './library-queries';
 import { usePageSize, useSegmentLayout } from './segment-layout';
 import { SegmentFallback } from './SegmentFallback';
@@ -120,7 +120,7 @@ interface LibrarySegmentProps {
 
 /** One media type of the library. A change of filter or order starts a new list at the top. */
 export function LibrarySegment({ mediaType, onLoad }: LibrarySegmentProps) {
-  const query = { mediaType, sortOrder: useSortOrder(mediaType), ...useLibraryFilter() };
+  const query = useLibraryQuery(mediaType);
   return <SegmentList key={JSON.stringify(query)} query={query} onLoad={onLoad} />;
 }
 

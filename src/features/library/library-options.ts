@@ -45,6 +45,10 @@ export function useSortOrder(mediaType: LibraryType): SortOrder {
   return getSortOrders(mediaType).find((order) => order === storedOrder) ?? 'name';
 }
 
+export function useLibraryQuery(mediaType: LibraryType): LibraryQuery {
+  return { mediaType, sortOrder: useSortOrder(mediaType), ...useLibraryFilter() };
+}
+
 export function isFiltered(filter: Omit<LibraryQuery, 'mediaType'>): boolean {
   return Boolean(filter.providerInstanceId) || Boolean(filter.isFavoritesOnly);
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useCatalogQuery } from '../../connection/use-catalog-query';
-import { usePagedList } from '../../connection/use-paged-list';
+import { usePagedList, type PagedListOptions } from '../../connection/use-paged-list';
 import {
   getLetterIndex,
   getLibraryCount,
   getLibraryPage,
   type LibraryQuery,
 } from '../../music-assistant/library';
+import type { MediaItem } from '../../music-assistant/media-item';
 
 export function useLibraryCount(query: LibraryQuery, enabled: boolean): number | undefined {
   const { mediaType, providerInstanceId = null, isFavoritesOnly = false } = query;
@@ -18,6 +19,14 @@ export function useLibraryCount(query: LibraryQuery, enabled: boolean): number |
   return data ?? undefined;
 }
 
+export function getListOptions(query: LibraryQuery, pageSize: number): PagedListOptions<MediaItem> {
+  return {
+    queryKey: ['library', query.mediaType, 'list', query, pageSize],
+    pageSize,
+    loadPage: (client, range) => getLibraryPage(client, query, range),
+  };
+}
+
 /** One segment's items. Its count and letter index are requested after its first page. */
 export function useLibraryList(query: LibraryQuery, pageSize: number) {
   const [hasLoaded, setHasLoaded] = useState(false);
@@ -27,12 +36,7 @@ export function useLibraryList(query: LibraryQuery, pageSize: number) {
     (client) => getLetterIndex(client, query),
     { enabled: hasLoaded },
   );
-  const list = usePagedList({
-    queryKey: ['library', query.mediaType, 'list', query, pageSize],
-    pageSize,
-    totalCount,
-    loadPage: (client, range) => getLibraryPage(client, query, range),
-  });
+  const list = usePagedList({ ...getListOptions(query, pageSize), totalCount });
   if (!hasLoaded && !list.isPending) setHasLoaded(true);
 
   return { list, letters, hasLoaded, totalCount };

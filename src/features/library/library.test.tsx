@@ -104,6 +104,22 @@ test('a filter that matches nothing can be cleared', async () => {
   expect(screen.getByText('11 albums')).toBeOnTheScreen();
 });
 
+test('a segment opens with rows on its first visit, before any reply', async () => {
+  const { server } = await launchSignedInApp();
+  await advanceTime(1000);
+  server.suspendCommand('music/artists/library_items');
+  await press('Artists', 'radio');
+  expect(screen.getByText('Kepler Bloom')).toBeOnTheScreen();
+});
+
+test('a launch does not reload an unvisited segment that the cache has', async () => {
+  const { platform, server } = await launchSignedInApp();
+  await advanceTime(1000);
+  await launchApp(platform);
+  await advanceTime(1000);
+  expect(getTrackOffsets(server)).toEqual([0]);
+});
+
 test('the order survives a relaunch', async () => {
   const { platform } = await launchSignedInApp();
   await press('Sort by: Title');
