@@ -26,16 +26,20 @@ const ROOM_ARGUMENT_NAMES = [
   'player_ids_to_remove',
 ];
 
+export const formatRequest = ({ command, args = {} }: Request) =>
+  `${command} ${JSON.stringify(args)}`;
+
 export const isUserCommand = ({ command }: Request) =>
   USER_COMMAND_PATTERNS.some((pattern) => pattern.test(command));
 
 /** Checks a user command as the app sends it to `serverId`, and records it in `action`. */
 export function findCommandViolations(
   serverId: string,
-  { command, args = {} }: Request,
+  request: Request,
   action: UserAction | undefined,
 ): string[] {
-  const text = `${command} ${JSON.stringify(args)}`;
+  const { command, args = {} } = request;
+  const text = formatRequest(request);
   if (!action) return [`No user action caused ${text}`];
 
   const violations: string[] = [];

@@ -112,7 +112,7 @@ function findAudioControls(world: World): ExternalControl[] {
     serverId: session.serverId,
     isIntendedRoom: createRemoteRoomFilter(world, playerId),
     operate() {
-      world.monitor.setAudioAction(actionContext.getStore());
+      world.monitor.addDeferral('phoneAudio', actionContext.getStore());
       return act(emit);
     },
   });

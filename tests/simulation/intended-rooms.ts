@@ -96,6 +96,10 @@ export function createRoomFilter(world: World, control: Control): RoomFilter {
   }
   if (control.name === 'Pause all') return createListFilter(findPlayingRoomIds(world));
   if (modals.at(-1)?.name === 'saveQueue') return createListFilter([modals.at(-1).params.queueId]);
+  if (sheet?.name === 'roomPicker') return createGroupFilter(namedRoomIds);
+  if (control.name === 'Move to this phone') {
+    return createGroupFilter([currentRoomId, ...findNamedRoomIds(world, 'This phone')]);
+  }
   if (sheet?.name === 'transfer') return createGroupFilter([currentRoomId, ...namedRoomIds]);
   if (sheet?.name === 'speakerPicker') {
     const roomIds = [...getGroupIds(session, [currentRoomId]), ...findCheckedRoomIds(world)];

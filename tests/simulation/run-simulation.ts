@@ -10,6 +10,9 @@ const START_TIME = Date.UTC(2027, 0, 1);
 const PAUSES_MS = [1, 20, 20, 100, 100, 300, 300, 1000];
 /** A reconnection repairs any difference, so the state is compared often and not only at the end. */
 const ACTIONS_PER_CHECKPOINT = 50;
+/** A heart is compared only while it is on screen, and an alarm only until the list reloads. */
+const EXTRA_CHECKPOINT_PATTERN = /favorite|^scenes: .*alarm/i;
+const EXTRA_CHECKPOINT_PROBABILITY = 0.3;
 
 /** The active server, its route, and whether the phone is heard. They show what a run has covered. */
 function getConditions({ platform, getSession }: World): string[] {
@@ -33,6 +36,7 @@ export async function runSimulation({ seed, actionCount, log }: SimulationOption
   const violations: string[] = [];
   const faultCounts = Object.fromEntries(Object.keys(FAULTS).map((name) => [name, 0]));
   const actionCountsByCondition: Record<string, number> = {};
+  let checkpointCount = 0;
   let records = await readStoredRecords(world);
 
   async function injectFaults() {
@@ -57,7 +61,11 @@ export async function runSimulation({ seed, actionCount, log }: SimulationOption
     const previousRecords = records;
     records = await readStoredRecords(world);
     world.violations.push(...findLostRecords(previousRecords, records, action.name));
-    if (index % ACTIONS_PER_CHECKPOINT === 0 || index === actionCount) {
+    const hasExtraCheckpoint =
+      EXTRA_CHECKPOINT_PATTERN.test(action.name) &&
+      world.random.drawBoolean(EXTRA_CHECKPOINT_PROBABILITY);
+    if (hasExtraCheckpoint || index % ACTIONS_PER_CHECKPOINT === 0 || index === actionCount) {
+      checkpointCount += 1;
       world.violations.push(...(await runCheckpoint(world)));
       // The mocks of the native modules record every call.
       jest.clearAllMocks();
@@ -73,6 +81,7 @@ export async function runSimulation({ seed, actionCount, log }: SimulationOption
   const totals = {
     seed,
     actionCount,
+    checkpointCount,
     simulatedSeconds: Math.round((Date.now() - START_TIME) / 1000),
     ...world.monitor.totals,
     requestCount: sumHostTotals('requestCount'),

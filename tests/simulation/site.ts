@@ -58,7 +58,7 @@ export function createSite(
   const createHost = (host: SocketHost) =>
     createUnreliableHost(host, latency, {
       onRequest: (request) => monitor.checkRequest(serverId, request),
-      onInterruptedRequest: monitor.handleInterruptedRequest,
+      onUnansweredRequest: monitor.handleUnansweredRequest,
     });
   const host = createHost(server);
 

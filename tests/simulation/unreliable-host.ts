@@ -1,4 +1,5 @@
 import type { SocketHost } from '../../dev/stand-ins/memory-network';
+import { DEFAULT_TIMEOUT_MS } from '../../src/music-assistant/client';
 import { actionContext } from './action-context';
 import type { Request } from './command-invariants';
 import type { Random } from './random';
@@ -10,8 +11,8 @@ type PendingRequests = Map<string | number, Request>;
 
 interface RequestListener {
   onRequest: (request: Request) => void;
-  /** The socket closed before the reply. */
-  onInterruptedRequest: (request: Request) => void;
+  /** The request timed out, or its socket closed before the reply. */
+  onUnansweredRequest: (request: Request) => void;
 }
 
 /** Music Assistant's frames have a `message_id`, and Home Assistant's an `id`. */
@@ -40,7 +41,7 @@ export type Latency = ReturnType<typeof createLatency>;
 export function createUnreliableHost(
   host: SocketHost,
   { drawDelayMs }: Latency,
-  { onRequest, onInterruptedRequest }: RequestListener,
+  { onRequest, onUnansweredRequest }: RequestListener,
 ) {
   const totals = {
     requestCount: 0,
@@ -75,7 +76,7 @@ export function createUnreliableHost(
     }
 
     function removeSocket() {
-      if (openSockets.delete(pendingRequests)) pendingRequests.forEach(onInterruptedRequest);
+      if (openSockets.delete(pendingRequests)) pendingRequests.forEach(onUnansweredRequest);
     }
 
     const socket = actionContext.run(undefined, () =>
@@ -97,15 +98,17 @@ export function createUnreliableHost(
         const frame = JSON.parse(data);
         const id = getRequestId(frame);
         const request = decodeRequest(frame);
+        const [requestDelayMs, replyDelayMs] = [drawDelayMs(), drawDelayMs()];
         totals.requestCount += 1;
         if (request.args?.offset) totals.laterPageCount += 1;
         // The hub's `auth` message has no id.
         if (id !== undefined) {
           pendingRequests.set(id, request);
-          replyDelays.set(id, drawDelayMs());
+          replyDelays.set(id, replyDelayMs);
         }
         onRequest(request);
-        runAfter(drawDelayMs(), () => socket.send(data));
+        if (requestDelayMs + replyDelayMs >= DEFAULT_TIMEOUT_MS) onUnansweredRequest(request);
+        runAfter(requestDelayMs, () => socket.send(data));
       },
       close() {
         removeSocket();

@@ -23,12 +23,12 @@ const FREQUENT_CONTROL_PROBABILITY = 0.35;
 const EXTERNAL_SOURCE_PROBABILITIES = {
   phoneAudio: 0.1,
   watch: 0.05,
-  liveActivity: 0.04,
+  liveActivity: 0.06,
   widget: 0.005,
   deepLink: 0.005,
 };
 /** A surface can miss an update, and then still shows an earlier account. */
-const OUTDATED_SURFACE_PROBABILITY = 0.2;
+const OUTDATED_SURFACE_PROBABILITY = 0.3;
 
 /** A user who operates a random control of the current screen, or one outside the app. */
 export function createUser(world: World) {

@@ -14,7 +14,7 @@ export async function createWorld(seed: number) {
   const random = createRandom(seed);
   const platform = createMemoryServices();
   const violations: string[] = [];
-  const monitor = createCommandMonitor(violations, platform.keyValueStore);
+  const monitor = createCommandMonitor(violations);
   platform.crashReporter.reportError = (error) => violations.push(`Rendering threw ${error}`);
 
   const dependencies = { platform, random, monitor };
