@@ -15,6 +15,7 @@ const TYPED_TEXTS = [
 ];
 
 const PICKED_TIMES = ['00:00', '06:45', '23:59'];
+const LONG_LIST_HEIGHT = 5000;
 const VIEWPORT_SIZE = { width: 393, height: 700 };
 
 export interface Control {
@@ -89,7 +90,8 @@ function getListControls(element: TestInstance): Control[] {
   const { onScrollToTop, refreshControl } = element.props;
   // Only a virtualized list has this handler. Any other scroll view renders all of its content.
   if (element.type !== 'RCTScrollView' || !onScrollToTop) return [];
-  const controls = [{ element, name: 'Scroll', operate: (random) => scrollList(element, random) }];
+  const name = getContentHeight(element) > LONG_LIST_HEIGHT ? 'Scroll a long list' : 'Scroll';
+  const controls = [{ element, name, operate: (random) => scrollList(element, random) }];
   if (refreshControl) {
     const operate = () => act(() => refreshControl.props.onRefresh());
     controls.push({ element, name: 'Pull to refresh', operate });

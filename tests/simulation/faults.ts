@@ -1,18 +1,34 @@
 import { act } from '@testing-library/react-native';
 import { setPlaybackState } from '../../src/simulated-server/playback';
+import { getCurrentItem } from '../../src/simulated-server/queue-state';
 import { connectToServer } from '../support/connect-client';
-import type { Random } from './random';
 import type { World } from './world';
 
 /** The largest makes some requests time out. */
 const MAXIMUM_DELAYS_MS = [0, 0, 50, 300, 300, 2000, 8000];
 const MAXIMUM_RESTART_DURATION_MS = 4000;
 
-function drawOtherClientCommand(random: Random, roomIds: string[]) {
-  const { drawElement, drawInteger, drawBoolean } = random;
+const getAvailablePlayers = (world: World) =>
+  [...world.getActiveSite().server.state.players.values()].filter(({ available }) => available);
+
+/** An album, a current favorite or a playing track, since the app is likely to show those. */
+function drawFavoriteCandidate(world: World, albumId: string) {
+  const { mediaItems, queues } = world.getActiveSite().server.state;
+  return world.random.drawElement([
+    { uri: `library://album/${albumId}`, media_type: 'album', item_id: albumId },
+    ...[...mediaItems.values()].filter(({ favorite }) => favorite),
+    ...[...queues.values()].flatMap((queue) => getCurrentItem(queue)?.media_item ?? []),
+  ]);
+}
+
+function drawOtherClientCommand(world: World) {
+  const { drawElement, drawInteger, drawBoolean } = world.random;
+  const { longPlaylistUri } = world.getActiveSite();
+  const roomIds = getAvailablePlayers(world).map(({ player_id }) => player_id);
   const roomId = drawElement(roomIds);
   const albumId = String(1 + drawInteger(12));
   const albumUri = `library://album/${albumId}`;
+  const favorite = drawFavoriteCandidate(world, albumId);
   const option = drawElement(['replace', 'next', 'add']);
   return drawElement<[string, object]>([
     [`players/cmd/${drawElement(['play', 'pause', 'next', 'ungroup'])}`, { player_id: roomId }],
@@ -23,14 +39,18 @@ function drawOtherClientCommand(random: Random, roomIds: string[]) {
       { target_player: roomId, player_ids_to_add: [drawElement(roomIds)] },
     ],
     ['player_queues/play_media', { queue_id: roomId, media: [albumUri], option }],
+    ['player_queues/play_media', { queue_id: roomId, media: [longPlaylistUri], option: 'replace' }],
     ['player_queues/shuffle', { queue_id: roomId, shuffle_enabled: drawBoolean() }],
     ['player_queues/clear', { queue_id: roomId }],
     [
       'music/playlists/add_playlist_tracks',
       { db_playlist_id: String(1 + drawInteger(4)), uris: [albumUri] },
     ],
-    ['music/favorites/add_item', { item: albumUri }],
-    ['music/favorites/remove_item', { media_type: 'album', library_item_id: albumId }],
+    ['music/favorites/add_item', { item: favorite.uri }],
+    [
+      'music/favorites/remove_item',
+      { media_type: favorite.media_type, library_item_id: favorite.item_id },
+    ],
   ]);
 }
 
@@ -43,12 +63,8 @@ async function sendAsOtherClient(world: World, command: string, args: object) {
   client.close();
 }
 
-const getAvailablePlayers = (world: World) =>
-  [...world.getActiveSite().server.state.players.values()].filter(({ available }) => available);
-
 function sendRandomCommand(world: World) {
-  const roomIds = getAvailablePlayers(world).map(({ player_id }) => player_id);
-  return sendAsOtherClient(world, ...drawOtherClientCommand(world.random, roomIds));
+  return sendAsOtherClient(world, ...drawOtherClientCommand(world));
 }
 
 async function startPhoneStream(world: World) {

@@ -1,8 +1,8 @@
+import { startQueue } from '../../dev/server/playback-scenarios';
 import { createTestServer, type TestServerOptions } from '../../dev/server/test-server';
 import type { SocketHost } from '../../dev/stand-ins/memory-network';
 import { createSceneRepository } from '../../src/features/scenes/scene-repository';
 import { startDemoPlayback } from '../../src/simulated-server/demo/demo-server';
-import { startQueue } from '../../dev/server/playback-scenarios';
 import { insertPlaylist } from '../../src/simulated-server/playlists';
 import { createMediaItem } from '../../src/simulated-server/wire-media';
 import { getSocketUrl } from '../support/account-steps';
@@ -23,6 +23,7 @@ export interface SiteDependencies {
   monitor: CommandMonitor;
 }
 
+/** Returns the playlist. */
 function addLongLists(server) {
   const tracks = Array.from({ length: LONG_LIST_LENGTH }, (_, index) =>
     createMediaItem({
@@ -36,8 +37,8 @@ function addLongLists(server) {
   for (const track of tracks) server.state.mediaItems.set(track.uri, track);
   const trackUris = tracks.map(({ uri }) => uri);
   const playlist = { name: 'Long mix', instanceId: 'builtin', ownerId: 'listener', trackUris };
-  insertPlaylist(server.state, playlist);
   startQueue(server, { itemCount: LONG_LIST_LENGTH, currentIndex: 120 });
+  return insertPlaylist(server.state, playlist);
 }
 
 /** A playing server with two stored scenes. Every site has the same player ids and media URIs. */
@@ -48,7 +49,7 @@ export function createSite(
   const server = createTestServer({ serverId, version });
   server.state.playReportDelayMs = PLAY_REPORT_DELAY_MS;
   startDemoPlayback(server);
-  addLongLists(server);
+  const longPlaylist = addLongLists(server);
 
   const scenes = createSceneRepository(platform.keyValueStore, serverId);
   scenes.saveScene(`${serverId}-1`, createScene('Morning'), true);
@@ -69,6 +70,7 @@ export function createSite(
     host,
     latency,
     createHost,
+    longPlaylistUri: longPlaylist.uri,
     initialUris: new Set(server.state.mediaItems.keys()),
     /** What a gateway or an ingress proxy connects to. */
     unreliableServer: { ...server, openSocket: host.openSocket },

@@ -11,13 +11,16 @@ const BACK_BUTTON_PROBABILITY_STEP = 0.015;
 /** A small sheet would otherwise be closed more often than used. */
 const CLOSING_CONTROL_PATTERN = /^(Close|Back|Cancel)/;
 const CLOSING_CONTROL_PROBABILITY = 0.4;
-/** Without a bias, most presses would be on the rows of long lists. */
-const FREQUENT_CONTROL_PATTERNS = [
-  /^(Play|Pause|Next|Previous|Shuffle|Undo|Done|Apply|Add to|Save$|Discard)/,
-  /^(Queue|Rooms|Scenes|Library|Speakers|Tracks|Long mix|Scroll|This phone)/,
-  /volume|alarm|favorite/i,
+/** Without a bias, most presses would be on the rows of lists. The first that is drawn applies. */
+const BIASES = [
+  { pattern: /^(Scroll a long list|Tracks|Long mix)/, probability: 0.2 },
+  { pattern: /alarm|favorite|^(This phone|Discard|Undo)/i, probability: 0.15 },
+  {
+    pattern: /^(Play|Pause|Next|Previous|Shuffle|Done|Apply|Add to|Save$|Scroll)|volume/i,
+    probability: 0.2,
+  },
+  { pattern: /^(Queue|Rooms|Scenes|Library|Speakers)/, probability: 0.15 },
 ];
-const FREQUENT_CONTROL_PROBABILITY = 0.35;
 
 /** The probability of each source for one action, while that source has a control. */
 const EXTERNAL_SOURCE_PROBABILITIES = {
@@ -56,12 +59,13 @@ export function createUser(world: World) {
     const controls = findControls().filter(
       ({ name }) => canClose || !CLOSING_CONTROL_PATTERN.test(name),
     );
-    const frequentControls = controls.filter(({ name }) =>
-      FREQUENT_CONTROL_PATTERNS.some((pattern) => pattern.test(name)),
-    );
-    const isBiased =
-      frequentControls.length > 0 && random.drawBoolean(FREQUENT_CONTROL_PROBABILITY);
-    return random.drawElement(isBiased ? frequentControls : controls);
+    for (const { pattern, probability } of BIASES) {
+      const matchingControls = controls.filter(({ name }) => pattern.test(name));
+      if (matchingControls.length > 0 && random.drawBoolean(probability)) {
+        return random.drawElement(matchingControls);
+      }
+    }
+    return random.drawElement(controls);
   }
 
   function getRoomFilter(control: Control) {
