@@ -168,7 +168,9 @@ describe('128 bits of the platform’s secure random source', () => {
 
   test('are the OAuth state', async () => {
     const { hub, network } = setUpHub();
-    const openPage = jest.fn(async (url) => hub.authorization.completeSignIn(url, 'member'));
+    const openPage = jest.fn((url) =>
+      Promise.resolve(hub.authorization.completeSignIn(url, 'member')),
+    );
 
     await requestRefreshToken(network, HUB_URL, openPage);
 
@@ -178,7 +180,7 @@ describe('128 bits of the platform’s secure random source', () => {
   test('are the state of the server’s own login', async () => {
     const { network } = setUpHub();
     const body = JSON.stringify({ authorization_url: HUB_URL });
-    const sendHttpRequest = async () => ({ status: 200, headers: {}, body });
+    const sendHttpRequest = () => Promise.resolve({ status: 200, headers: {}, body });
     const endpoint = createHttpEndpoint(HUB_URL, network.openSocket, {}, sendHttpRequest);
 
     expect(await startHubLogin(endpoint, network)).toMatchObject({ state: expectedToken });

@@ -19,7 +19,7 @@ const createIngressArtwork = (name) => ({
 
 function createControls() {
   const events = new EventEmitter();
-  const shownFields: Record<string, any> = {};
+  const shownFields: { artwork?: { uri: string }; duration?: number } = {};
   const enabledControls = new Set(['skipForward', 'skipBackward']);
   const savedFiles = new Map();
 
@@ -27,17 +27,20 @@ function createControls() {
     events.on(event, listener);
     return { remove: () => events.off(event, listener) };
   }
-  const saveArtwork = jest.fn(async (source, fileName, pixelSize) => {
+  const saveArtwork = jest.fn((source, fileName, pixelSize) => {
     savedFiles.set(fileName, { cacheKey: source.cacheKey, pixelSize });
-    return fileName;
+    return Promise.resolve(fileName);
   });
   const setPlaybackActive = jest.fn();
   const controls = adaptPlaybackNotification({
     notification: {
-      show: async (fields) => void Object.assign(shownFields, fields),
-      hide: async () => undefined,
-      enableControl: async (name, isEnabled) =>
-        void (isEnabled ? enabledControls.add(name) : enabledControls.delete(name)),
+      show: (fields) => Promise.resolve(void Object.assign(shownFields, fields)),
+      hide: () => Promise.resolve(),
+      enableControl(name, isEnabled) {
+        if (isEnabled) enabledControls.add(name);
+        else enabledControls.delete(name);
+        return Promise.resolve();
+      },
       addEventListener,
     },
     audioRoute: {
@@ -100,7 +103,7 @@ describe('artwork', () => {
 
   test.each([
     ['ingress', createIngressArtwork('a')],
-    ['a data channel', { loadDataUri: async () => 'data:image/jpeg;base64,', cacheKey: 'a' }],
+    ['a data channel', { loadDataUri: () => Promise.resolve('data:,'), cacheKey: 'a' }],
   ])('an image through %s is saved at 1,024 pixels', async (_route, artwork) => {
     const { showTrack, getShownFile } = createControls();
     await showTrack({ artwork });

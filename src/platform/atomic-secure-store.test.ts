@@ -1,23 +1,27 @@
 import * as fc from 'fast-check';
+import { createSecureStore } from '../../dev/stand-ins/memory-services';
 import { createAtomicSecureStore } from './atomic-secure-store';
 
 /** Like the iOS Keychain, it deletes an entry before adding it. It fails after `writeLimit` writes. */
 function openStore(entries: Map<string, string>, writeLimit = Infinity) {
   let writeCount = 0;
   function applyWrite(write) {
-    if ((writeCount += 1) > writeLimit) throw new Error('The write limit is exceeded.');
+    writeCount += 1;
+    if (writeCount > writeLimit) throw new Error(`Write ${writeCount} exceeds the limit.`);
     write();
   }
 
-  return createAtomicSecureStore({
-    get: async (key) => entries.get(key) ?? null,
-    async set(key, secret) {
-      applyWrite(() => entries.delete(key));
-      applyWrite(() => entries.set(key, secret));
-    },
-    remove: async (key) => applyWrite(() => entries.delete(key)),
-    getKeys: async () => [...entries.keys()],
-  });
+  return createAtomicSecureStore(
+    createSecureStore({
+      get: (key) => entries.get(key),
+      set(key, secret) {
+        applyWrite(() => entries.delete(key));
+        applyWrite(() => entries.set(key, secret));
+      },
+      remove: (key) => applyWrite(() => entries.delete(key)),
+      getKeys: () => [...entries.keys()],
+    }),
+  );
 }
 
 /** The entries after a `set` that deleted `token` and could not add it. */
@@ -30,7 +34,7 @@ async function createInterruptedEntries() {
 
 test('after any interrupted writes, the secret is the last one whose write succeeded', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(fc.nat(5)), async (writeLimits) => {
+    fc.property(fc.array(fc.nat(5)), async (writeLimits) => {
       const entries = new Map([['token', 'initial']]);
       let expectedSecret = 'initial';
       for (const [index, writeLimit] of writeLimits.entries()) {

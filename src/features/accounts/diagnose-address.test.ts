@@ -38,10 +38,12 @@ describe('an address that redirects', () => {
   const headers = { 'X-Access-Key': 'key' };
 
   async function diagnoseRedirect(location) {
-    const sendHttpRequest = jest.fn(async ({ url }) =>
-      url === 'https://other.example.test/info'
-        ? { status: 200, headers: {}, body: SERVER_INFO }
-        : { status: 302, headers: { location }, body: '' },
+    const sendHttpRequest = jest.fn(({ url }) =>
+      Promise.resolve(
+        url === 'https://other.example.test/info'
+          ? { status: 200, headers: {}, body: SERVER_INFO }
+          : { status: 302, headers: { location }, body: '' },
+      ),
     );
     const { signal } = new AbortController();
     const context = { sendHttpRequest, signal, headers };

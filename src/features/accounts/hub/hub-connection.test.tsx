@@ -24,6 +24,15 @@ function getCoverSource(session) {
   return getImageSource(session.endpoint.getState(), image, 160) as { uri; headers };
 }
 
+/** Puts another hub at the same address, and clears the record of requests. */
+async function replaceHub(platform, detachHub) {
+  await act(detachHub);
+  attachHub(platform.network, HUB_URL, createTestHub(createTestServer()));
+  advertiseHub(platform, 'other-hub');
+  platform.network.attempts.length = 0;
+  platform.network.httpRequests.length = 0;
+}
+
 describe('a hub account', () => {
   const enableCloud = (hub) => (hub.cloud.prefs.remote_enabled = true);
 
@@ -37,11 +46,7 @@ describe('a hub account', () => {
 
   test('sends nothing to a different hub at its local address', async () => {
     const { platform, detachHub, services } = await launchHubApp();
-    await act(detachHub);
-    attachHub(platform.network, HUB_URL, createTestHub(createTestServer()));
-    advertiseHub(platform, 'other-hub');
-    platform.network.attempts.length = 0;
-    platform.network.httpRequests.length = 0;
+    await replaceHub(platform, detachHub);
 
     await advanceTime(60_000);
     await act(() => void services.accounts.deleteAccount(getAccount(services).id));
@@ -159,11 +164,7 @@ describe('a hub that was not advertised at sign-in', () => {
 
   test('sends nothing to a different hub once its own id has been observed', async () => {
     const { platform, detachHub } = await launchUnidentifiedHubApp();
-    await act(detachHub);
-    attachHub(platform.network, HUB_URL, createTestHub(createTestServer()));
-    advertiseHub(platform, 'other-hub');
-    platform.network.attempts.length = 0;
-    platform.network.httpRequests.length = 0;
+    await replaceHub(platform, detachHub);
 
     await advanceTime(60_000);
 
