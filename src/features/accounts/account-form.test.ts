@@ -103,7 +103,8 @@ describe('user:password@ in an address', () => {
   });
 
   test.each([
-    [{ address: 'a:p@ss/word@music.lan' }, /more than one @/],
+    [{ address: 'a:p@ss/word@music.lan' }, /where the password ends/],
+    [{ address: 'robin:1234#word@music.lan' }, /where the password ends/],
     [{ method: 'hub' }, /Home Assistant sign-in can’t use/],
     [{ remoteAddress: 'music.example.test' }, /only to the remote address/],
     [{ headers: [{ name: 'authorization', value: 'Bearer key' }] }, /Authorization header/],

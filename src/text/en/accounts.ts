@@ -47,7 +47,7 @@ export const accounts = {
     addressRequired: 'Enter your server’s address.',
     addressInvalid: 'That doesn’t look like an address. Try one like 192.168.1.20.',
     userInfoAmbiguous:
-      'This address has more than one @. In a proxy’s password, type @ as %40, / as %2F, ? as %3F and # as %23.',
+      'It’s unclear where the password ends. In a proxy’s password, type @ as %40, / as %2F, ? as %3F and # as %23.',
     userInfoWithHub:
       'Home Assistant sign-in can’t use a proxy’s name and password. Remove the part up to the @.',
     userInfoNotRemote:
