@@ -38,6 +38,9 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
   const sessionKey = useAccountState((state) => state.sessionKey);
   const modals = useNavigationState((state) => state.modals);
   const hasSheet = useNavigationState((state) => state.sheets.length > 0);
+  const isPlayerOpen = useNavigationState((state) =>
+    state.sheets.some(({ name }) => name === 'player'),
+  );
   const toastPosition = useToastPosition();
 
   const layers = (
@@ -48,7 +51,7 @@ export function RootNavigation({ toasts }: { toasts: ToastStore }) {
         </StackView>
       </Layer>
       <SheetHost table={SHEETS} />
-      <ToastHost toasts={toasts} position={toastPosition} />
+      <ToastHost toasts={toasts} position={toastPosition} isOverDarkSurface={isPlayerOpen} />
     </FocusManager>
   );
 

@@ -28,11 +28,16 @@ export function EmptyState({ icon, title, message, action, isAnnounced }: EmptyS
   useAnnouncement(isAnnounced ? joinSentences([title, message]) : null);
   const hasLargeText = useHasLargeText();
   const isShortViewport = useIsShortViewport();
-  const isCompact = use(CompactEmptyStateContext) || isShortViewport || hasLargeText;
+  const isBelowHeader = use(CompactEmptyStateContext);
+  const isCompact = isBelowHeader || isShortViewport || hasLargeText;
   const isSpacious = useViewport().height > SMALL_PHONE_HEIGHT && !isCompact;
   return (
     <View
-      style={[styles.container, isSpacious && styles.spacious, isShortViewport && styles.short]}
+      style={[
+        styles.container,
+        isSpacious && styles.spacious,
+        isBelowHeader && isShortViewport && styles.short,
+      ]}
     >
       {!isCompact && (
         <View style={styles.icon}>

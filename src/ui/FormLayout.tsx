@@ -6,6 +6,7 @@ import { FieldErrorScrollingContext, useFieldErrorScrolling } from './field-erro
 import { useFontScale } from './text-system';
 import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
+import { useScrollEdge } from './use-scroll-edge';
 import { useIsShortViewport } from './viewport';
 
 /** Room below the focused field for its error message, at a font scale of 1. */
@@ -26,15 +27,20 @@ export function FormLayout({ children, footer, submitCount = 0 }: FormLayoutProp
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const errorHeight = ERROR_MESSAGE_HEIGHT * useFontScale();
-  const { scrollViewRef, contentRef, onScroll, onLayout, viewportHeight, scrolling } =
+  const { scrollViewRef, contentRef, setScrollOffset, onLayout, viewportHeight, scrolling } =
     useFieldErrorScrolling(submitCount);
+  const { edgeStyle, updateEdge } = useScrollEdge();
   const borderTopColor = contentHeight > viewportHeight ? colors.separator : colors.background;
 
   return (
     <>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        onScroll={onScroll}
+        style={edgeStyle}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setScrollOffset(contentOffset.y);
+          updateEdge(contentOffset.y);
+        }}
         onLayout={onLayout}
         bottomOffset={footerHeight - bottomInset + errorHeight}
         keyboardShouldPersistTaps="handled"

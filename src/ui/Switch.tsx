@@ -25,14 +25,8 @@ export function SwitchTrack({ isOn }: { isOn: boolean }) {
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
   }));
   return (
-    <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.border }]}>
-      <Animated.View
-        style={[
-          styles.thumb,
-          { backgroundColor: isOn ? colors.onAccent : colors.textSecondary },
-          thumbStyle,
-        ]}
-      />
+    <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.switchTrack }]}>
+      <Animated.View style={[styles.thumb, { backgroundColor: colors.switchThumb }, thumbStyle]} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { t } from '../text/translate';
 import { joinSentences } from './accessibility';
 import { usePlatform } from './platform-context';
 import { Text } from './Text';
-import { ThemeContext, useTheme } from './theme';
+import { ThemeContext, useColors, useTheme } from './theme';
 import type { Toast, ToastStore } from './toast-store';
 import { darkTheme, lightTheme, radii, shadows, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -19,7 +19,7 @@ function describeToast({ title, detail, action }: Toast): string {
 }
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
-  const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
+  const backgroundColor = useColors().surface;
   const { screenReader } = usePlatform();
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
@@ -35,51 +35,57 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 
   const { action } = toast;
   return (
-    <ThemeContext value={inverseTheme}>
-      <Animated.View
-        style={[styles.toast, { backgroundColor: inverseTheme.colors.surface }, entryStyle]}
-      >
-        <View role="alert" accessible style={styles.text}>
-          <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
-            {toast.title}
-          </Text>
-          {toast.detail !== undefined && (
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={4}
-              maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
-            >
-              {toast.detail}
-            </Text>
-          )}
-        </View>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
+    <Animated.View style={[styles.toast, { backgroundColor }, entryStyle]}>
+      <View role="alert" accessible style={styles.text}>
+        <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
+          {toast.title}
+        </Text>
+        {toast.detail !== undefined && (
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={4}
+            maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
           >
-            <Text variant="button" color="accent" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
-              {action.label}
-            </Text>
-          </Touchable>
+            {toast.detail}
+          </Text>
         )}
-      </Animated.View>
-    </ThemeContext>
+      </View>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        >
+          <Text variant="button" color="accent" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
   );
 }
 
 export type ToastPosition = { top: number } | { bottom: number };
 
-export function ToastHost({ toasts, position }: { toasts: ToastStore; position: ToastPosition }) {
+interface ToastHostProps {
+  toasts: ToastStore;
+  position: ToastPosition;
+  /** Makes the toast light in the light color scheme too. */
+  isOverDarkSurface: boolean;
+}
+
+export function ToastHost({ toasts, position, isOverDarkSurface }: ToastHostProps) {
   const toast = useStore(toasts.store, (state) => state.toast);
+  const inverseTheme = useTheme().isDark || isOverDarkSurface ? lightTheme : darkTheme;
   if (!toast) return null;
   return (
     <View style={[styles.host, position]}>
-      <ToastView toast={toast} onDismiss={() => toasts.hideToast(toast)} />
+      <ThemeContext value={inverseTheme}>
+        <ToastView toast={toast} onDismiss={() => toasts.hideToast(toast)} />
+      </ThemeContext>
     </View>
   );
 }

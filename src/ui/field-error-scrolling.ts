@@ -1,5 +1,5 @@
 import { createContext, useRef, useState, type ComponentRef } from 'react';
-import type { LayoutChangeEvent, ScrollViewProps, View } from 'react-native';
+import type { LayoutChangeEvent, View } from 'react-native';
 import {
   KeyboardController,
   type KeyboardAwareScrollViewRef,
@@ -53,14 +53,14 @@ export function useFieldErrorScrolling(submitCount: number) {
     });
   }
 
-  const onScroll: ScrollViewProps['onScroll'] = (event) => {
-    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-  };
+  function setScrollOffset(scrollOffset: number) {
+    scrollOffsetRef.current = scrollOffset;
+  }
 
   return {
     scrollViewRef,
     contentRef,
-    onScroll,
+    setScrollOffset,
     onLayout: (event: LayoutChangeEvent) => setViewportHeight(event.nativeEvent.layout.height),
     viewportHeight,
     scrolling: { revision: `${submitCount}:${viewportHeight}`, requestScroll },

@@ -85,14 +85,14 @@ export function RoomsField({
   return (
     <>
       <SectionLabel>{t('alarms.form.rooms')}</SectionLabel>
+      {fieldState.error?.message !== undefined && (
+        <FieldError message={fieldState.error.message} style={styles.errorAboveList} />
+      )}
       <RoomChecklist
         selectedIds={field.value}
         onChange={field.onChange}
         getRestriction={(id) => (id in playerEntityIds ? undefined : t('alarms.form.notExposed'))}
       />
-      {fieldState.error?.message !== undefined && (
-        <FieldError message={fieldState.error.message} style={styles.error} />
-      )}
     </>
   );
 }
@@ -148,6 +148,7 @@ export function EnabledField({ control }: FieldProps) {
 
 const styles = StyleSheet.create({
   error: { marginTop: spacing.sm },
+  errorAboveList: { marginBottom: spacing.sm },
   time: { alignItems: 'center' },
   clock: { paddingVertical: spacing.screen },
   timeZone: { marginBottom: spacing.lg },

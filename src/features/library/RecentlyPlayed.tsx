@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.cover,
     overflow: 'hidden',
   },
-  name: { flex: 1, paddingLeft: 10, paddingRight: spacing.xs },
+  name: { flex: 1, paddingLeft: 10, paddingRight: spacing.sm },
 });
