@@ -12,7 +12,11 @@ export const scenarios: Scenario[] = [
     await app.press(/version/, 'radio');
     await app.typeText('Username', 'listener');
     await app.typeText('Password', 'incorrect');
+    const resumeLogin = app.server.suspendCommand('auth/login');
     await app.press('Test');
+    await capture('add-account-pending');
+    resumeLogin();
+    await app.waitForText('That username or password isn’t right.');
     await capture('add-account-incorrect-password');
     await app.press('Back');
     await capture('add-account-discard');

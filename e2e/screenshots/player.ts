@@ -70,6 +70,12 @@ export const scenarios: Scenario[] = [
     await app.press('Lyrics');
     await capture('player-no-lyrics');
     await app.press('Close');
+    await app.press('Queue');
+    await capture('queue-long-titles');
+    await app.press('Close');
+    await app.press('Close player');
+    await capture('mini-player-long-title');
+    await app.press('Open player');
     startExternalSource(app.server);
     await capture('player-external');
   },

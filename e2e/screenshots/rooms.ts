@@ -38,6 +38,8 @@ export const scenarios: Scenario[] = [
     await capture('rooms-long-names');
     await app.press('Group speakers');
     await capture('speaker-picker-long-names');
+    app.server.setReachable(false);
+    await capture('speaker-picker-offline');
   },
   async (app, capture) => {
     startDemoPlayback(app.server);
