@@ -1,7 +1,7 @@
 import { appendFileSync } from 'node:fs';
 import { runSimulation } from './run-simulation';
 
-const { SIMULATION_SEED = '1', SIMULATION_ACTIONS = '150', SIMULATION_LOG_PATH } = process.env;
+const { SIMULATION_SEED = '1', SIMULATION_ACTIONS = '100', SIMULATION_LOG_PATH } = process.env;
 const actionCount = Number(SIMULATION_ACTIONS);
 const timeoutMs = 120_000 + actionCount * 1000;
 

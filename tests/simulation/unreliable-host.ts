@@ -128,5 +128,3 @@ export function createUnreliableHost(
       [...openSockets].flatMap((requests) => [...requests.values()].map(({ command }) => command)),
   };
 }
-
-export type UnreliableHost = ReturnType<typeof createUnreliableHost>;
