@@ -4,6 +4,7 @@ import { clearQueue, playMedia } from '../music-assistant/queue-commands';
 import { getQueueItems, playQueueItem } from '../music-assistant/queue-item-commands';
 import { getPositionSeconds, getQueueAnchor } from './now-playing';
 import type { PlaybackData } from './playback-state';
+import { getTargetQueueId } from './rooms';
 import type { Session } from './session';
 import { runMuted } from './temporary-mute';
 
@@ -60,6 +61,8 @@ export async function restoreQueueSnapshot(
 
   // The server skips items that have become unavailable, which lowers the later indexes.
   const items = await getQueueItems(client, queueId, { offset: 0, limit: currentIndex + 1 });
+  // A room that has joined a group by now would start, mute and pause that group.
+  if (getTargetQueueId(session.playback.getState(), queueId) !== queueId) return;
   const currentItem = items.filter((item) => item.mediaItem?.uri === uris[currentIndex]).at(-1);
   const playCurrentItem = () =>
     playQueueItem(client, queueId, currentItem?.id ?? 0, currentItem ? positionSeconds : 0);

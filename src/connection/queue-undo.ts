@@ -4,6 +4,7 @@ import { getQueueItems } from '../music-assistant/queue-item-commands';
 import { t } from '../text/translate';
 import type { Toast } from '../ui/toast-store';
 import { MAXIMUM_SNAPSHOT_ITEM_COUNT } from './queue-snapshot';
+import { getTargetQueueId } from './rooms';
 import { runCommand } from './run-command';
 import type { Session } from './session';
 
@@ -54,9 +55,11 @@ export function offerUndo(session: Session, client: Client, { title, queueIds, u
 
   const unsubscribers = [
     ...queueIds.map((queueId) => watchItemIds(session, client, queueId, withdrawOffer)),
-    // A change that is made while offline sends no event.
     session.playback.subscribe((data) => {
-      if (!data.isLive) withdrawOffer();
+      // A command to a room that has joined a group would act on that group's music.
+      const hasJoinedGroup = queueIds.some((id) => getTargetQueueId(data, id) !== id);
+      // A change that is made while offline sends no event.
+      if (hasJoinedGroup || !data.isLive) withdrawOffer();
     }),
     session.toasts.store.subscribe(() => unsubscribers.forEach((unsubscribe) => unsubscribe())),
   ];

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { connectToServer } from '../../../tests/support/connect-client';
 import { performDrag } from '../../../tests/support/player';
 import {
   getUris,
@@ -9,6 +10,13 @@ import {
 import { advanceTime, launchApp, press } from '../../../tests/support/render-app';
 import { publishQueueItems, setPlaybackState } from '../../simulated-server/playback';
 import { createQueueItem } from '../../simulated-server/queue-state';
+
+async function addKitchenToStudy(server) {
+  const { client } = await connectToServer(server);
+  const args = { target_player: 'study', player_ids_to_add: ['kitchen'] };
+  await act(() => client.sendCommand('players/cmd/set_members', args));
+  await advanceTime();
+}
 
 test('Undo restores a replaced queue with its index and position', async () => {
   const { queue } = await launchAlbum();
@@ -61,6 +69,16 @@ describe('Undo of a paused queue', () => {
     server.refuseCommand('player_queues/play_index', 11, 'Refused.');
     await press('Undo');
     expect(kitchen.volume_muted).toBe(false);
+  });
+
+  test('sends nothing to a group that the room joins midway', async () => {
+    const { server } = await clearPausedQueue();
+    const resumeCommand = server.suspendCommand('player_queues/play_media');
+    await press('Undo');
+    await addKitchenToStudy(server);
+    resumeCommand();
+    await advanceTime();
+    expect(server.getReceivedArguments('players/cmd/volume_mute')).toEqual([]);
   });
 
   /** Makes the server unreachable when Undo sends `command`, which does not run. */
@@ -163,4 +181,11 @@ test.each([
   await act(() => publishQueueItems(server, queue));
   await advanceTime();
   expect(screen.queryByRole('button', { name: 'Undo' }) !== null).toBe(isAddedByAutoplay);
+});
+
+test('Undo is withdrawn when the room joins another group', async () => {
+  const { server } = await launchAlbum();
+  await press('Play in Kitchen');
+  await addKitchenToStudy(server);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
