@@ -80,6 +80,20 @@ export function createRemoteRoomFilter(world: World, targetId: string): RoomFilt
     initialIds.includes(roomId) || getGroupIds(session, [targetId]).includes(roomId);
 }
 
+/**
+ * Undo applies to the rooms of the action that offered it. It mutes a paused queue's speakers, and
+ * those include any that has started to follow one of these rooms since.
+ */
+export function createUndoFilter(world: World, isIntendedRoom: RoomFilter): RoomFilter {
+  const followerIds = new Set<string>();
+  return (roomId, command) => {
+    const leaderId = world.getSession().playback.getState().players[roomId]?.leaderId;
+    if (leaderId && isIntendedRoom(leaderId, command)) followerIds.add(roomId);
+    const isFollowerMute = command === 'players/cmd/volume_mute' && followerIds.has(roomId);
+    return isFollowerMute || isIntendedRoom(roomId, command);
+  };
+}
+
 /** Returns a test for the rooms that a user expects `control` to affect, as they are grouped now. */
 export function createRoomFilter(world: World, control: Control): RoomFilter {
   const session = world.getSession();

@@ -3,7 +3,7 @@ import type { SurfaceState } from '../../dev/stand-ins/memory-surfaces';
 import { actionContext, type RoomFilter, type UserAction } from './action-context';
 import { findControls, type Control } from './controls';
 import { findExternalControls, type ExternalControl } from './external-controls';
-import { createRoomFilter } from './intended-rooms';
+import { createRoomFilter, createUndoFilter } from './intended-rooms';
 import type { World } from './world';
 
 /** The probability grows with each action on one screen, so that no form takes most of a run. */
@@ -103,11 +103,11 @@ export function createUser(world: World) {
     };
   }
 
-  /** Undo applies to the rooms of the action that offered it. */
   function trackToasts() {
     return world.getServices().toasts.store.subscribe(({ toast }) => {
       const action = actionContext.getStore();
-      if (toast && action) undoRoomFilters.set(toast, action.isIntendedRoom);
+      if (toast && action)
+        undoRoomFilters.set(toast, createUndoFilter(world, action.isIntendedRoom));
     });
   }
   let stopTrackingToasts = trackToasts();
