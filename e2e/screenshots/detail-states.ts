@@ -64,8 +64,7 @@ function createFallbackScenario({
     await app.press(itemName);
     await capture(`${stateName}-loading`);
     for (const resumeCommand of resumeFunctions) resumeCommand();
-    await app.findControl('Retry').waitFor();
-    await capture(`${stateName}-error`);
+    await capture(`${stateName}-error`, app.findControl('Retry'));
   };
 }
 

@@ -67,3 +67,12 @@ describe('the palette that the server extracts from a peach sky over a navy sea'
     expect(colord(tint.theme.colors.accent).hue()).toBeCloseTo(14, -1);
   });
 });
+
+test('a yellow and blue cover gives a blue accent in the light scheme', () => {
+  const tint = createTint({
+    background: null,
+    primary: 'rgb(245, 196, 48)',
+    accent: 'rgb(30, 78, 216)',
+  });
+  expect(colord(tint.lightAccent).hue()).toBeCloseTo(225, -1);
+});

@@ -15,6 +15,8 @@ const LIGHTEST_SURFACE = '#464646';
 const MINIMUM_CHROMA = 18;
 /** Orange and yellow, which turn brown and olive at the lightness of a surface. */
 const BROWN_HUES = { minimum: 10, maximum: 75 };
+/** Yellow turns olive when it is dark enough for a light page. */
+const YELLOW_HUES = { minimum: 35, maximum: 75 };
 /** For artwork with no usable color. The app's own accent is orange, so it would turn brown too. */
 const NEUTRAL_SURFACES = ['#2c2b36', '#3b2f36'] as const;
 const MINIMUM_ACCENT_SATURATION = 70;
@@ -77,6 +79,12 @@ function selectAccentColor(primary?: Colord, highlight?: Colord): Colord | undef
   return colord({ ...hsl, s: Math.max(hsl.s, MINIMUM_ACCENT_SATURATION) });
 }
 
+function selectLightAccentColor(accent: Colord, coverColor: Colord): Colord {
+  const isYellow = (color: Colord) =>
+    color.hue() >= YELLOW_HUES.minimum && color.hue() <= YELLOW_HUES.maximum;
+  return [accent, coverColor].find((color) => !isYellow(color)) ?? colord(lightTheme.colors.accent);
+}
+
 /** The far end of the gradient. A blend keeps two opposite hues from clashing. */
 function blendColors(base: Colord, primary: Colord): Colord {
   return base.mix(primary, isBrownWhenDark(primary) ? 0.4 : 0.6);
@@ -120,7 +128,7 @@ export function createTint(palette: Palette | null): Tint {
     lightSurface,
     // The margin covers `lightSurface`, which is darkest for blue.
     lightAccent: ensureContrast(
-      accentBase,
+      selectLightAccentColor(accentBase, colord(surface)),
       lightTheme.colors.surfaceRaised,
       MINIMUM_TEXT_CONTRAST + 0.5,
     ),

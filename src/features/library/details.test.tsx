@@ -154,3 +154,11 @@ test('a chapter starts the audiobook at that chapter', async () => {
   await press(/^A Light Below/);
   expect(server.state.queues.get('dining-room')?.elapsedSeconds).toBe(3 * 2460);
 });
+
+test('an album without tracks has no Play button', async () => {
+  const { server } = await launchSignedInApp();
+  server.commands['music/albums/album_tracks'] = () => Promise.resolve([]);
+  await press(/Blue Hour/);
+  expect(screen.getByText('No tracks')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Play in/ })).toBeNull();
+});

@@ -64,7 +64,7 @@ export function PlayerContent() {
             </View>
           </>
         ) : (
-          <View>
+          <View style={styles.idle}>
             <OfflineNotice />
             <EmptyState
               icon={Music}
@@ -82,6 +82,7 @@ export function PlayerContent() {
 const styles = StyleSheet.create({
   body: { alignSelf: 'center', justifyContent: 'center' },
   sideBySide: { flexDirection: 'row', gap: spacing.xxl },
+  idle: { alignSelf: 'center' },
   grow: { flexGrow: 1 },
   fill: { flex: 1 },
   artworkArea: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.lg },

@@ -6,7 +6,12 @@ import { useShallow } from 'zustand/shallow';
 import { getGroupSpeakers } from '../../connection/rooms';
 import { useSelectedRoomId } from '../../connection/selected-room';
 import { ServerArtwork } from '../../connection/ServerArtwork';
-import { useCanSendCommands, usePlayback, useSession } from '../../connection/session-context';
+import {
+  useCanSendCommands,
+  useIsOffline,
+  usePlayback,
+  useSession,
+} from '../../connection/session-context';
 import { getGroupVolume } from '../../connection/volume';
 import { useEntry } from '../../navigation/navigator';
 import type { SheetParams } from '../../navigation/routes';
@@ -81,6 +86,7 @@ function AllSelectedVolume({ roomId }: { roomId: string }) {
 export function SpeakerPickerSheet(params: SheetParams['speakerPicker']) {
   const { close } = useEntry();
   const canSendCommands = useCanSendCommands();
+  const isOffline = useIsOffline();
   const selectedRoomId = useSelectedRoomId();
   const actor = usePickerActor(params.roomId ?? selectedRoomId ?? '');
   const { value: state, context } = useSelector(actor, (snapshot) => snapshot);
@@ -109,7 +115,8 @@ export function SpeakerPickerSheet(params: SheetParams['speakerPicker']) {
   return (
     <Sheet
       title={t('rooms.picker.title')}
-      subtitle={track?.description ?? groupName}
+      // The sheet can cover the connection banner.
+      subtitle={isOffline ? t('common.errors.unreachable') : (track?.description ?? groupName)}
       leading={
         track && <ServerArtwork image={track.image} name={track.title} size={sizes.thumbnail} />
       }

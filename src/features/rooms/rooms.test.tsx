@@ -196,6 +196,14 @@ describe('a volume slider', () => {
 });
 
 describe('the speaker picker', () => {
+  test('gives the reason for its disabled controls while offline', async () => {
+    const { server } = await openRooms();
+    await press('Group speakers');
+    server.setReachable(false);
+    await advanceTime();
+    expect(screen.getByText('Server unreachable')).toBeOnTheScreen();
+  });
+
   test('acceptance 4: confirmed rows are pending until the server event, then checked', async () => {
     const { server } = await openRooms();
     const resumeCommand = server.suspendCommand('players/cmd/set_members');
