@@ -5,6 +5,7 @@ import { applyVariant, getVariant, PHONE, VARIANT_NAMES } from './support/varian
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LAYOUT_POLL_INTERVAL_MS = 150;
+const TOP_BAR_FADE_TIMEOUT_MS = 400;
 const MAXIMUM_POLL_COUNT = 12;
 
 /** Runs in the page, and resolves after the next frame. */
@@ -21,6 +22,11 @@ async function waitForLayout(page: Page) {
     if (layout === previousLayout) return;
     previousLayout = layout;
   }
+}
+
+async function scrollToSubject(subject: Locator) {
+  await subject.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await subject.page().waitForTimeout(TOP_BAR_FADE_TIMEOUT_MS);
 }
 
 async function saveScreenshot(page: Page, fileName: string) {
@@ -51,7 +57,7 @@ async function captureVariants(
     if (field === null) continue;
     await applyVariant(page, getVariant(variantName));
     await waitForLayout(page);
-    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    if (subject) await scrollToSubject(subject);
     await field?.scrollIntoViewIfNeeded();
     await saveScreenshot(page, `${stateName}.${variantName}`);
   }
