@@ -20,6 +20,8 @@ testFlow('a dragged track keeps its new position in the playlist', async (app) =
   await app.press(/^Out of the Blue/);
   await app.press('More options');
   await app.press('Reorder');
+  // While the closing menu covers the handle, Playwright scrolls and the pointer misses it.
+  await app.page.getByText('Delete playlist').waitFor({ state: 'detached' });
 
   await startDrag(app.findControl('Reorder Deep Blue Nothing'), { y: 128 });
   const resumeMove = app.server.suspendCommand('music/playlists/move_playlist_track');
