@@ -112,6 +112,7 @@ export const playerSchema = v.pipe(
     /** True for a virtual player that stands for a group of speakers. */
     isGroup: wire.type === 'group',
     isAvailable: wire.available ?? false,
+    isPrivate: wire.private === true,
     isHidden:
       wire.enabled === false ||
       !PLAYBACK_TARGET_TYPES.includes(wire.type ?? 'player') ||

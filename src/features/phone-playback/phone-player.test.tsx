@@ -10,10 +10,12 @@ import {
   launchApp,
   launchSignedInApp,
   press,
+  quitApp,
   typeText,
 } from '../../../tests/support/render-app';
 import { getRoomSelection } from '../../connection/selected-room';
 import { startAlbum } from '../../simulated-server/demo/demo-server';
+import { createAppSettings } from '../../storage/app-settings';
 
 describe('listing', () => {
   test('the phone pairs by itself and appears in Rooms', async () => {
@@ -130,6 +132,17 @@ describe('Settings', () => {
     expect(app.audio.state).toMatchObject({ isSessionActive: false, controls: null });
     expect(app.phone.available).toBe(false);
     expect(getRoomSelection(app.session).store.getState().roomId).not.toBe(app.phone.player_id);
+  });
+
+  test('a session that starts with the player off selects another room', async () => {
+    const { platform, phone } = await launchPlayingPhone();
+    await quitApp();
+    createAppSettings(platform.keyValueStore, () => false).isPhonePlayerEnabled.setValue(false);
+
+    const { services } = await launchApp(platform);
+
+    const { session } = services.accounts.store.getState();
+    expect(getRoomSelection(session).store.getState().roomId).not.toBe(phone.player_id);
   });
 
   test('a new name reaches the server without surplus spaces', async () => {

@@ -1,6 +1,3 @@
-import { getVisiblePlayers } from '../../connection/rooms';
-import { getRoomSelection } from '../../connection/selected-room';
-import type { Session } from '../../connection/session';
 import type { Client } from '../../music-assistant/client';
 import { getSendspinRoute, pairPhonePlayer } from '../../music-assistant/sendspin-proxy';
 import { openSendspinConnection } from '../../sendspin/connection';
@@ -8,6 +5,7 @@ import { getGain, type Codec } from '../../sendspin/player-state';
 import { t } from '../../text/translate';
 import { createAudioPipeline } from './audio-pipeline';
 import { createCodecSelector } from './codec-selection';
+import { selectAnotherRoom } from './deselect-phone';
 import { connectMediaControls } from './media-controls';
 import { createOutputController } from './output-controller';
 import type { PhoneContext } from './phone-context';
@@ -17,12 +15,6 @@ import type { PlayerResources } from './player-resources';
 import { createPlayerStateStore } from './player-state-store';
 
 export { loadPlayerResources } from './player-resources';
-
-function selectAnotherRoom(session: Session, playerId: string) {
-  const { store, selectRoom } = getRoomSelection(session);
-  const room = getVisiblePlayers(session.playback.getState()).find((player) => player.isAvailable);
-  if (room && store.getState().roomId === playerId) selectRoom(room.id);
-}
 
 /** The phone as a player of one session. It outlives its connections, so that it can resume. */
 export function createPhonePlayer(context: PhoneContext, resources: PlayerResources) {

@@ -1,10 +1,12 @@
 import { getRetryDelayMs } from '../../connection/connection-machine';
+import { getRoomSelection } from '../../connection/selected-room';
 import type { Client } from '../../music-assistant/client';
 import {
   hasPhonePlayerSupport,
   subscribeToProviderChanges,
 } from '../../music-assistant/sendspin-proxy';
 import { IncompatibleServerError } from '../../sendspin/errors';
+import { deselectDisabledPhone } from './deselect-phone';
 import type { PhoneContext } from './phone-context';
 import type { PhonePlayer } from './phone-player';
 import { getPhoneStatusStore, type PhoneAvailability } from './phone-status';
@@ -111,6 +113,8 @@ export function startPhonePlayback(context: PhoneContext) {
   });
 
   const subscriptions = [
+    session.playback.subscribe(() => deselectDisabledPhone(context)),
+    getRoomSelection(session).store.subscribe(() => deselectDisabledPhone(context)),
     settings.isPhonePlayerEnabled.subscribe(restartConnection),
     // The name is sent only in the hello.
     settings.phoneName.subscribe(restartConnection),
