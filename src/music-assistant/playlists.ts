@@ -8,9 +8,11 @@ import { decodeTask, type ServerTask } from './tasks';
 /** The instance id of the provider that holds the server's own playlists. */
 export const BUILTIN_PROVIDER_ID = 'builtin';
 
+/**
+ * A page is one frame of about 0.9 MB. The server's remote access gateway closes the connection at a
+ * frame over 4 MiB, and a slow link must carry a page within the timeout of a probe.
+ */
 const PAGE_SIZE = 500;
-/** The server rebuilds one of its own playlists for each page, so few large pages are the fastest. */
-const TRACK_PAGE_SIZE = 5000;
 /** Schema 28 resolves every entry before it sends the first: 69 s for 1,100 entries. */
 const PLAYLIST_TIMEOUT_MS = 120_000;
 
@@ -50,7 +52,7 @@ export async function getLibraryPlaylists(client: Client): Promise<MediaItem[]> 
 interface PlaylistTrackOptions {
   /** Makes the server read the playlist from its service, not from its cache. */
   bypassesCache?: boolean;
-  /** Receives the tracks loaded so far, after each page but the last. It makes the first page small. */
+  /** Receives the tracks loaded so far, after each page but the last. */
   onProgress?: (tracks: PlaylistTrack[]) => void;
 }
 
@@ -61,17 +63,15 @@ export async function getPlaylistTracks(
 ): Promise<PlaylistTrack[]> {
   const isPaged = client.capabilities.canPageDetailLists;
   let tracks: PlaylistTrack[] = [];
-  let offset = 0;
 
-  for (;;) {
-    const limit = onProgress && offset === 0 ? PAGE_SIZE : TRACK_PAGE_SIZE;
+  for (let offset = 0; ; offset += PAGE_SIZE) {
     const result = await client.sendCommand(
       'music/playlists/playlist_tracks',
       {
         ...encodeItemKey(playlist),
         // The first page refills the server's cache, and the later pages read that cache.
         force_refresh: bypassesCache && offset === 0,
-        ...(isPaged && { offset, limit }),
+        ...(isPaged && { offset, limit: PAGE_SIZE }),
       },
       PLAYLIST_TIMEOUT_MS,
     );
@@ -81,9 +81,8 @@ export async function getPlaylistTracks(
         position: track.position ?? offset + index + 1,
       })),
     );
-    if (!isPaged || !Array.isArray(result) || result.length < limit) return tracks;
+    if (!isPaged || !Array.isArray(result) || result.length < PAGE_SIZE) return tracks;
     onProgress?.(tracks);
-    offset += limit;
   }
 }
 
