@@ -3,6 +3,7 @@ import type { Client } from '../music-assistant/client';
 import { CommandError, isUnanswered } from '../music-assistant/errors';
 import { sendMuted, sendTransportCommand } from '../music-assistant/player-commands';
 import { createStoredSetting } from '../storage/stored-setting';
+import { getTargetQueueId } from './rooms';
 import type { Session } from './session';
 import { defineSessionService } from './session-service';
 import { getMutableSpeakers } from './volume';
@@ -92,7 +93,9 @@ async function completeInterruptedRun(session: Session, client: Client, queueId:
   );
   // The queue may be playing inaudibly. If someone has unmuted a speaker, they are listening to it.
   const speakers = getSpeakers();
-  if (speakers.length > 0 && speakers.every((speaker) => speaker?.isMuted)) {
+  const isInaudible = speakers.length > 0 && speakers.every((speaker) => speaker?.isMuted);
+  // A room that has joined a group by now would pause that group.
+  if (isInaudible && getTargetQueueId(playback.getState(), queueId) === queueId) {
     await sendTransportCommand(client, queueId, 'pause').catch((error: unknown) => {
       if (isUnanswered(error)) throw error;
     });

@@ -130,6 +130,19 @@ describe('Undo of a paused queue', () => {
     expect(kitchen.playback_state).toBe('playing');
   });
 
+  test('does not pause a group that the room joined during the disconnect', async () => {
+    const { server, session, platform, kitchen } = await interruptUndo('player_queues/play_index');
+    await act(session.dispose);
+    await reconnectServer(server);
+    await addKitchenToStudy(server);
+
+    await launchApp(platform);
+    await advanceTime(1000);
+
+    expect(kitchen.volume_muted).toBe(false);
+    expect(server.getReceivedArguments('players/cmd/pause')).toEqual([]);
+  });
+
   test('does not revert a later mute at the next connection', async () => {
     const { server, kitchen } = await clearPausedQueue();
     await press('Undo');
