@@ -17,9 +17,11 @@ import {
   SERVER_URL,
   typeText,
 } from '../../../tests/support/render-app';
+import { createScene } from '../../../tests/support/scenes';
 import { revokeToken } from '../../simulated-server/commands/authentication';
 import { startDemoPlayback } from '../../simulated-server/demo/demo-server';
 import { createChecksummedStore } from '../../storage/checksummed-store';
+import { getSceneService } from '../scenes';
 
 const CABIN_URL = 'http://192.168.2.30:8095';
 
@@ -157,6 +159,22 @@ describe('a rejected token', () => {
     expect(getState(services).accounts).toMatchObject([{ needsSignIn: true }]);
     expect(screen.getByLabelText('Address')).toHaveDisplayValue(SERVER_URL);
     expect(screen.getByLabelText('Username')).toHaveDisplayValue('listener');
+  });
+
+  test('it keeps the scenes and the cache for the next launch', async () => {
+    const { platform, server, session } = await launchSignedInApp();
+    const { repository } = getSceneService(session, platform);
+    await act(() => repository.saveScene('sunday', createScene('Sunday'), true));
+    revokeToken(server, server.state.tokens.at(-1)!.token_id);
+    await advanceTime(1200);
+
+    await quitApp();
+    await launchApp(platform);
+    await press('Back');
+
+    expect(queryAlbum()).toBeOnTheScreen();
+    await press('Scenes', 'tab');
+    expect(screen.getByRole('button', { name: 'Apply Sunday' })).toBeOnTheScreen();
   });
 
   test('signing in again resumes the same session', async () => {
