@@ -1,6 +1,7 @@
 export type HubFailure =
   | 'notLinked'
   | 'notHub'
+  | 'redirected'
   | 'cloudUnreachable'
   | 'authorizationCanceled'
   | 'authorizationFailed'

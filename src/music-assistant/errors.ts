@@ -58,6 +58,7 @@ export class ReplyTooLargeError extends Error {
 }
 
 export type HandshakeFailure =
+  | 'redirected'
   | 'notMusicAssistant'
   | 'serverTooOld'
   | 'appTooOld'

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { URLSearchParams } from 'whatwg-url-minimum';
+import { isRedirect } from '../platform/http';
 import { createRandomToken, type RandomSource } from '../platform/random';
 import type { Endpoint } from './endpoint';
+import { HandshakeError } from './errors';
 
 /** Every server version redirects to loopback without a consent page. Nothing listens there. */
 export const HUB_LOGIN_RETURN_URL = 'http://localhost/music-server-remote';
@@ -25,6 +27,7 @@ export async function startHubLogin(endpoint: Endpoint, randomSource: RandomSour
   // The server registers this login only when a client lists the providers.
   await endpoint.sendRequest?.('/auth/providers');
   const response = await endpoint.sendRequest?.(`/auth/authorize?${query.toString()}`);
+  if (response && isRedirect(response)) throw new HandshakeError('redirected');
   const result = v.safeParse(responseSchema, response?.body);
   return result.success ? { pageUrl: result.output.authorization_url, state } : null;
 }

@@ -23,3 +23,7 @@ export interface HttpResponse {
  * It follows no redirect, so `headers` and `body` reach only `url`. It neither sends nor stores cookies.
  */
 export type HttpClient = (request: HttpRequest) => Promise<HttpResponse>;
+
+export function isRedirect({ status, headers }: HttpResponse): boolean {
+  return status >= 300 && status < 400 && headers.location !== undefined;
+}

@@ -40,7 +40,7 @@ describe('an address that redirects', () => {
   async function diagnoseRedirect(location) {
     const sendHttpRequest = jest.fn(({ url }) =>
       Promise.resolve(
-        url === 'https://other.example.test/info'
+        url === location && url.endsWith('/info')
           ? { status: 200, headers: {}, body: SERVER_INFO }
           : { status: 302, headers: { location }, body: '' },
       ),
@@ -55,8 +55,13 @@ describe('an address that redirects', () => {
     return { failure, requests: sendHttpRequest.mock.calls.flat() };
   }
 
-  test('is diagnosed by the target’s response', async () => {
+  test('to a server at another address is reported as a redirect', async () => {
     const { failure } = await diagnoseRedirect('https://other.example.test/info');
+    expect(failure).toBe('redirected');
+  });
+
+  test('to another of its candidate URLs has a blocked socket', async () => {
+    const { failure } = await diagnoseRedirect('https://music.example.test:8095/info');
     expect(failure).toBe('socketBlocked');
   });
 

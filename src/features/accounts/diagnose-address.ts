@@ -3,7 +3,12 @@ import { URL } from 'whatwg-url-minimum';
 import { ConnectionClosedError, HandshakeError } from '../../music-assistant/errors';
 import { parseFrame } from '../../music-assistant/frames';
 import { isServerInfo } from '../../music-assistant/server-info';
-import type { HttpClient, HttpRequest, HttpResponse } from '../../platform/http';
+import {
+  isRedirect,
+  type HttpClient,
+  type HttpRequest,
+  type HttpResponse,
+} from '../../platform/http';
 import type { RequestHeaders } from '../../platform/socket';
 import { getCandidateUrls, isHttpsAssumed } from './address';
 import type { SignInFailure } from './sign-in-error';
@@ -24,13 +29,13 @@ interface DiagnosisContext {
   headers?: RequestHeaders;
 }
 
-function getRedirectUrl({ status, headers }: HttpResponse, requestUrl: string): string | undefined {
-  if (status < 300 || status >= 400 || headers.location === undefined) return undefined;
-  const url = URL.parse(headers.location, requestUrl)?.href;
+function getRedirectUrl(response: HttpResponse, requestUrl: string): string | undefined {
+  if (!isRedirect(response)) return undefined;
+  const url = URL.parse(response.headers.location ?? '', requestUrl)?.href;
   return url?.startsWith('http') ? url : undefined;
 }
 
-/** Only the first request carries `request.headers`. */
+/** Returns the last response with its URL. Only the first request carries `request.headers`. */
 async function followRedirects(sendHttpRequest: HttpClient, request: HttpRequest) {
   let { url } = request;
   let response = await sendHttpRequest(request);
@@ -40,7 +45,7 @@ async function followRedirects(sendHttpRequest: HttpClient, request: HttpRequest
     url = redirectUrl;
     response = await sendHttpRequest({ ...request, url, headers: undefined });
   }
-  return response;
+  return { ...response, url };
 }
 
 /** Names the reason why no socket opened at `address`. */
@@ -54,7 +59,8 @@ export async function diagnoseAddress(
   if (!(error instanceof ConnectionClosedError)) return unreachable;
   if (CERTIFICATE_REASON_PATTERN.test(error.reason)) return 'untrustedCertificate';
 
-  const [baseUrl = ''] = getCandidateUrls(address);
+  const candidateUrls = getCandidateUrls(address);
+  const [baseUrl = ''] = candidateUrls;
   const sendRequest = (request: HttpRequest) =>
     followRedirects(sendHttpRequest, { ...request, signal, timeoutMs: REQUEST_TIMEOUT_MS }).catch(
       () => undefined,
@@ -64,7 +70,10 @@ export async function diagnoseAddress(
     sendRequest({ url: `${new URL(baseUrl).origin}/manifest.json` }),
   ]);
 
-  if (info && isServerInfo(parseFrame(info.body))) return 'socketBlocked';
+  if (info && isServerInfo(parseFrame(info.body))) {
+    const wasSocketTried = candidateUrls.some((url) => `${url}/info` === info.url);
+    return wasSocketTried ? 'socketBlocked' : 'redirected';
+  }
   if (manifest && v.is(hubManifestSchema, parseFrame(manifest.body))) return 'homeAssistant';
   if (info && ACCESS_DENIED_STATUSES.includes(info.status)) return 'accessDenied';
   // A proxy answers with a 5xx status while the server behind it is down.

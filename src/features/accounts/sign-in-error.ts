@@ -54,6 +54,7 @@ const HINTS: Partial<Record<string, string>> = {
   homeAssistant: t('accounts.hints.homeAssistant'),
   notMusicAssistant: t('accounts.hints.notMusicAssistant'),
   accessDenied: t('accounts.hints.accessDenied'),
+  redirected: t('accounts.hints.redirected'),
   socketBlocked: t('accounts.hints.socketBlocked'),
 } satisfies Partial<Record<SignInFailure, string>>;
 

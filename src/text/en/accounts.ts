@@ -52,6 +52,8 @@ export const accounts = {
       'Home Assistant sign-in can’t use a proxy’s name and password. Remove the part up to the @.',
     userInfoNotRemote:
       'A proxy’s name and password go only to the remote address. Remove the part up to the @ here.',
+    userInfoForOtherHost:
+      'The saved proxy password is for {{hostname}}. Type name:password@ before this address, or remove the Authorization header under More options.',
     userInfoWithHeader:
       'Use either a name and password here, or the Authorization header under More options.',
     usernameRequired: 'Enter your username.',
@@ -72,6 +74,7 @@ export const accounts = {
     untrustedCertificate: 'This phone doesn’t trust the server’s certificate.',
     homeAssistant: 'That’s the address of Home Assistant.',
     accessDenied: 'A proxy at this address refused access.',
+    redirected: 'This address redirects to another one.',
     socketBlocked: 'The server answers, but its live connection is blocked.',
     notMusicAssistant: 'That address isn’t a Music Assistant server.',
     serverTooOld: 'This server’s version isn’t supported. Update Music Assistant to 2.7 or newer.',
@@ -97,6 +100,7 @@ export const accounts = {
       'Check the port and the path. If a sign-in page guards it, add its headers under More options.',
     accessDenied:
       'If it asks for a password, type the address as name:password@host. Otherwise check its headers under More options.',
+    redirected: 'Open it in a browser, then enter the address that the browser shows.',
     socketBlocked: 'Turn on WebSocket support in your reverse proxy.',
   },
   cleartext: {

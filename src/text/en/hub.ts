@@ -64,6 +64,8 @@ export const hub = {
     unreachable: 'Home Assistant unreachable',
     notLinked: 'Home Assistant isn’t linked to this account.',
     notHub: 'Home Assistant didn’t answer at this address.',
+    redirected:
+      'Home Assistant’s address redirects to another one. Open it in a browser, then sign in at the address that the browser shows.',
     cloudUnreachable:
       'Home Assistant didn’t answer. Check the address, and that remote access is on under Settings › Home Assistant Cloud.',
     authorizationCanceled: 'Sign-in was canceled.',

@@ -25,6 +25,8 @@ import {
 import { issueToken } from '../../../simulated-server/commands/authentication';
 import { createJsonResponse } from '../../../simulated-server/hub/hub-rest-api';
 
+const REDIRECT_RESPONSE = { status: 308, headers: { location: 'https://other.test/' }, body: '' };
+
 async function openForm(platform, method, address) {
   const { services } = await launchApp(platform);
   await press('Add server');
@@ -146,6 +148,22 @@ describe('sign-in', () => {
     await logInOnHubPage(hub);
     await logInOnServerPage(server);
     expect(getAccount(services)).toMatchObject({ serverUrl, hub: { url: HUB_URL } });
+  });
+
+  test('a server whose login redirects names the redirect', async () => {
+    const platform = createMemoryServices();
+    addServer(platform);
+    platform.network.httpHosts.set(SERVER_URL, () => REDIRECT_RESPONSE);
+    await submitForm(platform, 'Home Assistant', SERVER_URL);
+    expect(screen.getByText('This address redirects to another one.')).toBeOnTheScreen();
+  });
+
+  test('a hub whose token request redirects names the redirect', async () => {
+    const { platform, hub } = createHubNetwork();
+    platform.network.httpHosts.set(HUB_URL, () => REDIRECT_RESPONSE);
+    await submitForm(platform, 'Home Assistant', HUB_URL);
+    await logInOnHubPage(hub);
+    expect(screen.getByText(/Home Assistant’s address redirects/)).toBeOnTheScreen();
   });
 
   test('a server without that login says so', async () => {
