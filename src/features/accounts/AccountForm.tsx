@@ -61,7 +61,7 @@ interface AccountFormProps {
 
 export function AccountForm({ saved, header, children }: AccountFormProps) {
   const form = useForm<AccountFormValues>({
-    resolver: valibotResolver(createAccountFormSchema(saved?.account)),
+    resolver: valibotResolver(createAccountFormSchema(saved)),
     // Otherwise validation stops at the first failed check of the whole form.
     criteriaMode: 'all',
     defaultValues: getInitialFormValues(saved),

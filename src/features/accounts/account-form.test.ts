@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
+import type { AccountWithSecrets } from './account';
 import {
   createAccountFormSchema,
   getInitialFormValues,
@@ -111,5 +112,29 @@ describe('user:password@ in an address', () => {
   ])('with %j the address shows the cause', (changes, expectedMessage) => {
     const { issues } = parseAddressForm({ address: 'a:b@music.lan', ...changes });
     expect(v.flatten(issues!).nested?.address?.[0]).toMatch(expectedMessage);
+  });
+});
+
+describe('a saved proxy password', () => {
+  const PROXY_URL = 'https://proxy.example.test';
+  const saved = {
+    account: { authMethod: 'token', serverUrl: PROXY_URL, username: 'robin' },
+    secrets: { headersByUrl: { [PROXY_URL]: { Authorization: 'Basic YTpi' } } },
+  } as unknown as AccountWithSecrets;
+  const parseEdit = (changes) =>
+    v.safeParse(createAccountFormSchema(saved), { ...getInitialFormValues(saved), ...changes });
+
+  test.each(['address', 'remoteAddress'])('is not sent to another host in %s', (field) => {
+    const { issues } = parseEdit({ [field]: 'other.example.test' });
+    expect(v.flatten(issues!).nested?.[field]?.[0]).toMatch(/is for proxy\.example\.test/);
+  });
+
+  test.each([
+    ['its host becomes the remote address', { address: 'music.lan', remoteAddress: PROXY_URL }],
+    ['the port changes', { address: `${PROXY_URL}:8443` }],
+    ['it is typed again for another host', { address: 'a:b@other.example.test' }],
+    ['its header is removed', { address: 'other.example.test', headers: [] }],
+  ])('allows an edit in which %s', (_description, changes) => {
+    expect(parseEdit(changes).issues).toBeUndefined();
   });
 });

@@ -6,8 +6,12 @@ import {
 } from '../../remote-access/remote-id';
 import { t } from '../../text/translate';
 import { accountSchema, supportsRemoteId, type Account, type AccountWithSecrets } from './account';
-import { getCandidateUrls } from './address';
-import { addBasicAuthorization, hasOtherAuthorization } from './basic-authorization';
+import { getCandidateUrls, getHostname } from './address';
+import {
+  addBasicAuthorization,
+  getBasicAuthorization,
+  hasOtherAuthorization,
+} from './basic-authorization';
 import { cleanPastedText } from './pasted-text';
 import { proxyHeadersSchema } from './proxy-headers';
 import { optionalRemoteIdSchema } from './remote-id-schema';
@@ -77,21 +81,38 @@ function getProxiedField({ remoteAddress }: AccountFormValues): AddressField {
   return remoteAddress === '' || resemblesRemoteId(remoteAddress) ? 'address' : 'remoteAddress';
 }
 
-/** Returns the message for a `user:password@` in `field` that the app cannot send. */
-function describeUserInfoProblem(values: AccountFormValues, field: AddressField) {
-  if (!splitUserInfo(values[field])?.userInfo) return undefined;
+/** Returns a message when the saved Basic password of `savedValues` would go to another host. */
+function describeSavedPasswordProblem(values: AccountFormValues, savedValues: AccountFormValues) {
+  const authorization = getBasicAuthorization(savedValues.headers);
+  if (!authorization || authorization !== getBasicAuthorization(values.headers)) return undefined;
+  const address = values[getProxiedField(values)];
+  const hostname = getHostname(savedValues[getProxiedField(savedValues)]);
+  if (address === '' || resemblesRemoteId(address) || getHostname(address) === hostname)
+    return undefined;
+  return t('accounts.errors.userInfoForOtherHost', { hostname });
+}
+
+/** Returns the message for a proxy password that the app cannot send to the address in `field`. */
+function describeUserInfoProblem(
+  values: AccountFormValues,
+  field: AddressField,
+  savedValues: AccountFormValues,
+) {
+  const isProxied = field === getProxiedField(values);
+  if (!splitUserInfo(values[field])?.userInfo)
+    return isProxied ? describeSavedPasswordProblem(values, savedValues) : undefined;
   if (values.method === 'hub' || values.method === 'relay')
     return t('accounts.errors.userInfoWithHub');
-  if (field !== getProxiedField(values)) return t('accounts.errors.userInfoNotRemote');
+  if (!isProxied) return t('accounts.errors.userInfoNotRemote');
   if (hasOtherAuthorization(values.headers)) return t('accounts.errors.userInfoWithHeader');
   return undefined;
 }
 
-function checkUserInfo(field: AddressField) {
+function checkUserInfo(field: AddressField, savedValues: AccountFormValues) {
   return v.forward<AccountFormValues, v.CheckIssue<AccountFormValues>, [AddressField]>(
     v.check(
-      (values) => describeUserInfoProblem(values, field) === undefined,
-      ({ input }) => describeUserInfoProblem(input, field) ?? '',
+      (values) => describeUserInfoProblem(values, field, savedValues) === undefined,
+      ({ input }) => describeUserInfoProblem(input, field, savedValues) ?? '',
     ),
     [field],
   );
@@ -105,8 +126,11 @@ function relocateUserInfo(values: AccountFormValues): AccountFormValues {
   return { ...values, [field]: address, headers: addBasicAuthorization(values.headers, userInfo) };
 }
 
-/** `account` is the one that the form edits. */
-export function createAccountFormSchema(account?: Account) {
+/** `saved` is the account that the form edits. */
+export function createAccountFormSchema(saved?: AccountWithSecrets) {
+  const account = saved?.account;
+  const savedValues = getInitialFormValues(saved);
+
   function requireCredential(
     method: Account['authMethod'],
     field: 'username' | 'password' | 'token',
@@ -135,8 +159,8 @@ export function createAccountFormSchema(account?: Account) {
       ),
       ['remoteId'],
     ),
-    checkUserInfo('address'),
-    checkUserInfo('remoteAddress'),
+    checkUserInfo('address', savedValues),
+    checkUserInfo('remoteAddress', savedValues),
     requireCredential('server', 'username'),
     requireCredential('server', 'password'),
     requireCredential('token', 'token'),

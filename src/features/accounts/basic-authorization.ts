@@ -8,6 +8,7 @@ interface Header {
 }
 
 const isAuthorization = ({ name }: Header) => name.toLowerCase() === 'authorization';
+const isBasic = (header: Header) => isAuthorization(header) && /^basic /i.test(header.value);
 
 /** A password that was typed without percent-encoding can contain a bare `%`. */
 function decodeUserInfo(userInfo: string): string {
@@ -20,7 +21,12 @@ function decodeUserInfo(userInfo: string): string {
 
 /** True when `headers` has an `Authorization` whose scheme is not Basic. */
 export function hasOtherAuthorization(headers: Header[]): boolean {
-  return headers.some((header) => isAuthorization(header) && !/^basic /i.test(header.value));
+  return headers.some((header) => isAuthorization(header) && !isBasic(header));
+}
+
+/** Returns the value of the Basic `Authorization` in `headers`. */
+export function getBasicAuthorization(headers: Header[]): string | undefined {
+  return headers.find(isBasic)?.value;
 }
 
 /** Returns `headers` with the `Authorization` that a browser sends for `userInfo` (RFC 7617). */
