@@ -17,6 +17,8 @@ async function openLargeLibrary(app: AppDriver) {
   await app.signIn();
   await app.press('Tracks', 'radio');
   await app.waitForText('500,000 tracks');
+  // The segment has its rows while it slides in. Hovering waits for the end of that animation.
+  await app.findControl('Jump in list', 'slider').hover();
 }
 
 testFlow('a letter of 500,000 tracks is still in view after going back', async (app) => {
