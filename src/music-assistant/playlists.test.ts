@@ -8,7 +8,7 @@ import { getPlaylistTracks } from './playlists';
 const COMMAND = 'music/playlists/playlist_tracks';
 const GATEWAY_FRAME_LIMIT_BYTES = 4 * 1024 * 1024;
 /** The size of one track from a real server. The simulated tracks are smaller. */
-const TRACK_BYTE_COUNT = 1800;
+const TRACK_BYTE_COUNT = 2300;
 
 async function readLongPlaylist(trackCount) {
   const server = createTestServer();

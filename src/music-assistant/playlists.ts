@@ -9,7 +9,7 @@ import { decodeTask, type ServerTask } from './tasks';
 export const BUILTIN_PROVIDER_ID = 'builtin';
 
 /**
- * A page is one frame of about 0.9 MB. The server's remote access gateway closes the connection at a
+ * A page is one frame of about 1 MB. The server's remote access gateway closes the connection at a
  * frame over 4 MiB, and a slow link must carry a page within the timeout of a probe.
  */
 const PAGE_SIZE = 500;
