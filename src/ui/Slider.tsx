@@ -121,7 +121,6 @@ export function Slider({
       aria-valuemin={0}
       aria-valuemax={MAXIMUM_VALUE}
       aria-valuenow={value}
-
       onLayout={(event) => width.set(event.nativeEvent.layout.width)}
       style={[disabled && { opacity: DISABLED_OPACITY }, style]}
     >

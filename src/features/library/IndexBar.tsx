@@ -61,7 +61,6 @@ export function IndexBar({ entries, onSelect }: IndexBarProps) {
         aria-valuemax={entries.length - 1}
         aria-valuenow={selectedIndex}
         aria-valuetext={selectedLabel}
-
         onLayout={(event) => setEntryHeight(event.nativeEvent.layout.height / entries.length)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

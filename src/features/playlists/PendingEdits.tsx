@@ -23,7 +23,6 @@ export function PendingEdits({ edits }: { edits: PlaylistEdit[] }) {
         key={index}
         accessible
         role="status"
-
         style={[styles.edit, { backgroundColor: colors.surfaceRaised }]}
       >
         <ActivityIndicator aria-hidden color={colors.accent} />
