@@ -1,7 +1,9 @@
 import type { Query } from '@tanstack/react-query';
+import * as v from 'valibot';
 import { getNowPlaying } from '../../src/connection/now-playing';
 import { getRoomSelection } from '../../src/connection/selected-room';
 import { getFavorites } from '../../src/features/media-items/favorites';
+import { alarmDefinitionSchema } from '../../src/home-assistant/alarm';
 import { findLibraryVersion } from '../../src/simulated-server/catalog';
 import { findVisibleElements, getText } from './controls';
 import { copyData, findDifference } from './find-difference';
@@ -41,6 +43,10 @@ function getComparedData(world: World, { queryKey, state }: Query) {
   return copyData(state.data, (key, value) => {
     // The screen sorts the alarms itself.
     if (key === 'alarms') return Object.fromEntries(value.map((alarm) => [alarm.id, alarm]));
+    // A saved alarm holds the whole picked item until it reloads. Its type is the reference alone.
+    if (name === 'alarms' && key === 'media') {
+      return v.parse(alarmDefinitionSchema.entries.media, value);
+    }
     // A search shows the hits of the time of typing, so the items that users change are left out.
     if (name === 'search' && Array.isArray(value) && value[0]?.uri) {
       return value.filter(({ uri, mediaType }) => initialUris.has(uri) && mediaType !== 'playlist');
