@@ -62,3 +62,22 @@ testFlow('a toast does not cover the buttons of a sheet', async (app) => {
   const closeButtonBounds = await getVerticalBounds(app.findControl('Close'));
   assert.ok(toastBounds.bottom <= closeButtonBounds.top);
 });
+
+testFlow('a toast is between the header and the footer of a full-height sheet', async (app) => {
+  await applyVariant(app.page, getVariant('narrow'));
+  startDemoPlayback(app.server);
+  app.server.refuseCommand('players/cmd/set_members', 17, 'Living room is busy.');
+  await app.signIn();
+  await app.press('Rooms', 'tab');
+  await app.press('Group speakers');
+  await app.press(/Living room/, 'checkbox');
+  await app.press('Confirm');
+  const toast = app.page.getByRole('alert');
+  await toast.hover();
+
+  const toastBounds = await getVerticalBounds(toast);
+  const closeButtonBounds = await getVerticalBounds(app.findControl('Close'));
+  const confirmButtonBounds = await getVerticalBounds(app.findControl('Confirm'));
+  assert.ok(closeButtonBounds.bottom <= toastBounds.top);
+  assert.ok(toastBounds.bottom <= confirmButtonBounds.top);
+});

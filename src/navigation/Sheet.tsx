@@ -11,8 +11,8 @@ import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { sizes, spacing, TRANSITION_DURATION_MS } from '../ui/tokens';
 import { useViewport } from '../ui/viewport';
-import { useEntry } from './navigator';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { useEntry, useNavigationState, useNavigator } from './navigator';
+import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetFooter, SheetFooterContext } from './SheetFooter';
 
 const ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -29,6 +29,18 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Reports the layout while this sheet is the topmost one, so that a toast can avoid its controls. */
+function useSheetLayoutReport(contentHeight: number, footerHeight: number) {
+  const { sheetLayout } = useNavigator();
+  const { key } = useEntry();
+  const isTopmost = useNavigationState((state) => state.sheets.at(-1)?.key === key);
+
+  useEffect(() => {
+    if (!isTopmost) return;
+    sheetLayout.setState({ height: SHEET_HANDLE_HEIGHT + contentHeight, footerHeight });
+  }, [contentHeight, footerHeight, isTopmost, sheetLayout]);
+}
+
 /** The frame of a sheet route. It is as tall as its content, which scrolls when it does not fit. */
 export function Sheet({ title, subtitle, leading, footer, children }: SheetProps) {
   const { isOpen, close } = useEntry();
@@ -39,6 +51,8 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
   const marginHorizontal = Math.max(0, (width - sizes.maximumContentWidth) / 2);
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  useSheetLayoutReport(contentHeight, footer ? footerHeight : 0);
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
@@ -80,7 +94,10 @@ export function Sheet({ title, subtitle, leading, footer, children }: SheetProps
         onClose={close}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom }]}>
+          <View
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            style={[styles.content, { paddingBottom }]}
+          >
             <View style={styles.header}>
               {leading}
               <View style={styles.titles}>

@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../ui/theme';
 import { radii } from '../ui/tokens';
 
+export const SHEET_HANDLE_HEIGHT = 25;
+
 // A screen reader announces the library's own backdrop, background and handle as controls, although
 // they have no accessibility action. It closes a sheet with the Close button.
 
@@ -38,6 +40,6 @@ export function SheetHandle() {
 
 const styles = StyleSheet.create({
   background: { borderRadius: radii.sheet, pointerEvents: 'none' },
-  handle: { padding: 10, alignItems: 'center' },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   indicator: { width: 38, height: 5, borderRadius: radii.round },
 });

@@ -9,6 +9,12 @@ import {
 } from './reducer';
 import type { ModalParams, Route, ScreenParams, SheetParams, Tab } from './routes';
 
+interface SheetLayout {
+  /** The height of the handle and the whole content, which can exceed that of the screen. */
+  height: number;
+  footerHeight: number;
+}
+
 export function createNavigator() {
   const store = createStore<NavigationState>(() => INITIAL_NAVIGATION_STATE);
   const closeInterceptors = new Map<number, () => void>();
@@ -37,6 +43,8 @@ export function createNavigator() {
 
   return {
     store,
+    /** The layout of the topmost `Sheet`. */
+    sheetLayout: createStore<SheetLayout>(() => ({ height: 0, footerHeight: 0 })),
     selectTab: (tab: Tab) => void dispatch({ type: 'selectTab', tab }),
     /** Pushes on the active tab's stack and closes every sheet. */
     pushScreen: (route: Route<ScreenParams>) => void dispatch({ type: 'pushScreen', route }),

@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
 
 /** A toast covers content, so its text grows less than the screen's. */
 const MAXIMUM_TEXT_SCALE = 1.5;
+const HORIZONTAL_MARGIN = 14;
 
 function describeToast({ title, detail, action }: Toast): string {
   return joinSentences([title, detail, action && t('common.toastAction', { label: action.label })]);
@@ -75,14 +76,18 @@ interface ToastHostProps {
   position: ToastPosition;
   /** Makes the toast light in the light color scheme too. */
   isOverDarkSurface: boolean;
+  onHeightChange: (height: number) => void;
 }
 
-export function ToastHost({ toasts, position, isOverDarkSurface }: ToastHostProps) {
+export function ToastHost({ toasts, position, isOverDarkSurface, onHeightChange }: ToastHostProps) {
   const toast = useStore(toasts.store, (state) => state.toast);
   const inverseTheme = useTheme().isDark || isOverDarkSurface ? lightTheme : darkTheme;
   if (!toast) return null;
   return (
-    <View style={[styles.host, position]}>
+    <View
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.host, position]}
+    >
       <ThemeContext value={inverseTheme}>
         <ToastView toast={toast} onDismiss={() => toasts.hideToast(toast)} />
       </ThemeContext>
@@ -93,14 +98,14 @@ export function ToastHost({ toasts, position, isOverDarkSurface }: ToastHostProp
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: 14,
-    right: 14,
+    left: HORIZONTAL_MARGIN,
+    right: HORIZONTAL_MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
     width: '100%',
-    maxWidth: sizes.maximumContentWidth,
+    maxWidth: sizes.maximumContentWidth - 2 * HORIZONTAL_MARGIN,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
