@@ -1,7 +1,7 @@
 import { describeError } from '../../connection/describe-error';
 import { HubError } from '../../home-assistant/errors';
 import { HandshakeError, isUnanswered, type HandshakeFailure } from '../../music-assistant/errors';
-import { RemoteAccessError } from '../../remote-access/errors';
+import { RemoteAccessError, type RemoteAccessFailure } from '../../remote-access/errors';
 import { t } from '../../text/translate';
 import { describeHubError } from '../hub';
 import { describeRemoteAccessError, REMOTE_ACCESS_HINTS } from '../remote-access';
@@ -32,7 +32,7 @@ export class AddressError extends Error {
 
 interface FieldFailure {
   /** `root` is shown above the form's button. */
-  field: AddressField | 'root' | 'password' | 'token' | 'hubToken';
+  field: AddressField | 'root' | 'remoteId' | 'password' | 'token' | 'hubToken';
   type: string;
   message: string;
 }
@@ -44,6 +44,9 @@ const CREDENTIAL_FIELDS: Partial<Record<SignInFailure, FieldFailure['field']>> =
   accountDisabled: 'password',
   rateLimited: 'password',
 };
+
+/** The other failures of remote access concern the network, which no field can correct. */
+const REMOTE_ID_FAILURES: RemoteAccessFailure[] = ['unknownId', 'certificateMismatch'];
 
 const HINTS: Partial<Record<string, string>> = {
   ...REMOTE_ACCESS_HINTS,
@@ -75,7 +78,8 @@ export function describeSignInFailure(error: unknown): FieldFailure {
     return { field, type: 'hub', message: describeHubError(error) };
   }
   if (error instanceof RemoteAccessError) {
-    return { field: 'root', type: error.failure, message: describeRemoteAccessError(error) };
+    const field = REMOTE_ID_FAILURES.includes(error.failure) ? 'remoteId' : 'root';
+    return { field, type: error.failure, message: describeRemoteAccessError(error) };
   }
   if (error instanceof HandshakeError) {
     return describeFailure(CREDENTIAL_FIELDS[error.failure] ?? 'address', error.failure);

@@ -64,6 +64,15 @@ describe('messages', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test('the message for an unknown ID disappears when the ID is corrected', async () => {
+    const { identity } = await launchAppWithGateway();
+    await submitRemoteId(UNREGISTERED_ID);
+
+    await typeText('Remote ID', identity.remoteId);
+
+    expect(screen.queryByText('No server was found with this Remote ID.')).toBeNull();
+  });
+
   test('a server that the ID has reached before is reported as offline', async () => {
     const app = await launchRemoteApp();
 
