@@ -21,12 +21,13 @@ export interface SwitchProps {
 /** The drawing of a switch, for a control that supplies the role and the touch target. */
 export function SwitchTrack({ isOn }: { isOn: boolean }) {
   const colors = useColors();
+  const thumbColor = isOn ? colors.onAccent : colors.switchThumb;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
   }));
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.switchTrack }]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.switchThumb }, thumbStyle]} />
+      <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
     </View>
   );
 }
