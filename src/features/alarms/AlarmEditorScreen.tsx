@@ -38,7 +38,7 @@ function AlarmForm({ alarm, overview }: { alarm: Alarm | undefined; overview: Al
       submitCount={submitCount}
       footer={
         <>
-          {failure !== null && <InlineError message={failure} />}
+          {failure !== null && <InlineError {...failure} />}
           <Button label={t('alarms.form.save')} onPress={saveAlarm} {...getButtonState('save')} />
         </>
       }

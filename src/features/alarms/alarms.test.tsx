@@ -169,6 +169,7 @@ describe('creation', () => {
     await fillNewAlarm('Study');
     await press('Save');
 
+    expect(screen.getByText('Couldn’t save the alarm')).toBeOnTheScreen();
     expect(screen.getByText(/automation: !include automations.yaml/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: /^Study/ })).toBeChecked();
     expect(getStoredAlarms(hub)).toEqual([]);

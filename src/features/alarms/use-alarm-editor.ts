@@ -33,7 +33,7 @@ export function useAlarmEditor(
   const [id] = useState(() => initialAlarm?.id ?? createAlarmId());
   const [savedAlarm, setSavedAlarm] = useState(initialAlarm);
   const [runningAction, setRunningAction] = useState<EditorAction | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ message: string; hint: string } | null>(null);
 
   const form = useForm({
     resolver: valibotResolver(createAlarmFormSchema(playerEntityIds)) as Resolver<
@@ -46,10 +46,14 @@ export function useAlarmEditor(
   const { isDirty } = useFormState({ control: form.control });
   useDiscardConfirmation(isDirty);
 
+  function showFailure(action: EditorAction, cause: string) {
+    setFailure({ message: t(`alarms.actionFailed.${action}`), hint: cause });
+  }
+
   async function runAction(action: EditorAction, run: () => Promise<void>) {
     setRunningAction(action);
     setFailure(null);
-    await run().catch((error: unknown) => setFailure(describeHubError(error)));
+    await run().catch((error: unknown) => showFailure(action, describeHubError(error)));
     setRunningAction(null);
   }
 
@@ -94,7 +98,7 @@ export function useAlarmEditor(
   async function startAlarm(alarm: Alarm) {
     const { players, isLive } = session.playback.getState();
     if (isLive && !alarm.roomSets.flat().some(({ playerId }) => players[playerId]?.isAvailable)) {
-      setFailure(t('alarms.errors.noAvailableRoom'));
+      showFailure('test', t('alarms.errors.noAvailableRoom'));
       return;
     }
     await service.triggerAlarm(alarm);

@@ -55,6 +55,11 @@ export const alarms = {
   testingDetail: 'Home Assistant is starting {{name}}.',
   deleted: 'Alarm deleted',
   undo: 'Undo',
+  actionFailed: {
+    save: 'Couldn’t save the alarm',
+    test: 'Couldn’t test the alarm',
+    delete: 'Couldn’t delete the alarm',
+  },
   switchFailed: 'Couldn’t change the alarm',
   restoreFailed: 'Couldn’t bring the alarm back',
 } as const;
