@@ -14,7 +14,7 @@ import { useAnnouncement } from '../../ui/accessibility';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { useColors } from '../../ui/theme';
-import { RoomIcon } from '../rooms';
+import { describeRoomStatus, RoomIcon } from '../rooms';
 import { transferPlayback } from './queue-actions';
 
 /** One room for each other group. A transfer to a member would take it out of its group. */
@@ -27,7 +27,7 @@ function getTargetRoomIds(data: PlaybackData, sourceRoomId: string): string[] {
 
 function describeTarget(data: PlaybackData, roomId: string): string {
   const nowPlaying = getNowPlaying(data, roomId);
-  if (!nowPlaying || nowPlaying.playbackState === 'idle') return t('queue.roomReady');
+  if (!nowPlaying || nowPlaying.playbackState === 'idle') return describeRoomStatus(data, roomId);
   return t('queue.roomBusy', { title: nowPlaying.title });
 }
 

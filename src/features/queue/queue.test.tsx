@@ -220,6 +220,11 @@ describe('Transfer', () => {
     return app;
   }
 
+  test('a room that is off is not called ready', async () => {
+    await launchTransfer();
+    expect(queryButton('TV Off')).toBeOnTheScreen();
+  });
+
   test('the player follows the music to the other room', async () => {
     await launchTransfer();
     await press(/Living room/);

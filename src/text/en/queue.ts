@@ -22,7 +22,6 @@ export const queue = {
   },
   transfer: 'Transfer',
   transferToRoom: 'Transfer to room',
-  roomReady: 'Ready',
   roomBusy: 'Replaces {{title}}',
   noOtherRooms: {
     title: 'No other rooms',
