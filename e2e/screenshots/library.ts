@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
     await app.press('Back');
     await app.press('Browse');
     await capture('browse');
-    await app.press(/^Streamly \[Family/);
+    await app.press('Streamly · Family');
     await capture('folder');
   },
   async (app, capture) => {

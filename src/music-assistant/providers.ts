@@ -51,7 +51,7 @@ async function getServiceName(client: Client, domain: string): Promise<string | 
   }
 }
 
-function splitInstanceName(name: string, manifestName: string | undefined) {
+export function splitInstanceName(name: string, manifestName?: string) {
   const [, prefix, suffix] = INSTANCE_NAME_PATTERN.exec(name) ?? [];
   const serviceName = manifestName ?? prefix ?? name;
   if (prefix === serviceName) return { serviceName, accountLabel: suffix ?? null };

@@ -45,6 +45,11 @@ export function ArtistScreen(params: ScreenParams['artist']) {
   const providerName = useProviderName(artist);
   const { columnCount, tileSize } = useGridLayout();
   const albumCount = albums.data?.length ?? 0;
+  const rows = createArtistRows(
+    { tracks: tracks.data, albums: albums.data, serviceAlbums },
+    columnCount,
+  );
+  const hasNoMusic = tracks.data !== undefined && rows.length === 0;
   const openAllTracks = () => navigator.pushScreen({ name: 'artistTracks', params });
 
   function renderRow(row: ArtistRow) {
@@ -90,10 +95,7 @@ export function ArtistScreen(params: ScreenParams['artist']) {
         albumCount > 0 && t('library.counts.album', { count: albumCount }),
         providerName,
       ])}
-      rows={createArtistRows(
-        { tracks: tracks.data, albums: albums.data, serviceAlbums },
-        columnCount,
-      )}
+      rows={rows}
       renderRow={renderRow}
       fallback={
         <ArtistFallback
@@ -105,7 +107,7 @@ export function ArtistScreen(params: ScreenParams['artist']) {
         />
       }
     >
-      <PlayButtons uri={params.artist.uri} />
+      {!hasNoMusic && <PlayButtons uri={params.artist.uri} />}
     </DetailList>
   );
 }

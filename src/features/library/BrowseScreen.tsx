@@ -6,14 +6,20 @@ import { getFolderItems, getRecommendations } from '../../music-assistant/browse
 import { t } from '../../text/translate';
 import { EmptyState } from '../../ui/EmptyState';
 import { SkeletonRows } from '../../ui/Skeleton';
-import { MediaRow } from '../media-items';
+import { formatInstanceName, MediaRow } from '../media-items';
 import { ListScreen } from './ListScreen';
 import { RecommendationShelf } from './RecommendationShelf';
 
 function ServiceFolders() {
   const query = useCatalogQuery(['browse', 'services'], (client) => getFolderItems(client, null));
   if (query.data?.length) {
-    return query.data.map((folder) => <MediaRow key={folder.uri} item={folder} subtitle="" />);
+    return query.data.map((folder) => (
+      <MediaRow
+        key={folder.uri}
+        item={{ ...folder, name: formatInstanceName(folder.name) }}
+        subtitle=""
+      />
+    ));
   }
   return (
     <QueryFallback
@@ -25,6 +31,7 @@ function ServiceFolders() {
           icon={FolderOpen}
           title={t('library.noServices.title')}
           message={t('library.noServices.message')}
+          action={{ label: t('library.refresh'), onPress: () => void query.refetch() }}
         />
       }
     />

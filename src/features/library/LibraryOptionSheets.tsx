@@ -10,6 +10,7 @@ import { t } from '../../text/translate';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { describeProvider } from '../media-items';
 import { useSaveSetting } from '../settings';
 import {
   getLibraryOptions,
@@ -53,7 +54,7 @@ export function LibraryFilterSheet() {
   const { data: providers = [] } = useProviders();
   const serviceOptions = providers
     .filter((provider) => provider.isMusicService)
-    .map((provider) => ({ value: provider.instanceId, label: provider.name }));
+    .map((provider) => ({ value: provider.instanceId, label: describeProvider(provider) }));
 
   return (
     <Sheet title={t('library.filter')}>

@@ -99,7 +99,7 @@ function SegmentList({ query, onLoad }: SegmentListProps) {
         <IndexBar entries={indexEntries} onSelect={({ offset }) => jumpToItem(offset)} />
       )}
       {list.error && itemCount > 0 && (
-        <View style={[styles.banner, { bottom: paddingBottom }]}>
+        <View style={[styles.banner, { bottom: paddingBottom, marginRight: paddingRight }]}>
           <Banner
             icon={CircleAlert}
             title={t('library.pageFailed')}

@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { describeProvider } from '../media-items';
 import { NewPlaylistRow } from '../playlists';
 import { getSortOrderLabel, isFiltered } from './library-options';
 import { RecentlyPlayed } from './RecentlyPlayed';
@@ -40,10 +41,11 @@ function SortButton({ mediaType, sortOrder = 'name' }: LibraryQuery) {
 
 export function SegmentHeader({ query, hasLoaded, itemCount, tileSize }: SegmentHeaderProps) {
   const { data: providers } = useProviders({ enabled: hasLoaded });
+  const provider = providers?.find(({ instanceId }) => instanceId === query.providerInstanceId);
   const summary = joinDetails([
     itemCount && t(`library.counts.${query.mediaType}`, { count: itemCount }),
     query.isFavoritesOnly && t('library.favorites'),
-    providers?.find(({ instanceId }) => instanceId === query.providerInstanceId)?.name,
+    provider && describeProvider(provider),
   ]);
   const hasSummaryRow = summary !== '' || itemCount !== 0;
 

@@ -9,7 +9,7 @@ import {
   getPodcastEpisodes,
 } from '../../music-assistant/item-contents';
 import type { MediaItem } from '../../music-assistant/media-item';
-import { describeProvider } from '../playlists';
+import { describeProvider } from '../media-items';
 
 export function useAlbumTracks(album: MediaItem) {
   return useCatalogQuery(['albumTracks', album.uri], (client) => getAlbumTracks(client, album));

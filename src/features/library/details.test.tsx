@@ -98,7 +98,7 @@ describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) =>
   test("a service's folder lists its own albums", async () => {
     await launchSignedInApp({ version });
     await press('Browse');
-    await press('Streamly [Work]');
+    await press('Streamly · Work');
     await press('Albums');
     expect(screen.getByRole('button', { name: 'Desk Plants Soft Office' })).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe.each(['2.7', '2.11'] as const)('the catalog of server %s', (version) =>
   test("Browse's favorites row follows another client's change", async () => {
     const { server } = await launchSignedInApp({ version });
     await press('Browse');
-    await scrollToRow(0, getScrollView(screen.getByText('Streamly [Work]')));
+    await scrollToRow(0, getScrollView(screen.getByText('Streamly · Work')));
     const getTileCount = () => screen.queryAllByRole('button', { name: /Wading Songs/ }).length;
     const previousTileCount = getTileCount();
     const { client } = await connectToServer(server);
@@ -131,7 +131,7 @@ test('a list in the order of last play follows a play', async () => {
 test("Browse's row of recently played items follows a play", async () => {
   const { server } = await launchSignedInApp();
   await press('Browse');
-  await scrollToRow(0, getScrollView(screen.getByText('Streamly [Work]')));
+  await scrollToRow(0, getScrollView(screen.getByText('Streamly · Work')));
   const { client } = await connectToServer(server);
   const args = { queue_id: 'study', media: ['library://album/10'], option: 'replace' };
   await client.sendCommand('player_queues/play_media', args);
@@ -161,4 +161,22 @@ test('an album without tracks has no Play button', async () => {
   await press(/Blue Hour/);
   expect(screen.getByText('No tracks')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Play in/ })).toBeNull();
+});
+
+test('an artist without music has no Play button', async () => {
+  const { server } = await launchSignedInApp();
+  for (const name of ['top_tracks', 'artist_tracks', 'artist_albums'])
+    server.commands[`music/artists/${name}`] = () => Promise.resolve([]);
+  await press('Artists', 'radio');
+  await press('Casa Almendra');
+  expect(screen.getByText('No music yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Play in/ })).toBeNull();
+});
+
+test("a playlist's row names its service account as a detail line does", async () => {
+  await launchSignedInApp();
+  await press('Playlists', 'radio');
+  expect(
+    screen.getByRole('button', { name: 'Fresh Ink Weekly Streamly · Work' }),
+  ).toBeOnTheScreen();
 });

@@ -25,9 +25,9 @@ describe.each(['2.7', '2.11'] as const)('on server %s', (version) => {
   test('the provider filter lists only that account', async () => {
     await launchSignedInApp({ version });
     await press('Filter');
-    await press('Streamly [Work]', 'radio');
+    await press('Streamly · Work', 'radio');
     await press('Close');
-    expect(screen.getByText('2 albums · Streamly [Work]')).toBeOnTheScreen();
+    expect(screen.getByText('2 albums · Streamly · Work')).toBeOnTheScreen();
     expect(screen.queryByText('Blue Hour')).toBeNull();
   });
 

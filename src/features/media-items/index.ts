@@ -1,4 +1,5 @@
 export { describeItem } from './describe-item';
+export { describeProvider, formatInstanceName } from './describe-provider';
 export { DetailFallback } from './DetailFallback';
 export { DetailHeader } from './DetailHeader';
 export { DetailList } from './DetailList';

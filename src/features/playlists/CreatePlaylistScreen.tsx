@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { describeProvider } from './describe-provider';
+import { describeProvider } from '../media-items';
 import { usePlaylistServices } from './playlist-permissions';
 import { invalidatePlaylistLists } from './playlist-queries';
 import { PlaylistNameForm } from './PlaylistNameForm';

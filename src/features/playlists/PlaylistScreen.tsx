@@ -17,6 +17,7 @@ import { ReorderableList } from '../../ui/reorder/ReorderableList';
 import { ThemeContext } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import {
+  describeProvider,
   DetailFallback,
   DetailHeader,
   DetailRow,
@@ -24,7 +25,6 @@ import {
   PlayButtons,
   useDetailScreen,
 } from '../media-items';
-import { describeProvider } from './describe-provider';
 import { usePendingEdits, type PlaylistEdit } from './edit-queue';
 import { PendingEdits } from './PendingEdits';
 import {

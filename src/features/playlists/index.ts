@@ -1,6 +1,5 @@
 export { AddToPlaylistScreen } from './AddToPlaylistScreen';
 export { CreatePlaylistScreen } from './CreatePlaylistScreen';
-export { describeProvider } from './describe-provider';
 export { NewPlaylistRow } from './NewPlaylistRow';
 export { invalidatePlaylistLists } from './playlist-queries';
 export { PlaylistNameForm } from './PlaylistNameForm';

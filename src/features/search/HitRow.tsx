@@ -4,11 +4,12 @@ import { joinDetails } from '../../text/join-details';
 import { t } from '../../text/translate';
 import { Row } from '../../ui/Row';
 import { sizes, spacing } from '../../ui/tokens';
-import { ItemArtwork, MediaRow, useOpenItem } from '../media-items';
+import { formatInstanceName, ItemArtwork, MediaRow, useOpenItem } from '../media-items';
 
 /** "Album · Marlow Vane". The list mixes types, so each row names its own. */
 function describeHit(hit: MediaItem): string {
-  return joinDetails([t(`mediaItems.types.${hit.mediaType}`), joinArtistNames(hit) || hit.owner]);
+  const creator = joinArtistNames(hit) || formatInstanceName(hit.owner ?? '');
+  return joinDetails([t(`mediaItems.types.${hit.mediaType}`), creator]);
 }
 
 /** A hit that opens or plays, with the item menu. */
