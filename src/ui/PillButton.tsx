@@ -11,6 +11,8 @@ interface PillButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconShape;
   /** Uses the text color as the background, for a tinted card. */
   isInverted?: boolean;
+  /** The default suits a button that shares its row with other content. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** A small button for a header or a card. */
@@ -19,6 +21,7 @@ export function PillButton({
   icon,
   isInverted = false,
   isBusy = false,
+  maxFontSizeMultiplier = 1.3,
   ...props
 }: PillButtonProps) {
   const colors = useColors();
@@ -31,7 +34,7 @@ export function PillButton({
         <Text
           variant="label"
           color={color}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={isBusy && styles.invisible}
         >
           {label}
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs + 2,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
   invisible: { opacity: 0 },

@@ -55,7 +55,7 @@ export function AuthorizationScreen(props: ModalParams['authorization']) {
           )}
         </View>
       </View>
-      {redirectUrl === CLIENT_ID && (
+      {redirectUrl === CLIENT_ID && status !== 'failed' && (
         <Text
           variant="secondary"
           color="textSecondary"

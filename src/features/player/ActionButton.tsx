@@ -14,7 +14,7 @@ interface ActionButtonProps extends Omit<TouchableProps, 'children'> {
 export function ActionButton({ icon, label, isActive, ...props }: ActionButtonProps) {
   const color = isActive ? 'accent' : 'textSecondary';
   return (
-    <Touchable aria-label={label} {...props} style={styles.button}>
+    <Touchable aria-label={label} {...props} style={[styles.button, isActive && styles.wide]}>
       <Icon icon={icon} color={color} />
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
@@ -31,4 +31,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  // An active button's label is its value, such as "1 h 30 min".
+  wide: { flex: 1.25 },
 });

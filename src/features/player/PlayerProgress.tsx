@@ -44,12 +44,13 @@ function StreamLabel({ nowPlaying }: { nowPlaying: NowPlaying }) {
   );
 }
 
-function TimeLabel({ text }: { text: string }) {
+function TimeLabel({ text, textAlign }: { text: string; textAlign: 'left' | 'right' }) {
   return (
     <Text
       variant="secondary"
       color="textSecondary"
       isTabular
+      style={[styles.timeLabel, { textAlign }]}
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
     >
       {text}
@@ -88,9 +89,12 @@ function TimedProgress({ roomId, nowPlaying }: PlayerProgressProps) {
         onSeek={(seconds) => void seekTo(session, roomId, seconds)}
       />
       <View style={styles.labels}>
-        <TimeLabel text={elapsed} />
+        <TimeLabel text={elapsed} textAlign="left" />
         <StreamLabel nowPlaying={nowPlaying} />
-        <TimeLabel text={`−${formatClockTime(durationSeconds - elapsedSeconds)}`} />
+        <TimeLabel
+          text={`−${formatClockTime(durationSeconds - elapsedSeconds)}`}
+          textAlign="right"
+        />
       </View>
     </View>
   );
@@ -136,6 +140,8 @@ const styles = StyleSheet.create({
     marginTop: -spacing.md,
     pointerEvents: 'none',
   },
+  // Equal widths keep the stream label centered, although only one time has a sign.
+  timeLabel: { minWidth: 40 },
   streamLabel: { flex: 1 },
   liveRow: {
     minHeight: sizes.touchTarget,

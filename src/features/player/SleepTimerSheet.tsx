@@ -42,13 +42,13 @@ export function SleepTimerSheet({ roomId }: SheetParams['sleepTimer']) {
       title={t('player.sleepTimer.title')}
       subtitle={remaining ? t('player.sleepTimer.stopsIn', { duration: remaining }) : undefined}
     >
+      {remaining !== null && renderOption(t('player.sleepTimer.turnOff'), null)}
       {DURATIONS_IN_MINUTES.map((minutes) =>
         renderOption(t('player.sleepTimer.minutes', { minutes }), minutes * 60),
       )}
       {canSleepAtEndOfItem &&
         hasItemEnd &&
         renderOption(t('player.sleepTimer.endOfItem'), 'endOfItem')}
-      {remaining !== null && renderOption(t('player.sleepTimer.turnOff'), null)}
     </Sheet>
   );
 }

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, marginBottom: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, marginRight: spacing.xs },
   outline: {
     position: 'absolute',
     inset: -spacing.xs,

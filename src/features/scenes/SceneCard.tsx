@@ -72,6 +72,7 @@ export function SceneCard({ sceneId, scene }: { sceneId: string; scene: Scene })
         label={t('scenes.apply')}
         aria-label={t('scenes.applyScene', { name })}
         isInverted
+        maxFontSizeMultiplier={2}
         isBusy={applyingId === sceneId}
         disabled={!canSendCommands || (applyingId !== null && applyingId !== sceneId)}
         onPress={() => void startScene(sceneId, scene)}

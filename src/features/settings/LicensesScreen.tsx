@@ -1,8 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackButton } from '../../navigation/BackButton';
 import { t } from '../../text/translate';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ScrollingContent } from '../../ui/ScrollingContent';
@@ -18,6 +21,11 @@ function LicenseRow({ name, license, text }: (typeof licenses)[number]) {
         title={name}
         subtitle={license}
         aria-expanded={isOpen}
+        trailing={
+          text ? (
+            <Icon icon={isOpen ? ChevronUp : ChevronDown} size={20} color="textSecondary" />
+          ) : null
+        }
         onPress={text ? () => setIsOpen(!isOpen) : undefined}
       />
       {isOpen && (

@@ -16,7 +16,7 @@ export const accounts = {
     discovered: 'Found on your network',
     discoveredDetail: '{{host}} · version {{version}}',
     address: 'Address',
-    addressPlaceholder: '192.168.1.20 or music.example.com',
+    addressPlaceholder: '192.168.1.20 or example.com',
     method: 'Sign in with',
     useMethod: 'Sign in with {{method}}',
     account: 'Account',

@@ -13,7 +13,7 @@ export const scenes = {
     message: 'A scene starts your music in the rooms you choose, at the right volumes, in one tap.',
     action: 'Create a scene',
   },
-  deleted: 'Deleted {{name}}',
+  deleted: 'Deleted “{{name}}”',
   undo: 'Undo',
   storageFull: 'This phone’s storage may be full. Free up some space and try again.',
   saveFailed: 'Couldn’t save the scene',
