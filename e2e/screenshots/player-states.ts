@@ -1,10 +1,12 @@
 import { startQueue } from '../../dev/server/playback-scenarios';
+import { MAXIMUM_SNAPSHOT_ITEM_COUNT } from '../../src/connection/queue-snapshot';
 import { startDemoPlayback } from '../../src/simulated-server/demo/demo-server';
+import { enablePhonePlayback } from '../support/phone-playback';
 import type { Scenario } from '../support/scenario';
 
 const REFUSAL = [17, 'Try again later.'] as const;
 
-/** The pending, refused, error and offline states of the player's panels and sheets. */
+/** The pending, refused, error, offline and confirmation states of the player's panels and sheets. */
 export const scenarios: Scenario[] = [
   async (app, capture) => {
     startQueue(app.server, { itemCount: 24, currentIndex: 7 });
@@ -57,5 +59,21 @@ export const scenarios: Scenario[] = [
     await app.press('Open player');
     await app.press('Transfer');
     await capture('transfer-empty');
+  },
+  async (app, capture) => {
+    startQueue(app.server, { itemCount: MAXIMUM_SNAPSHOT_ITEM_COUNT + 1 });
+    enablePhonePlayback(app);
+    await app.signIn();
+    await app.press('Open player');
+    await app.press('Sleep timer');
+    await app.press('90 minutes');
+    await capture('player-sleep-timer-running');
+    await app.press('Sleep timer');
+    await app.findControl('Turn off timer').waitFor();
+    await capture('sleep-timer-running');
+    await app.press('Close');
+    await app.press('Queue');
+    await app.press('Clear queue');
+    await capture('queue-clear-confirmation');
   },
 ];
