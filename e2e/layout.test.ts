@@ -81,3 +81,17 @@ testFlow('a toast is between the header and the footer of a full-height sheet', 
   assert.ok(closeButtonBounds.bottom <= toastBounds.top);
   assert.ok(toastBounds.bottom <= confirmButtonBounds.top);
 });
+
+testFlow('a tap on a solid top bar does not reach the row behind it', async (app) => {
+  await applyVariant(app.page, getVariant('landscape'));
+  await app.signIn();
+  await app.press(/^Blue Hour/);
+  await app.findControl('More options for Low Tide Radio').hover();
+  await app.page.mouse.wheel(0, 300);
+  const title = app.page.locator('[aria-hidden="true"][style*="opacity: 1"]', {
+    hasText: /^Blue Hour$/,
+  });
+
+  // The hover fails when another element receives the pointer.
+  await title.hover({ timeout: 5000 });
+});

@@ -43,6 +43,7 @@ export function DetailTopBar({ title, isSolid, actions }: DetailTopBarProps) {
           StyleSheet.absoluteFill,
           styles.background,
           { backgroundColor, paddingTop },
+          isSolid ? styles.capturesTouches : styles.ignoresTouches,
           fadeStyle,
         ]}
       >
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.xs,
     paddingHorizontal: sizes.touchTarget + spacing.xl,
-    pointerEvents: 'none',
   },
+  capturesTouches: { pointerEvents: 'auto' },
+  ignoresTouches: { pointerEvents: 'none' },
 });
