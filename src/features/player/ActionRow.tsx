@@ -5,7 +5,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { StyleSheet, View } from 'react-native';
 import type { NowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands } from '../../connection/session-context';
-import { useClient } from '../../connection/use-client';
+import { useCapabilities } from '../../connection/use-capabilities';
 import { useNavigator } from '../../navigation/navigator';
 import { t } from '../../text/translate';
 import { spacing } from '../../ui/tokens';
@@ -13,10 +13,10 @@ import { ActionButton } from './ActionButton';
 import { OutputButton } from './OutputButton';
 import { useSleepTimerRemaining } from './sleep-timer';
 
-function SleepTimerButton({ roomId }: { roomId: string }) {
+function SleepTimerButton({ roomId, disabled }: { roomId: string; disabled: boolean }) {
   const navigator = useNavigator();
   const remaining = useSleepTimerRemaining(roomId);
-  if (!useClient()?.capabilities.canSetSleepTimer) return null;
+  if (!useCapabilities()?.canSetSleepTimer) return null;
   return (
     <ActionButton
       icon={Moon}
@@ -24,6 +24,7 @@ function SleepTimerButton({ roomId }: { roomId: string }) {
       aria-label={t('player.sleepTimer.title')}
       aria-valuetext={remaining ?? undefined}
       isActive={remaining !== null}
+      disabled={disabled}
       onPress={() => navigator.openSheet({ name: 'sleepTimer', params: { roomId } })}
     />
   );
@@ -43,7 +44,7 @@ export function ActionRow({ roomId, nowPlaying }: { roomId: string; nowPlaying: 
           onPress={() => navigator.openSheet({ name: 'lyrics', params: {} })}
         />
       )}
-      <SleepTimerButton roomId={roomId} />
+      <SleepTimerButton roomId={roomId} disabled={!canSendCommands} />
       {hasQueue && (
         <ActionButton
           icon={ArrowRightLeft}

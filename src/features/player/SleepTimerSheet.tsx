@@ -1,6 +1,6 @@
 import { getNowPlaying } from '../../connection/now-playing';
 import { useCanSendCommands, usePlayback, useSession } from '../../connection/session-context';
-import { useClient } from '../../connection/use-client';
+import { useCapabilities } from '../../connection/use-capabilities';
 import type { SleepTimer } from '../../music-assistant/sleep-timer';
 import { useEntry } from '../../navigation/navigator';
 import type { SheetParams } from '../../navigation/routes';
@@ -15,7 +15,7 @@ export function SleepTimerSheet({ roomId }: SheetParams['sleepTimer']) {
   const { close } = useEntry();
   const session = useSession();
   const canSendCommands = useCanSendCommands();
-  const canSleepAtEndOfItem = useClient()?.capabilities.canSleepAtEndOfItem;
+  const canSleepAtEndOfItem = useCapabilities()?.canSleepAtEndOfItem;
   const remaining = useSleepTimerRemaining(roomId);
   const hasItemEnd = usePlayback((data) => {
     const nowPlaying = getNowPlaying(data, roomId);

@@ -135,7 +135,7 @@ describe('music', () => {
     const { server } = await launchPlayer();
     server.setReachable(false);
     await advanceTime();
-    for (const name of ['Pause', 'Previous', 'Next', 'Repeat', 'Transfer'])
+    for (const name of ['Pause', 'Previous', 'Next', 'Repeat', 'Sleep timer', 'Transfer'])
       expect(queryButton(name)).toBeDisabled();
   });
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_SNAPSHOT_ITEM_COUNT } from '../../connection/queue-snapshot';
 import { useCanSendCommands, useSession } from '../../connection/session-context';
-import { useClient } from '../../connection/use-client';
+import { useCapabilities } from '../../connection/use-capabilities';
 import { useNavigator } from '../../navigation/navigator';
 import { formatTotalDuration } from '../../text/format-duration';
 import { joinDetails } from '../../text/join-details';
@@ -57,7 +57,7 @@ export function QueueSummary({
 }: QueueSummaryProps) {
   const session = useSession();
   const navigator = useNavigator();
-  const canSave = useClient()?.capabilities.canSaveQueueAsPlaylist;
+  const canSave = useCapabilities()?.canSaveQueueAsPlaylist;
 
   function requestClear() {
     const clear = () => void clearItems(session, queueId);
