@@ -49,6 +49,19 @@ testFlow('the offline notice does not cover the player’s artwork', async (app)
   assert.ok(noticeBounds.bottom <= artworkBounds.top);
 });
 
+testFlow('the player keeps its cover when the offline notice shrinks it', async (app) => {
+  startDemoPlayback(app.server);
+  await app.signIn();
+  await app.press('Open player');
+  const cover = app.page.getByTestId('player-artwork').locator('img');
+  await cover.hover();
+  const expectedSource = await cover.getAttribute('src');
+  app.server.setReachable(false);
+  await app.page.getByLabel('Player', { exact: true }).getByRole('alert').hover();
+
+  assert.equal(await cover.getAttribute('src', { timeout: 5000 }), expectedSource);
+});
+
 testFlow('a toast does not cover the buttons of a sheet', async (app) => {
   startDemoPlayback(app.server);
   app.server.refuseCommand('player_queues/transfer', 17, 'Try again later.');

@@ -8,13 +8,15 @@ interface ServerArtworkProps extends Omit<ArtworkProps, 'source' | 'fallbackSour
   image: ImageReference | null;
   /** Drawn when `image` is null or fails to load, such as the cover of a track's album. */
   fallbackImage?: ImageReference | null;
+  /** The size to load, by default `size`. Keeping it constant lets `size` change with no request. */
+  sourceSize?: number;
 }
 
 /** Artwork at the displayed size, from the address in use. Each connection retries a failed load. */
-export function ServerArtwork({ image, fallbackImage, ...props }: ServerArtworkProps) {
+export function ServerArtwork({ image, fallbackImage, sourceSize, ...props }: ServerArtworkProps) {
   const session = useSession();
   const endpoint = useStore(session.endpoint);
-  const pixelSize = PixelRatio.getPixelSizeForLayoutSize(props.size);
+  const pixelSize = PixelRatio.getPixelSizeForLayoutSize(sourceSize ?? props.size);
 
   function getSource(reference: ImageReference | null | undefined) {
     const source = reference ? getImageSource(endpoint, reference, pixelSize) : null;

@@ -21,6 +21,8 @@ import { usePlayerLayout } from './use-player-layout';
 const PAUSED_ARTWORK_SCALE = 0.88;
 
 function PlayerArtwork({ nowPlaying, size }: { nowPlaying: NowPlaying; size: number }) {
+  // The artwork gives up the offline notice's height, so that no control moves.
+  const noticeHeight = useIsOffline() ? OFFLINE_NOTICE_HEIGHT : 0;
   const scale = nowPlaying.playbackState === 'playing' ? 1 : PAUSED_ARTWORK_SCALE;
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(scale) }] }));
   return (
@@ -28,7 +30,8 @@ function PlayerArtwork({ nowPlaying, size }: { nowPlaying: NowPlaying; size: num
       <ServerArtwork
         image={nowPlaying.image}
         name={nowPlaying.sourceName ?? nowPlaying.title}
-        size={size}
+        size={size - noticeHeight}
+        sourceSize={size}
         radius={radii.card}
       />
     </Animated.View>
@@ -40,8 +43,6 @@ export function PlayerContent() {
   const roomId = useSelectedRoomId();
   const nowPlaying = useNowPlaying(roomId);
   const { isSideBySide, width, height, paddingBottom, artworkSize } = usePlayerLayout();
-  // The artwork gives up the notice's height, so that no control moves.
-  const noticeHeight = useIsOffline() ? OFFLINE_NOTICE_HEIGHT : 0;
 
   return (
     <View style={{ paddingBottom }}>
@@ -51,7 +52,7 @@ export function PlayerContent() {
           <>
             <View style={[styles.artworkArea, isSideBySide ? { width: artworkSize } : styles.grow]}>
               <OfflineNotice />
-              <PlayerArtwork nowPlaying={nowPlaying} size={artworkSize - noticeHeight} />
+              <PlayerArtwork nowPlaying={nowPlaying} size={artworkSize} />
             </View>
             <View style={[styles.controls, isSideBySide ? styles.fill : styles.grow]}>
               <View>
