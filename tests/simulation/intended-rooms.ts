@@ -7,10 +7,16 @@ import type { RoomFilter } from './action-context';
 import { findVisibleElements, getText, type Control } from './controls';
 import type { World } from './world';
 
+const MINI_PLAYER_BUTTON_NAMES = ['Play', 'Pause', 'Next'];
+
 const getPlayers = (world: World) => Object.values(world.getSession().playback.getState().players);
 
+/** Matches whole words, because the simulated user can rename the phone to one letter. */
+const containsName = (text: string, name: string) =>
+  new RegExp(`(?<!\\p{L})${RegExp.escape(name)}(?!\\p{L})`, 'u').test(text);
+
 function findNamedRoomIds(world: World, text: string): string[] {
-  return getPlayers(world).flatMap(({ id, name }) => (text.includes(name) ? id : []));
+  return getPlayers(world).flatMap(({ id, name }) => (containsName(text, name) ? id : []));
 }
 
 /** The rooms that the control names, or else that the nearest card or row around it names. */
@@ -121,7 +127,6 @@ export function createRoomFilter(world: World, control: Control): RoomFilter {
   }
   const sceneRoomIds = rootScreen === 'scenes' ? findSceneRoomIds(world, control) : [];
   if (sceneRoomIds.length > 0) return createRegroupingFilter(session, sceneRoomIds);
-  return createGroupFilter(
-    rootScreen === 'rooms' ? findEnclosingRoomIds(world, control) : [currentRoomId],
-  );
+  const isInRoomList = rootScreen === 'rooms' && !MINI_PLAYER_BUTTON_NAMES.includes(control.name);
+  return createGroupFilter(isInRoomList ? findEnclosingRoomIds(world, control) : [currentRoomId]);
 }
