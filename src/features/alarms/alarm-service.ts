@@ -9,25 +9,51 @@ import { getEntityIds } from '../../home-assistant/entity-registry';
 import { isHubFailure } from '../../home-assistant/errors';
 import { runWithClient } from '../../home-assistant/hub';
 import type { HubClient } from '../../home-assistant/hub-client';
+import { isUnanswered } from '../../music-assistant/errors';
 import { t } from '../../text/translate';
 import { ALARMS_QUERY_KEY, describeHubError } from '../hub';
 import type { AlarmSettings } from './alarm-form';
 import { createRoomSets } from './room-sets';
 
 const OVERVIEW_STALE_TIME_MS = 30_000;
+/** The hub can apply a write after its connection has closed, so the list is read at these delays. */
+const UNANSWERED_WRITE_RELOAD_DELAYS_MS = [2000, 4000, 6000, 8000, 10_000];
 
 function createAlarmService(session: Session) {
   const { queryClient, toasts, serverId } = session;
   const filter = { queryKey: ALARMS_QUERY_KEY };
   let lastOperation: Promise<unknown> = Promise.resolve();
   let isDisposed = false;
-  session.onDispose(() => (isDisposed = true));
+  let reloadTimers: ReturnType<typeof setTimeout>[] = [];
+  session.onDispose(() => {
+    isDisposed = true;
+    reloadTimers.forEach(clearTimeout);
+  });
 
   /** Each operation has its own connection, so this keeps them in the order of the user's presses. */
   function enqueueOperation<Result>(operation: (client: HubClient) => Promise<Result>) {
     const result = lastOperation.then(() => runWithClient(session.hub, operation));
     lastOperation = result.catch(() => undefined);
     return result;
+  }
+
+  function scheduleReloads() {
+    reloadTimers.forEach(clearTimeout);
+    reloadTimers = UNANSWERED_WRITE_RELOAD_DELAYS_MS.map((delayMs) =>
+      setTimeout(
+        () => void queryClient.invalidateQueries(filter, { cancelRefetch: false }),
+        delayMs,
+      ),
+    );
+  }
+
+  async function enqueueWrite<Result>(operation: (client: HubClient) => Promise<Result>) {
+    try {
+      return await enqueueOperation(operation);
+    } catch (error) {
+      if (isUnanswered(error) && !isDisposed) scheduleReloads();
+      throw error;
+    }
   }
 
   /** A null `alarm` removes the entry. */
@@ -56,7 +82,7 @@ function createAlarmService(session: Session) {
   }
 
   async function saveAlarm(id: string, { playerIds, isEnabled, ...settings }: AlarmSettings) {
-    const alarm = await enqueueOperation(async (client) => {
+    const alarm = await enqueueWrite(async (client) => {
       // The user can rename an entity at any time, so its id is read at each save.
       const { players } = await getEntityIds(client);
       const roomSets = createRoomSets(session.playback.getState(), playerIds, players);
@@ -73,7 +99,7 @@ function createAlarmService(session: Session) {
   async function setEnabled(alarm: Alarm, isEnabled: boolean) {
     showAlarm(alarm.id, { ...alarm, isEnabled });
     try {
-      await enqueueOperation((client) => alarmStore.setAlarmEnabled(client, alarm, isEnabled));
+      await enqueueWrite((client) => alarmStore.setAlarmEnabled(client, alarm, isEnabled));
     } catch (error) {
       showAlarm(alarm.id, alarm);
       reportFailure(t('alarms.switchFailed'), error);
@@ -82,7 +108,7 @@ function createAlarmService(session: Session) {
 
   async function restoreAlarm(alarm: Alarm, config: object) {
     try {
-      const entityId = await enqueueOperation((client) =>
+      const entityId = await enqueueWrite((client) =>
         alarmStore.installAutomation(client, alarm.id, config, alarm.isEnabled),
       );
       showAlarm(alarm.id, { ...alarm, entityId });
@@ -98,7 +124,7 @@ function createAlarmService(session: Session) {
   }
 
   async function deleteAlarm(alarm: Alarm) {
-    const config = await enqueueOperation((client) => alarmStore.deleteAlarm(client, alarm.id));
+    const config = await enqueueWrite((client) => alarmStore.deleteAlarm(client, alarm.id));
     showAlarm(alarm.id, null);
     if (!config || isDisposed) return;
     const action = { label: t('alarms.undo'), onPress: () => void restoreAlarm(alarm, config) };

@@ -233,6 +233,19 @@ describe('an existing alarm', () => {
     expect(screen.getByText('Service unavailable')).toBeOnTheScreen();
   });
 
+  test('shows a switch that the hub applies after the connection has closed', async () => {
+    const { hub } = await openScenes({ prepareHub: addAlarm });
+    const callService = hub.commands.call_service!;
+    hub.commands.call_service = (...parameters) => {
+      setTimeout(() => void callService(...parameters), 7000);
+      hub.closeConnections();
+    };
+    await press(ALARM_ROW, 'switch');
+    await advanceTime(9000);
+
+    expect(getAlarmSwitch()).not.toBeChecked();
+  });
+
   test('is deleted, and Undo brings it back as it was', async () => {
     const { hub } = await openScenes({ prepareHub: addAlarm });
     await press(ALARM_ROW, 'switch');
