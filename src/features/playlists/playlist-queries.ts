@@ -1,10 +1,10 @@
-import { useSelector } from '@xstate/react';
 import { useEffect, useState } from 'react';
 import { reloadQueries } from '../../connection/reload-queries';
 import { runCommand } from '../../connection/run-command';
 import type { Session } from '../../connection/session';
 import { useSession } from '../../connection/session-context';
 import { useCatalogQuery } from '../../connection/use-catalog-query';
+import { useClient } from '../../connection/use-client';
 import type { MediaItem, MediaReference } from '../../music-assistant/media-item';
 import {
   getLibraryPlaylists,
@@ -63,8 +63,8 @@ export function useLibraryPlaylists() {
 
 /** Reloads the playlist when the server reports a change. `client` changes with each connection. */
 export function usePlaylistUpdates(uri: string, isEnabled: boolean) {
-  const { queryClient, connectionActor } = useSession();
-  const client = useSelector(connectionActor, ({ context }) => context.connection?.client);
+  const { queryClient } = useSession();
+  const client = useClient();
 
   useEffect(() => {
     if (!client || !isEnabled) return;
