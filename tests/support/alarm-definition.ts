@@ -1,4 +1,7 @@
 import type { AlarmDefinition } from '../../src/home-assistant/alarm';
+import { encodeAutomation } from '../../src/home-assistant/alarm-automation';
+import { createAlarmId } from '../../src/home-assistant/alarm-store';
+import { reloadAutomations } from '../../src/simulated-server/hub/hub-state';
 
 /** An alarm for the simulated server's first album. */
 export function createAlarmDefinition({
@@ -27,4 +30,11 @@ export function createAlarmDefinition({
     fadeInSeconds: 0,
     ...fields,
   };
+}
+
+/** Stores an alarm on the test hub and loads it. */
+export function addAlarm(hub, fields = {}) {
+  const id = createAlarmId();
+  hub.state.storedAutomations.set(id, { id, ...encodeAutomation(createAlarmDefinition(fields)) });
+  reloadAutomations(hub.state);
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { attachHub } from '../../../dev/hub/test-hub';
-import { createAlarmDefinition } from '../../../tests/support/alarm-definition';
+import { addAlarm } from '../../../tests/support/alarm-definition';
 import { HUB_URL, launchHubApp } from '../../../tests/support/hub-driver';
 import {
   advanceTime,
@@ -10,9 +10,7 @@ import {
   typeText,
 } from '../../../tests/support/render-app';
 import { dragSlider } from '../../../tests/support/sliders';
-import { decodeAutomation, encodeAutomation } from '../../home-assistant/alarm-automation';
-import { createAlarmId } from '../../home-assistant/alarm-store';
-import { reloadAutomations } from '../../simulated-server/hub/hub-state';
+import { decodeAutomation } from '../../home-assistant/alarm-automation';
 import { ALARMS_QUERY_KEY } from '../hub';
 
 const ALARM_ROW = /^Alarm at 6:45/;
@@ -20,12 +18,6 @@ const ALARM_ROW = /^Alarm at 6:45/;
 const getStoredAlarms = (hub) => [...hub.state.storedAutomations.values()].map(decodeAutomation);
 const getLoadedAutomation = (hub) => [...hub.state.loadedAutomations.values()][0];
 const getAlarmSwitch = () => screen.getByRole('switch', { name: ALARM_ROW });
-
-function addAlarm(hub, fields = {}) {
-  const id = createAlarmId();
-  hub.state.storedAutomations.set(id, { id, ...encodeAutomation(createAlarmDefinition(fields)) });
-  reloadAutomations(hub.state);
-}
 
 async function openScenes(options = {}) {
   const app = await launchHubApp(options);
